@@ -1,0 +1,32 @@
+import { getAnomalyId, type AnomalyDraft } from './anomaly';
+import type { Instant } from './businessDay';
+import { formatLimits, formatTemperature, NBSP } from './frenchFormat';
+import { evaluateTemperature, type TemperatureLimits } from './temperature';
+
+interface Reading extends TemperatureLimits {
+  id: string;
+  equipmentId: string | null;
+  product: string | null;
+  tempC: number;
+  takenAt: Instant;
+}
+
+/** Returns the anomaly that reading opens, or null when it is within its limits. */
+export function getReadingAnomaly(
+  reading: Reading,
+  equipmentName: string | undefined,
+): AnomalyDraft | null {
+  if (evaluateTemperature(reading.tempC, reading) === 'ok') {
+    return null;
+  }
+  const title = `${reading.product ?? equipmentName ?? 'Relevé'} à ${formatTemperature(reading.tempC)}`;
+  return {
+    id: getAnomalyId('temperature', reading.id),
+    sourceType: 'temperature',
+    sourceId: reading.id,
+    equipmentId: reading.equipmentId,
+    title,
+    description: `${title} (limites${NBSP}: ${formatLimits(reading)})`,
+    openedAt: reading.takenAt,
+  };
+}
