@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { hash, verify } from 'argon2';
+import { EntityManager, QueryFailedError } from 'typeorm';
+import { ApiError } from '../common/api-error';
+import { EstablishmentsService } from '../establishments/establishments.service';
+import { TransactionsService } from '../sync/transactions.service';
+import { getActiveUser } from '../users/active-user';
+import { User, USER_EMAIL_CONSTRAINT } from '../users/entities/user.entity';
+import type { SignInDto, SignUpDto } from './dto/credentials.dto';
+import type { SessionDto } from './dto/session.dto';
+import { Credential } from './entities/credential.entity';
+import { TokensService } from './tokens.service';
+
+@Injectable()
+export class AuthService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly transactions: TransactionsService,
+    private readonly establishments: EstablishmentsService,
+    private readonly tokens: TokensService,
+  ) {}
+
+  async signUp(dto: SignUpDto): Promise<SessionDto> {
+    const passwordHash = await hash(dto.password);
+    try {
+      const user = await this.manager.transaction(manager =>
+        this.createAccount(manager, dto, passwordHash),
+      );
+      return await this.tokens.startSession(user);
+    } catch (error) {
+      if (
+        error instanceof QueryFailedError &&
+        error.driverError.constraint === USER_EMAIL_CONSTRAINT
+      ) {
+        throw new ApiError('EMAIL_ALREADY_USED', 'email already belongs to an account');
+      }
+      throw error;
+    }
+  }
+
+  async signIn({ email, password }: SignInDto): Promise<SessionDto> {
+    const user = await this.manager.findOneBy(User, { email });
+    const credential = user && (await this.manager.findOneBy(Credential, { userId: user.id }));
+    if (!credential || !(await verify(credential.passwordHash, password))) {
+      throw new ApiError('INVALID_CREDENTIALS', 'email and password match no account');
+    }
+    return this.tokens.startSession(await getActiveUser(this.manager, credential.userId));
+  }
+
+  private async createAccount(
+    manager: EntityManager,
+    dto: SignUpDto,
+    passwordHash: string,
+  ): Promise<User> {
+    const establishmentId = await this.resolveEstablishmentId(manager, dto);
+    return this.transactions.joinTransaction(manager, establishmentId, async transaction => {
+      const user: User = {
+        ...transaction.createRowMetadata(randomUUID()),
+        email: dto.email,
+        displayName: dto.displayName,
+        role: dto.inviteCode ? 'staff' : 'manager',
+        active: true,
+      };
+      await transaction.saveChanges(
+        { table: 'users', entity: User },
+        'create',
+        [{ before: undefined, after: user }],
+        user.id,
+      );
+      await manager.insert(Credential, { userId: user.id, passwordHash });
+      return user;
+    });
+  }
+
+  private resolveEstablishmentId(
+    manager: EntityManager,
+    { establishmentName, timezone, inviteCode }: SignUpDto,
+  ): Promise<string> {
+    if (inviteCode && !establishmentName) {
+      return this.establishments.getIdByInviteCode(manager, inviteCode);
+    }
+    if (establishmentName && !inviteCode) {
+      return this.establishments.createEstablishment(manager, establishmentName, timezone);
+    }
+    throw new ApiError(
+      'INVALID_INPUT',
+      'Exactly one of establishmentName and inviteCode is required',
+    );
+  }
+}

@@ -1,0 +1,44 @@
+import { HttpException, HttpStatus } from '@nestjs/common';
+
+const STATUS_BY_ERROR_CODE = {
+  INVALID_INPUT: HttpStatus.BAD_REQUEST,
+  UNKNOWN_REFERENCE: HttpStatus.BAD_REQUEST,
+  LIMITS_NOT_ORDERED: HttpStatus.BAD_REQUEST,
+  END_BEFORE_START: HttpStatus.BAD_REQUEST,
+  USE_BY_BEFORE_PRODUCTION: HttpStatus.BAD_REQUEST,
+  WRONG_EQUIPMENT_KIND: HttpStatus.BAD_REQUEST,
+  REASON_REQUIRED: HttpStatus.BAD_REQUEST,
+  WEEKDAY_REQUIRED: HttpStatus.BAD_REQUEST,
+  INVALID_PHOTO: HttpStatus.BAD_REQUEST,
+  UNKNOWN_INVITE_CODE: HttpStatus.BAD_REQUEST,
+  INVALID_RESET_CODE: HttpStatus.BAD_REQUEST,
+  UNAUTHORIZED: HttpStatus.UNAUTHORIZED,
+  INVALID_CREDENTIALS: HttpStatus.UNAUTHORIZED,
+  ACCOUNT_DEACTIVATED: HttpStatus.UNAUTHORIZED,
+  WRONG_PASSWORD: HttpStatus.FORBIDDEN,
+  MANAGER_REQUIRED: HttpStatus.FORBIDDEN,
+  NOT_AUTHOR: HttpStatus.FORBIDDEN,
+  EDIT_WINDOW_EXPIRED: HttpStatus.FORBIDDEN,
+  OPERATION_NOT_ALLOWED: HttpStatus.FORBIDDEN,
+  NOT_FOUND: HttpStatus.NOT_FOUND,
+  EMAIL_ALREADY_USED: HttpStatus.CONFLICT,
+  LAST_MANAGER: HttpStatus.CONFLICT,
+  CORRECTIVE_ACTION_REQUIRED: HttpStatus.CONFLICT,
+  PAYLOAD_TOO_LARGE: HttpStatus.PAYLOAD_TOO_LARGE,
+  PHOTO_TOO_LARGE: HttpStatus.PAYLOAD_TOO_LARGE,
+  TOO_MANY_REQUESTS: HttpStatus.TOO_MANY_REQUESTS,
+  INTERNAL_ERROR: HttpStatus.INTERNAL_SERVER_ERROR,
+  SERVICE_UNAVAILABLE: HttpStatus.SERVICE_UNAVAILABLE,
+};
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+/** A refusal with a stable errorCode. Inside POST /ops it rejects one operation, not the request. */
+export class ApiError extends HttpException {
+  constructor(
+    readonly errorCode: ErrorCode,
+    message: string,
+  ) {
+    super(message, STATUS_BY_ERROR_CODE[errorCode]);
+  }
+}

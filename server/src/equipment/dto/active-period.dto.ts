@@ -1,0 +1,4 @@
+export class ActivePeriodDto {
+  from!: string;
+  until!: string | null;
+}

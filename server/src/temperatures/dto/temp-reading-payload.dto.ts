@@ -1,0 +1,41 @@
+import { SERVICE_TYPES, type ReadingKind, type ServiceType } from '@domain/enums';
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
+import { IsIn, IsOptional } from 'class-validator';
+import { IsId, IsInstant, IsRequiredText, IsTemperature, IsText } from '../../common/validators';
+import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+
+export class TempReadingPayloadDto extends RowPayloadDto {
+  /** 'cooling' readings are derived from their cycle and never stored. */
+  @IsIn(['storage', 'service'])
+  kind!: ReadingKind;
+
+  @IsOptional()
+  @IsId()
+  equipmentId?: string | null;
+
+  @IsOptional()
+  @IsRequiredText(MAX_NAME_LENGTH)
+  product?: string | null;
+
+  @IsOptional()
+  @IsIn(SERVICE_TYPES)
+  serviceType?: ServiceType | null;
+
+  @IsTemperature()
+  tempC!: number;
+
+  @IsOptional()
+  @IsTemperature()
+  minC?: number | null;
+
+  @IsOptional()
+  @IsTemperature()
+  maxC?: number | null;
+
+  @IsInstant()
+  takenAt!: string;
+
+  @IsOptional()
+  @IsText(MAX_TEXT_LENGTH)
+  comment?: string | null;
+}

@@ -1,0 +1,5 @@
+import { dropDatabase, getDatabaseUrl } from '../dev/databases';
+
+export default function dropTestDatabase() {
+  return dropDatabase(getDatabaseUrl());
+}
