@@ -1,0 +1,39 @@
+import type { Device } from '../device/Device';
+import type { SessionClient } from '../services/api/SessionClient';
+import type { AppClock } from '../services/AppClock';
+import { startNotifications } from '../services/notifications/startNotifications';
+import { RecordWriter } from '../services/sync/RecordWriter';
+import { startSync, type SyncControl } from '../services/sync/startSync';
+import { SyncEngine } from '../services/sync/SyncEngine';
+import { loadUserContext, type UserContext } from './loadUserContext';
+
+export interface UserServices extends UserContext {
+  sync: SyncControl;
+  writer: RecordWriter;
+  stopServices(): void;
+}
+
+/** Opens the local data of api's user and starts the background work. It needs no network. */
+export async function startUserServices(
+  device: Device,
+  clock: AppClock,
+  api: SessionClient,
+): Promise<UserServices> {
+  const context = await loadUserContext(device, clock, api);
+  const stopNotifications = await startNotifications(context);
+  const sync = startSync(new SyncEngine(context), device, api, context.syncStore);
+  return {
+    ...context,
+    sync,
+    writer: new RecordWriter(
+      api.session.user.establishmentId,
+      context.queue,
+      clock,
+      sync.requestSync,
+    ),
+    stopServices() {
+      sync.stopSync();
+      stopNotifications();
+    },
+  };
+}

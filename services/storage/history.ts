@@ -1,0 +1,66 @@
+import sortBy from 'lodash/sortBy';
+import { addDaysToDate, type DateRange, type IsoDate } from '../../domain/businessDay';
+import type { HistoryTable } from '../../domain/tables';
+import type { Row } from '../api/types';
+import { getRowBusinessDate, getRowTime, mergeRows } from './rows';
+import type { RowStorage } from './RowStorage';
+
+const DAYS_PER_READ = 60;
+
+export interface HistoryPage<Table extends HistoryTable> {
+  rows: Row<Table>[];
+  /** The oldest storage day read, or null when no older day exists. */
+  oldestDay: IsoDate | null;
+}
+
+/** Reads every storage day that can hold a row of range. Pass the result to selectRowsInRange. */
+export function readStoredRange<Table extends HistoryTable>(
+  storage: RowStorage,
+  table: Table,
+  range: DateRange,
+): Promise<Row<Table>[]> {
+  const firstDay = addDaysToDate(range.from, -1);
+  const lastDay = addDaysToDate(range.to, 1);
+  return storage.readDays(
+    table,
+    storage.listDays(table).filter(day => day >= firstDay && day <= lastDay),
+  );
+}
+
+/** Lays liveRows over storedRows and returns the rows of range, oldest first, deleted ones included. */
+export function selectRowsInRange<Table extends HistoryTable>(
+  table: Table,
+  storedRows: Row<Table>[],
+  liveRows: Row<Table>[],
+  range: DateRange,
+  timeZone: string,
+): Row<Table>[] {
+  const rows = mergeRows(storedRows, liveRows).filter(row => {
+    const date = getRowBusinessDate(table, row, timeZone);
+    return date >= range.from && date <= range.to;
+  });
+  return sortBy(rows, row => getRowTime(table, row));
+}
+
+/** Reads backwards from beforeDay (exclusive) until minRowCount rows match or the history ends. */
+export async function readHistoryPage<Table extends HistoryTable>(
+  storage: RowStorage,
+  table: Table,
+  query: {
+    beforeDay: IsoDate | null;
+    minRowCount: number;
+    isMatch: (row: Row<Table>) => boolean;
+    signal?: AbortSignal;
+  },
+): Promise<HistoryPage<Table>> {
+  const { beforeDay, minRowCount, isMatch, signal } = query;
+  const unreadDays = storage.listDays(table).filter(day => beforeDay === null || day < beforeDay);
+  const rows: Row<Table>[] = [];
+  let oldestDay = beforeDay;
+  while (unreadDays.length > 0 && rows.length < minRowCount && !signal?.aborted) {
+    const days = unreadDays.splice(-DAYS_PER_READ);
+    oldestDay = days[0] ?? null;
+    rows.push(...(await storage.readDays(table, days)).filter(isMatch));
+  }
+  return { rows, oldestDay: unreadDays.length > 0 ? oldestDay : null };
+}
