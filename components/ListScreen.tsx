@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import ScreenFrame, {
+  getColumnClass,
+  renderRefreshControl,
+  useContentBottomPadding,
+  type PullToRefresh,
+  type ScreenFrameProps,
+} from './ScreenFrame';
+import SectionHeader from './SectionHeader';
+
+interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+  /** Consecutive items with the same title share one card under that title. */
+  getSectionTitle?: (item: Item) => string;
+  /** Replaces the default SectionHeader. */
+  renderSectionHeader?: (title: string) => ReactNode;
+  /** Shown when items is empty. */
+  placeholder?: ReactNode;
+  onEndReached?: () => void;
+  refresh?: PullToRefresh;
+  /** Scrolls with the list, above the first item. */
+  children?: ReactNode;
+}
+
+/** A screen with a virtualized list whose rows are drawn as cards. */
+export default function ListScreen<Item>({
+  items,
+  getKey,
+  renderRow,
+  getSectionTitle,
+  renderSectionHeader,
+  placeholder,
+  onEndReached,
+  refresh,
+  children,
+  ...frameProps
+}: ListScreenProps<Item>) {
+  const paddingBottom = useContentBottomPadding(Boolean(frameProps.footer));
+  const columnClass = getColumnClass(frameProps.isWide);
+
+  function isSameSection(item: Item, neighbour: Item | undefined): boolean {
+    return neighbour !== undefined && getSectionTitle?.(item) === getSectionTitle?.(neighbour);
+  }
+
+  function renderItem({ item, index }: { item: Item; index: number }) {
+    const isFirst = !isSameSection(item, items[index - 1]);
+    const isLast = !isSameSection(item, items[index + 1]);
+    const title = isFirst ? getSectionTitle?.(item) : undefined;
+    return (
+      <View className={clsx(columnClass, 'gap-3', isLast && 'pb-3')}>
+        {title !== undefined && (renderSectionHeader?.(title) ?? <SectionHeader title={title} />)}
+        <View
+          className={clsx(
+            'bg-surface px-4',
+            isFirst && 'rounded-t-card',
+            isLast && 'rounded-b-card',
+          )}
+        >
+          <View className={isFirst ? undefined : 'border-t border-border'}>{renderRow(item)}</View>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <ScreenFrame {...frameProps}>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <View className={clsx(columnClass, 'gap-3 pt-1', Boolean(children) && 'pb-3')}>
+            {children}
+          </View>
+        }
+        ListEmptyComponent={<View className={columnClass}>{placeholder}</View>}
+        contentContainerStyle={{ paddingBottom }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={onEndReached}
+        refreshControl={renderRefreshControl(refresh)}
+      />
+    </ScreenFrame>
+  );
+}
