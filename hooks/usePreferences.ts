@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useUserServices } from './useServices';
+
+export function usePreferences() {
+  return useStore(useUserServices().preferencesStore);
+}

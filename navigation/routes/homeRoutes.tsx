@@ -1,0 +1,6 @@
+export type HomeParamList = {
+  Summary: undefined;
+  NotificationSettings: undefined;
+};
+
+export const homeRoutes = <></>;

@@ -1,0 +1,6 @@
+export type ReportParamList = {
+  Reports: undefined;
+  InspectionFile: undefined;
+};
+
+export const reportRoutes = <></>;

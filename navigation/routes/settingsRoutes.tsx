@@ -1,0 +1,8 @@
+export type SettingsParamList = {
+  Settings: undefined;
+  CalendarSettings: undefined;
+  Team: undefined;
+  SyncQueue: undefined;
+};
+
+export const settingsRoutes = <></>;

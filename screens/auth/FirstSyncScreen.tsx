@@ -1,0 +1,52 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { ActivityIndicator } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import { formatCount } from '../../domain/frenchFormat';
+import { useAppServices } from '../../hooks/useServices';
+import { usePullToRefresh, useSyncState } from '../../hooks/useSyncStatus';
+import { colors } from '../../theme/tokens';
+import { getErrorMessage } from '../../utils/errorMessages';
+
+export default function FirstSyncScreen() {
+  const { session } = useAppServices();
+  const { isRefreshing, onRefresh } = usePullToRefresh();
+  const pulledRowCount = useSyncState(state => state.pulledRowCount);
+  const lastError = useSyncState(state => state.lastError);
+
+  return (
+    <Screen>
+      {lastError ? (
+        <EmptyState
+          icon={CloudOff}
+          tone="warning"
+          title="Téléchargement interrompu"
+          message={`${getErrorMessage(lastError)} Le téléchargement reprendra là où il s’est arrêté.`}
+        >
+          <Button label="Reprendre" isLoading={isRefreshing} onPress={onRefresh} />
+          <Button label="Se déconnecter" variant="text" onPress={() => session.signOut()} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon={CloudDownload}
+          title="Préparation de vos registres"
+          message="Tout l’historique est copié sur ce téléphone pour rester consultable sans réseau."
+        >
+          <ActivityIndicator
+            aria-label="Téléchargement en cours"
+            size="large"
+            color={colors.primary}
+          />
+          {pulledRowCount > 0 && (
+            <AppText variant="strong" color="primary" className="text-center">
+              {formatCount(pulledRowCount, 'saisie reçue', 'saisies reçues')}
+            </AppText>
+          )}
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import FormEmailField from '../../components/form/FormEmailField';
+import FormPasswordField from '../../components/form/FormPasswordField';
+import FormTextField from '../../components/form/FormTextField';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import { normalizeCode } from '../../domain/credentials';
+import { INVITE_CODE_LENGTH } from '../../domain/limits';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useAppServices } from '../../hooks/useServices';
+
+const MODE_CHOICES = [
+  { value: false, label: 'Créer ma cuisine' },
+  { value: true, label: 'J’ai un code' },
+];
+
+function getInviteCodeError(text: string): string | null {
+  return normalizeCode(text).length === INVITE_CODE_LENGTH
+    ? null
+    : `Le code comporte ${INVITE_CODE_LENGTH} caractères.`;
+}
+
+export default function SignUpScreen() {
+  const { session } = useAppServices();
+  const [isJoining, setIsJoining] = useState(false);
+  const form = useForm({
+    defaultValues: {
+      establishmentName: '',
+      inviteCode: '',
+      displayName: '',
+      email: '',
+      password: '',
+    },
+  });
+  const { control, setFocus } = form;
+  const submission = useFormSubmit(form, ({ establishmentName, inviteCode, ...account }) =>
+    session.signUp(isJoining ? { ...account, inviteCode } : { ...account, establishmentName }),
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Créer un compte"
+          subtitle={isJoining ? 'Vous rejoignez une équipe' : 'Vous serez responsable'}
+        />
+      }
+      footer={
+        <SubmitButton
+          label={isJoining ? 'Rejoindre l’équipe' : 'Créer l’établissement'}
+          submission={submission}
+        />
+      }
+    >
+      <SegmentedControl
+        label="Type de compte"
+        choices={MODE_CHOICES}
+        value={isJoining}
+        onChange={setIsJoining}
+      />
+      {isJoining ? (
+        <FormTextField
+          key="inviteCode"
+          control={control}
+          name="inviteCode"
+          label="Code d’invitation"
+          hint="Votre responsable le trouve dans Réglages, puis Équipe."
+          requiredMessage="Saisissez le code d’invitation."
+          getError={getInviteCodeError}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('displayName')}
+        />
+      ) : (
+        <FormTextField
+          key="establishmentName"
+          control={control}
+          name="establishmentName"
+          label="Nom de l’établissement"
+          requiredMessage="Saisissez le nom de l’établissement."
+          autoCapitalize="words"
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('displayName')}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Votre nom"
+        hint="Il figure sur chacune de vos saisies."
+        requiredMessage="Saisissez votre nom."
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <FormEmailField
+        control={control}
+        name="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormPasswordField
+        control={control}
+        name="password"
+        label="Mot de passe"
+        isNewPassword
+        enterKeyHint="done"
+        onSubmitEditing={submission.submitForm}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { TEST_PASSWORD } from '../../dev/testLogins';
+import { fillField, pressButton, selectRadio } from '../../test-utils/interactions';
+import { renderApp } from '../../test-utils/renderApp';
+
+async function submitSignIn(email: string, password: string) {
+  await fillField('Adresse e-mail', email);
+  await fillField('Mot de passe', password);
+  await pressButton('Se connecter');
+}
+
+async function submitJoinForm({ inviteCode = 'K7M2QX', email = 'lea@example.com' }) {
+  await pressButton('Créer un compte');
+  await selectRadio('J’ai un code');
+  await fillField('Code d’invitation', inviteCode);
+  await fillField('Votre nom', 'Léa');
+  await fillField('Adresse e-mail', email);
+  await fillField('Mot de passe', TEST_PASSWORD);
+  await pressButton('Rejoindre l’équipe');
+}
+
+describe('sign-in', () => {
+  it('opens Home whatever the case and spacing of the e-mail address', async () => {
+    await renderApp({ role: null });
+
+    await submitSignIn(' Yanis@Impec.test ', TEST_PASSWORD);
+
+    expect(screen.getByRole('tab', { name: 'Accueil' })).toBeSelected();
+  });
+
+  it('names a wrong password and keeps the input', async () => {
+    await renderApp({ role: null });
+
+    await submitSignIn('yanis@impec.test', 'wrong-password');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Adresse e-mail ou mot de passe incorrect.',
+    );
+    expect(screen.getByLabelText('Adresse e-mail')).toHaveDisplayValue('yanis@impec.test');
+  });
+
+  it('names an unreachable server', async () => {
+    const app = await renderApp({ role: null });
+    await app.setOnline(false);
+
+    await submitSignIn('yanis@impec.test', TEST_PASSWORD);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/serveur est injoignable/);
+  });
+});
+
+describe('sign-up', () => {
+  it('joins as staff with an invite code typed in lower case', async () => {
+    const { server } = await renderApp({ role: null });
+
+    await submitJoinForm({ inviteCode: ' k7m2qx ' });
+
+    expect(server.rows.users.at(-1)).toMatchObject({ displayName: 'Léa', role: 'staff' });
+    expect(screen.getByRole('tab', { name: 'Accueil' })).toBeSelected();
+  });
+
+  it('names an unknown invite code', async () => {
+    await renderApp({ role: null });
+
+    await submitJoinForm({ inviteCode: 'ZZZZZZ' });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/code d’invitation est inconnu/);
+  });
+
+  it('names an e-mail address that is already used', async () => {
+    await renderApp({ role: null });
+
+    await submitJoinForm({ email: 'yanis@impec.test' });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Un compte existe déjà/);
+  });
+
+  it('keeps the form open when the user declines to discard the input', async () => {
+    const { device } = await renderApp({ role: null });
+    await pressButton('Créer un compte');
+    await fillField('Votre nom', 'Léa');
+    device.confirmationAnswer = false;
+
+    await pressButton('Retour');
+
+    expect(screen.getByLabelText('Votre nom')).toHaveDisplayValue('Léa');
+  });
+});

@@ -1,0 +1,67 @@
+import upperFirst from 'lodash/upperFirst';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import type { AuditAction } from '../../domain/enums';
+import { useNameTables } from '../../hooks/useAuditEvents';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useNow } from '../../hooks/useNow';
+import { useUserNames } from '../../hooks/useUsers';
+import type { AuditEvent } from '../../services/selectors/audit';
+import { formatRelativeTime } from '../../utils/dateLabels';
+import { listFieldChanges } from '../../utils/recordFields';
+import { formatRecordTitle } from '../../utils/recordTitles';
+
+const ACTION_LABELS: Record<AuditAction, string> = {
+  create: 'Création',
+  transition: 'Mise à jour',
+  edit: 'Modification',
+  delete: 'Suppression',
+  withdraw: 'Annulation',
+};
+
+interface AuditEventRowProps {
+  event: AuditEvent;
+  hasRecordTitle?: boolean;
+}
+
+export default function AuditEventRow({ event, hasRecordTitle }: AuditEventRowProps) {
+  const tables = useNameTables();
+  const getUserName = useUserNames();
+  const time = formatRelativeTime(event.at, useNow(), useTimeZone());
+  return (
+    <View className="gap-1.5 py-3.5">
+      <View>
+        {hasRecordTitle && (
+          <AppText variant="label" color="primary" numberOfLines={2}>
+            {formatRecordTitle(event.recordType, event.after, tables)}
+          </AppText>
+        )}
+        <AppText variant="strong">{`${ACTION_LABELS[event.action]} par ${getUserName(event.userId)}`}</AppText>
+        <AppText variant="caption" color="muted">
+          {[upperFirst(time), event.reason].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      {listFieldChanges(event.recordType, event.before ?? {}, event.after, tables).map(
+        ({ label, before, after }) => (
+          <AppText key={label} color="muted">
+            {event.isSuperseded ? `${label} : ${after} (non retenu), ` : `${label} : ${before} → `}
+            <AppText variant="strong">
+              {event.isSuperseded ? `${before} (conservé)` : after}
+            </AppText>
+          </AppText>
+        ),
+      )}
+      {event.isSuperseded && (
+        <Badge
+          tone="warning"
+          label="Conflit : l’autre version est conservée"
+          className="self-start"
+        />
+      )}
+      {event.receivedAt === null && (
+        <Badge tone="info" label="En attente d’envoi" className="self-start" />
+      )}
+    </View>
+  );
+}
