@@ -1,0 +1,66 @@
+@font-face {
+  font-family: 'Fraunces-Bold';
+  src: url('../assets/fonts/Fraunces-Bold.ttf');
+}
+@font-face {
+  font-family: 'PlusJakartaSans-Regular';
+  src: url('../assets/fonts/PlusJakartaSans-Regular.ttf');
+}
+@font-face {
+  font-family: 'PlusJakartaSans-Medium';
+  src: url('../assets/fonts/PlusJakartaSans-Medium.ttf');
+}
+@font-face {
+  font-family: 'PlusJakartaSans-SemiBold';
+  src: url('../assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'PlusJakartaSans-Bold';
+  src: url('../assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+  background: theme('colors.background');
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}
+* {
+  scrollbar-width: none;
+}
+
+dialog {
+  width: 300px;
+  margin: auto;
+  padding: 20px 20px 8px;
+  border-radius: 20px;
+  font: 15px/1.4 PlusJakartaSans-Regular;
+}
+dialog::backdrop {
+  background: rgb(0 0 0 / 40%);
+}
+dialog h2 {
+  margin-bottom: 8px;
+  font: 17px PlusJakartaSans-Bold;
+}
+dialog input {
+  width: 100%;
+  padding: 12px 0;
+}
+dialog footer {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  column-gap: 20px;
+  margin-top: 8px;
+}
+dialog footer button {
+  min-height: 48px;
+  font-family: PlusJakartaSans-Bold;
+  color: theme('colors.primary');
+}

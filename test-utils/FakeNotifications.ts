@@ -1,0 +1,5 @@
+import type { Notifications } from '../device/notifications';
+
+export class FakeNotifications implements Notifications {
+  async displayNotification() {}
+}
