@@ -1,5 +1,10 @@
 import { TZDateMini } from '@date-fns/tz';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  minutesInDay,
+  minutesInHour,
+} from 'date-fns/constants';
 
 /** An instant in `Date.toISOString()` form. Instants compare correctly as strings. */
 export type Instant = string;
@@ -49,6 +54,12 @@ export function addMinutesToInstant(instant: Instant, minuteCount: number): Inst
 /** Returns the whole minutes from start to end, truncated toward zero. */
 export function getElapsedMinutes(start: Instant, end: Instant): number {
   return Math.trunc((Date.parse(end) - Date.parse(start)) / millisecondsInMinute);
+}
+
+/** Returns the minutes since the midnight that starts the business date: `00:30` follows `23:00`. */
+export function getBusinessMinute(time: WallTime): number {
+  const minute = Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
+  return time < BUSINESS_DAY_START ? minute + minutesInDay : minute;
 }
 
 // A time zone conversion calls Intl several times, which dominates list rendering on Hermes.

@@ -1,3 +1,6 @@
+import SettingsScreen from '../../screens/settings/SettingsScreen';
+import { Stack } from '../Stack';
+
 export type SettingsParamList = {
   Settings: undefined;
   CalendarSettings: undefined;
@@ -5,4 +8,8 @@ export type SettingsParamList = {
   SyncQueue: undefined;
 };
 
-export const settingsRoutes = <></>;
+export const settingsRoutes = (
+  <>
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+  </>
+);

@@ -4,6 +4,7 @@ import { hash, verify } from 'argon2';
 import { EntityManager, QueryFailedError } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { EstablishmentsService } from '../establishments/establishments.service';
+import { InviteCodesService } from '../establishments/invite-codes.service';
 import { TransactionsService } from '../sync/transactions.service';
 import { getActiveUser } from '../users/active-user';
 import { User, USER_EMAIL_CONSTRAINT } from '../users/entities/user.entity';
@@ -18,6 +19,7 @@ export class AuthService {
     private readonly manager: EntityManager,
     private readonly transactions: TransactionsService,
     private readonly establishments: EstablishmentsService,
+    private readonly inviteCodes: InviteCodesService,
     private readonly tokens: TokensService,
   ) {}
 
@@ -78,7 +80,7 @@ export class AuthService {
     { establishmentName, timezone, inviteCode }: SignUpDto,
   ): Promise<string> {
     if (inviteCode && !establishmentName) {
-      return this.establishments.getIdByInviteCode(manager, inviteCode);
+      return this.inviteCodes.getEstablishmentId(manager, inviteCode);
     }
     if (establishmentName && !inviteCode) {
       return this.establishments.createEstablishment(manager, establishmentName, timezone);

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { CalendarsService } from './calendars.service';
+import { ClosuresService } from './closures.service';
 
-@Module({})
+@Module({ providers: [CalendarsService, ClosuresService] })
 export class CalendarsModule {}

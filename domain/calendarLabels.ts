@@ -1,0 +1,42 @@
+import { WEEKDAYS } from './businessDay';
+import type { Calendar } from './calendar';
+
+const WEEKDAY_NAMES = ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'];
+const MIN_RANGE_DAY_COUNT = 3;
+
+function getWeekdayName(weekday: number): string | undefined {
+  return WEEKDAY_NAMES[(weekday - 1) % WEEKDAYS.length];
+}
+
+/** Joins items as a French enumeration: `a, b et c`. */
+function joinWithAnd(items: string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} et ${items.at(-1)}`;
+}
+
+/** A range of consecutive days can continue past Sunday: `Du jeudi au lundi`. */
+function formatWeekdays(weekdays: number[]): string {
+  if (weekdays.length === WEEKDAYS.length) {
+    return 'Tous les jours';
+  }
+  const [firstDay, ...otherRangeStarts] = weekdays.filter(
+    weekday => !weekdays.includes(weekday - 1 || WEEKDAYS.length),
+  );
+  if (firstDay && otherRangeStarts.length === 0 && weekdays.length >= MIN_RANGE_DAY_COUNT) {
+    return `Du ${getWeekdayName(firstDay)} au ${getWeekdayName(firstDay + weekdays.length - 1)}`;
+  }
+  return `Les ${joinWithAnd(weekdays.map(weekday => `${getWeekdayName(weekday)}s`))}`;
+}
+
+/** Formats the open days and the meal services in use: `Du mardi au dimanche, midi et soir`. */
+export function formatCalendarSummary(calendar: Pick<Calendar, 'mealServices'>): string {
+  const mealServices = calendar.mealServices.filter(({ weekdays }) => weekdays.length > 0);
+  const openWeekdays = WEEKDAYS.filter(weekday =>
+    mealServices.some(({ weekdays }) => weekdays.includes(weekday)),
+  );
+  if (openWeekdays.length === 0) {
+    return 'Aucun jour d’ouverture';
+  }
+  const summary = `${formatWeekdays(openWeekdays)}, ${joinWithAnd(mealServices.map(({ name }) => name))}`;
+  const isUniform = mealServices.every(({ weekdays }) => weekdays.length === openWeekdays.length);
+  return isUniform ? summary : `${summary} selon le jour`;
+}

@@ -1,0 +1,3 @@
+export class InviteCodeDto {
+  inviteCode!: string;
+}
