@@ -64,3 +64,31 @@ dialog footer button {
   font-family: PlusJakartaSans-Bold;
   color: theme('colors.primary');
 }
+
+#notifications {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  display: grid;
+  gap: 8px;
+  max-width: 420px;
+  margin: auto;
+}
+#notifications button {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  align-items: center;
+  gap: 12px;
+  width: 100%;
+  padding: 14px;
+  border-radius: 22px;
+  background: theme('colors.surface');
+  box-shadow: 0 8px 32px rgb(0 0 0 / 24%);
+  color: theme('colors.ink');
+  font: 13px/1.4 PlusJakartaSans-Regular;
+  text-align: left;
+}
+#notifications strong {
+  display: block;
+  font: 15px/1.4 PlusJakartaSans-Bold;
+}

@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useCommand } from './useCommand';
+import { useDevice } from './useServices';
+
+/** Reads the phone's permissions, again on each foreground. Both are undefined while they load. */
+export function useNotificationPermissions() {
+  const { notifications, lifecycle } = useDevice();
+  const { data, refetch } = useQuery({
+    queryKey: ['notificationPermissions'],
+    queryFn: async () => ({
+      permission: await notifications.getPermission(),
+      hasExactAlarms: await notifications.canScheduleExactAlarms(),
+    }),
+    staleTime: 0,
+  });
+  const request = useCommand(async () => {
+    await notifications.requestPermission();
+    await refetch();
+  });
+
+  useEffect(() => lifecycle.addForegroundListener(refetch), [lifecycle, refetch]);
+
+  return { permission: data?.permission, hasExactAlarms: data?.hasExactAlarms, request };
+}
