@@ -6,6 +6,9 @@ import { colors, layout, radii } from '../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
+/** The value of CloseRequestType.BACK_PRESS, an enum that the library does not export. */
+const BACK_PRESS_REQUEST = 1;
+
 interface SheetProps {
   title: string;
   subtitle?: string;
@@ -40,7 +43,11 @@ export default function Sheet({
     }
   }
 
-  function handleCloseGesture(): boolean {
+  function handleCloseRequest(requestType: number): boolean {
+    // The navigator handles a route's back press: ActionSheet's own listener outlives an unmount.
+    if (isRoute && requestType === BACK_PRESS_REQUEST) {
+      return false;
+    }
     if (confirmClose) {
       requestClose();
     }
@@ -54,7 +61,7 @@ export default function Sheet({
       gestureEnabled
       isModal={!isRoute}
       onClose={() => onClose()}
-      onRequestClose={handleCloseGesture}
+      onRequestClose={handleCloseRequest}
       overlayColor={colors.ink}
       defaultOverlayOpacity={0.45}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}

@@ -1,4 +1,6 @@
 import type { AnomalyDraft } from '../../domain/anomaly';
+import { getCoolingAnomaly } from '../../domain/coolingAnomaly';
+import { getOilAnomaly } from '../../domain/oilAnomaly';
 import { getReadingAnomaly } from '../../domain/readingAnomaly';
 import type { TableName } from '../../domain/tables';
 import type { Row, RowLists } from '../api/types';
@@ -7,12 +9,15 @@ type DraftBuilders = {
   [Table in TableName]?: (row: Row<Table>, rows: RowLists) => AnomalyDraft | null;
 };
 
+function getEquipmentName(rows: RowLists, equipmentId: string | null): string | undefined {
+  return rows.equipment.find(equipment => equipment.id === equipmentId)?.name;
+}
+
 const DRAFT_BUILDERS: DraftBuilders = {
   tempReadings: (reading, rows) =>
-    getReadingAnomaly(
-      reading,
-      rows.equipment.find(equipment => equipment.id === reading.equipmentId)?.name,
-    ),
+    getReadingAnomaly(reading, getEquipmentName(rows, reading.equipmentId)),
+  coolingCycles: cycle => (cycle.endAt === null ? null : getCoolingAnomaly(cycle, cycle.endAt)),
+  oilLogs: (log, rows) => getOilAnomaly(log, getEquipmentName(rows, log.fryerId)),
 };
 
 /** Returns the anomaly that the server opens when it receives row, or null. */

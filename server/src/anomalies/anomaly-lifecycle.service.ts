@@ -1,12 +1,13 @@
 import type { AnomalyDraft } from '@domain/anomaly';
+import { OPEN_ANOMALY_STATE, reopenAnomaly } from '@domain/anomalyState';
 import { Injectable } from '@nestjs/common';
+import { AnomalyEmailsService } from '../notifications/anomaly-emails.service';
 import type { RowChange } from '../sync/table-handler';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { Anomaly } from './entities/anomaly.entity';
 import { CorrectiveAction } from './entities/corrective-action.entity';
 
 const ANOMALIES = { table: 'anomalies', entity: Anomaly } as const;
-const OPEN_STATE = { status: 'open', closedAt: null, closedBy: null } as const;
 
 /** userId is the author of the source record, or null when a deadline opens the anomaly. */
 export type AuthoredDraft = AnomalyDraft & { userId: string | null };
@@ -14,6 +15,8 @@ export type AuthoredDraft = AnomalyDraft & { userId: string | null };
 /** The anomaly changes that the server makes on behalf of the source features. */
 @Injectable()
 export class AnomalyLifecycleService {
+  constructor(private readonly emails: AnomalyEmailsService) {}
+
   /** Opens or reopens the anomaly of each source row that became non-compliant. */
   async openForChanges<Row extends { userId: string | null }>(
     transaction: WriteTransaction,
@@ -29,20 +32,14 @@ export class AnomalyLifecycleService {
     const reopenings = drafts.flatMap(draft => {
       const before = existingById.get(draft.id);
       return before && before.status !== 'open'
-        ? [
-            {
-              before,
-              after: {
-                ...before,
-                ...OPEN_STATE,
-                title: draft.title,
-                description: draft.description,
-              },
-            },
-          ]
+        ? { before, after: reopenAnomaly(before, draft) }
         : [];
     });
     await transaction.saveChanges(ANOMALIES, 'transition', reopenings);
+    await this.emails.enqueueEmails(
+      transaction,
+      reopenings.map(reopening => reopening.after.id),
+    );
   }
 
   /** Creates the anomalies that do not exist yet, and returns the ones that already did. */
@@ -58,29 +55,39 @@ export class AnomalyLifecycleService {
       .filter(draft => !existingById.has(draft.id))
       .map(draft => ({
         before: undefined,
-        after: { ...transaction.createRowMetadata(draft.id), ...draft, ...OPEN_STATE },
+        after: { ...transaction.createRowMetadata(draft.id), ...draft, ...OPEN_ANOMALY_STATE },
       }));
     await transaction.saveChanges(ANOMALIES, 'create', creations);
+    await this.emails.enqueueEmails(
+      transaction,
+      creations.map(creation => creation.after.id),
+    );
     return existingById;
   }
 
   /** Withdraws the open anomalies among anomalyIds that have no corrective action, and returns them. */
   async withdrawAnomalies(transaction: WriteTransaction, anomalyIds: string[]): Promise<Anomaly[]> {
-    const openAnomalies = [...(await transaction.findRows(Anomaly, anomalyIds)).values()].filter(
-      anomaly => anomaly.status === 'open',
-    );
-    const idsWithAction = await this.findIdsWithAction(
-      transaction,
-      openAnomalies.map(anomaly => anomaly.id),
-    );
-    const changes = openAnomalies
-      .filter(anomaly => !idsWithAction.has(anomaly.id))
+    const anomalies = await this.findAnomaliesWithoutAction(transaction, anomalyIds);
+    const changes = anomalies
+      .filter(anomaly => anomaly.status === 'open')
       .map((before): RowChange<Anomaly> => ({
         before,
         after: { ...before, status: 'withdrawn', closedAt: transaction.now },
       }));
     await transaction.saveChanges(ANOMALIES, 'withdraw', changes);
     return changes.map(change => change.after);
+  }
+
+  /** Reopens the closed anomalies among anomalyIds that have no corrective action left. */
+  async reopenAnomaliesWithoutAction(
+    transaction: WriteTransaction,
+    anomalyIds: string[],
+  ): Promise<void> {
+    const anomalies = await this.findAnomaliesWithoutAction(transaction, anomalyIds);
+    const changes = anomalies
+      .filter(anomaly => anomaly.status === 'closed')
+      .map(before => ({ before, after: reopenAnomaly(before) }));
+    await transaction.saveChanges(ANOMALIES, 'transition', changes);
   }
 
   async findIdsWithAction(
@@ -95,5 +102,14 @@ export class AnomalyLifecycleService {
       .andWhere('row.anomalyId = ANY(:anomalyIds) AND row.deletedAt IS NULL', { anomalyIds })
       .getMany();
     return new Set(actions.map(action => action.anomalyId));
+  }
+
+  private async findAnomaliesWithoutAction(
+    transaction: WriteTransaction,
+    anomalyIds: string[],
+  ): Promise<Anomaly[]> {
+    const anomaliesById = await transaction.findRows(Anomaly, anomalyIds);
+    const idsWithAction = await this.findIdsWithAction(transaction, [...anomaliesById.keys()]);
+    return [...anomaliesById.values()].filter(anomaly => !idsWithAction.has(anomaly.id));
   }
 }

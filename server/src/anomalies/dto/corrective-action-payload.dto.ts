@@ -1,0 +1,28 @@
+import { CORRECTIVE_ACTION_TYPES, type CorrectiveActionType } from '@domain/enums';
+import { MAX_TEXT_LENGTH } from '@domain/limits';
+import { IsIn, IsOptional } from 'class-validator';
+import { IsId, IsInstant, IsRequiredText } from '../../common/validators';
+import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+
+export class CorrectiveActionPayloadDto extends RowPayloadDto {
+  @IsId()
+  anomalyId!: string;
+
+  @IsIn(CORRECTIVE_ACTION_TYPES)
+  type!: CorrectiveActionType;
+
+  @IsRequiredText(MAX_TEXT_LENGTH)
+  description!: string;
+
+  @IsOptional()
+  @IsId()
+  photoKey?: string | null;
+
+  @IsInstant()
+  at!: string;
+
+  /** null, without editReason, marks a creation, which another phone may have made first. */
+  @IsOptional()
+  @IsInstant()
+  editedAt?: string | null;
+}
