@@ -13,11 +13,13 @@ export interface SyncState {
   isHistoryComplete: boolean;
   /** Rows received by the pull in progress. */
   pulledRowCount: number;
+  /** Changes when the server's database is restored from a backup; null until the first restore. */
+  restoreId: string | null;
 }
 
 export type SyncStore = StoreApi<SyncState>;
 
-export function createSyncStore({ lastSyncAt, hasMore }: PullState): SyncStore {
+export function createSyncStore({ lastSyncAt, hasMore, restoreId }: PullState): SyncStore {
   return createStore<SyncState>(() => ({
     isOnline: true,
     attemptCount: 0,
@@ -25,5 +27,6 @@ export function createSyncStore({ lastSyncAt, hasMore }: PullState): SyncStore {
     lastSyncAt,
     isHistoryComplete: !hasMore,
     pulledRowCount: 0,
+    restoreId,
   }));
 }

@@ -56,6 +56,12 @@ export const syncRoutes: Routes = {
     const changes = mapValues({ ...server.rows, establishments }, rows =>
       rows.filter(row => row.revision > Number(query.since)),
     );
-    return { changes, cursor: server.lastRevision, hasMore: false, serverTime: server.getNow() };
+    return {
+      changes,
+      cursor: server.lastRevision,
+      hasMore: false,
+      serverTime: server.getNow(),
+      restoreId: null,
+    };
   },
 };

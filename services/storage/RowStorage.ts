@@ -18,6 +18,7 @@ export interface PullState {
   /** serverTime of the last pull that reached the end; null until the first sync completes. */
   lastSyncAt: Instant | null;
   hasMore: boolean;
+  restoreId: string | null;
   /** The storage day of each open anomaly, by id. */
   openAnomalyDays: Record<string, IsoDate>;
 }
@@ -79,7 +80,13 @@ function updateOpenAnomalyDays(
 
 /** The phone's copy of the server's rows: one key per configuration table, one per history table and day. */
 export class RowStorage {
-  pullState: PullState = { cursor: 0, lastSyncAt: null, hasMore: true, openAnomalyDays: {} };
+  pullState: PullState = {
+    cursor: 0,
+    lastSyncAt: null,
+    hasMore: true,
+    restoreId: null,
+    openAnomalyDays: {},
+  };
   private dayIndexes = new Map<string, IsoDate[]>();
 
   constructor(private readonly storage: JsonStorage) {}
@@ -122,6 +129,7 @@ export class RowStorage {
     const pullState: PullState = {
       cursor: page.cursor,
       hasMore: page.hasMore,
+      restoreId: page.restoreId,
       lastSyncAt: page.hasMore ? this.pullState.lastSyncAt : page.serverTime,
       openAnomalyDays: updateOpenAnomalyDays(
         this.pullState.openAnomalyDays,

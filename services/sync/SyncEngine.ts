@@ -124,6 +124,7 @@ export class SyncEngine {
     }
     syncStore.setState(({ pulledRowCount }) => ({
       lastSyncAt: rowStorage.pullState.lastSyncAt,
+      restoreId: page.restoreId,
       isHistoryComplete: !page.hasMore,
       pulledRowCount: page.hasMore ? pulledRowCount + Object.values(page.changes).flat().length : 0,
     }));

@@ -9,5 +9,8 @@ export function getDataSourceOptions(databaseUrl: string): DataSourceOptions {
     migrations: [join(__dirname, '../migrations/*.{ts,js}')],
     migrationsRun: true,
     synchronize: false,
+    // Selects gen_random_uuid(), which is built into PostgreSQL.
+    uuidExtension: 'pgcrypto',
+    installExtensions: false,
   };
 }

@@ -5,6 +5,7 @@ import { DataSource, IsNull, LessThan, Or, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
 import { User } from '../users/entities/user.entity';
 import { ChangesDto, type PullResponseDto } from './dto/pull.dto';
+import { Restore } from './entities/restore.entity';
 import { createScopedQuery, getScopeColumn } from './scoped-query';
 import { SYNCED_ENTITIES } from './synced-entities';
 
@@ -76,10 +77,12 @@ export class ChangesService {
     }
 
     const rowCount = extents.reduce((sum, extent) => sum + extent.rowCount, 0);
+    const [lastRestore] = await manager.find(Restore, { order: { restoredAt: 'DESC' }, take: 1 });
     return {
       changes: Object.assign(new ChangesDto(), rowsByTable),
       cursor,
       hasMore: rowCount === PAGE_ROW_COUNT,
+      restoreId: lastRestore?.id ?? null,
     };
   }
 

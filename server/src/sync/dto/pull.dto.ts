@@ -49,4 +49,6 @@ export class PullResponseDto {
   cursor!: number;
   hasMore!: boolean;
   serverTime!: string;
+  /** Changes each time the database is restored from a backup; null until the first restore. */
+  restoreId!: string | null;
 }
