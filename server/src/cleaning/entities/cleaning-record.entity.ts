@@ -1,5 +1,5 @@
 import { CLEANING_STATUSES, type CleaningStatus } from '@domain/enums';
-import { Column, Entity } from 'typeorm';
+import { Column, Entity, Index } from 'typeorm';
 import { InstantColumn } from '../../database/columns';
 import { References } from '../../database/references';
 import { EstablishmentRow } from '../../sync/entities/establishment-row.entity';
@@ -7,6 +7,7 @@ import { EstablishmentRow } from '../../sync/entities/establishment-row.entity';
 @Entity('cleaning_records')
 @References('CleaningTask', 'taskId')
 @References('User', 'userId')
+@Index(['establishmentId', 'dueDate'], { where: "status = 'missed'" })
 export class CleaningRecord extends EstablishmentRow {
   @Column('text')
   taskId!: string;

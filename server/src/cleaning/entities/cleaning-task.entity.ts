@@ -1,6 +1,7 @@
 import { CLEANING_FREQUENCIES, type CleaningFrequency } from '@domain/enums';
 import { Column, Entity } from 'typeorm';
 import { EstablishmentRow } from '../../sync/entities/establishment-row.entity';
+import { ScheduleVersionDto } from '../dto/schedule-version.dto';
 
 @Entity('cleaning_tasks')
 export class CleaningTask extends EstablishmentRow {
@@ -37,4 +38,8 @@ export class CleaningTask extends EstablishmentRow {
 
   @Column('boolean')
   active!: boolean;
+
+  /** The history of the recurrence and of `active`, which determines the past occurrences. */
+  @Column('jsonb')
+  scheduleVersions!: ScheduleVersionDto[];
 }

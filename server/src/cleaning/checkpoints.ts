@@ -1,0 +1,45 @@
+import type { Instant } from '@domain/businessDay';
+import { upsertRows } from '../database/bulk-write';
+import { capInstant } from '../sync/write-rules';
+import type { WriteTransaction } from '../sync/write-transaction';
+import { CleaningCheckpoint } from './entities/cleaning-checkpoint.entity';
+import type { StoredSchedule } from './stored-schedule';
+
+/**
+ * Returns the stored nextCheckAt, moved back to cover the schedule changes made since it was saved.
+ * Returns null for an establishment that never had a task.
+ */
+export async function loadNextCheckAt(
+  transaction: WriteTransaction,
+  schedule: StoredSchedule,
+): Promise<Instant | null> {
+  const checkpoint = await transaction.createQuery(CleaningCheckpoint).getOne();
+  if (!checkpoint) {
+    return null;
+  }
+  return schedule.changes
+    .filter(change => change.revision > checkpoint.scheduleRevision)
+    .map(change => change.affectsFrom)
+    .reduce(capInstant, checkpoint.nextCheckAt);
+}
+
+export function saveCheckpoint(
+  transaction: WriteTransaction,
+  schedule: StoredSchedule,
+  nextCheckAt: Instant,
+): Promise<void> {
+  const scheduleRevision = Math.max(...schedule.changes.map(change => change.revision));
+  return upsertRows(transaction.manager, CleaningCheckpoint, [
+    { establishmentId: transaction.establishment.id, nextCheckAt, scheduleRevision },
+  ]);
+}
+
+/** Makes missed-task detection examine deadline and every later one. */
+export async function rewindCheckpoint(
+  transaction: WriteTransaction,
+  schedule: StoredSchedule,
+  deadline: Instant,
+): Promise<void> {
+  const nextCheckAt = await loadNextCheckAt(transaction, schedule);
+  await saveCheckpoint(transaction, schedule, capInstant(nextCheckAt ?? deadline, deadline));
+}
