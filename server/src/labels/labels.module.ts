@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { LabelsService } from './labels.service';
 
-@Module({})
+@Module({ providers: [LabelsService], exports: [LabelsService] })
 export class LabelsModule {}

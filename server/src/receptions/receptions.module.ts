@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { AnomaliesModule } from '../anomalies/anomalies.module';
+import { ReceptionsService } from './receptions.service';
 
-@Module({})
+@Module({ imports: [AnomaliesModule], providers: [ReceptionsService] })
 export class ReceptionsModule {}

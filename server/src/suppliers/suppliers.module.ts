@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { SuppliersService } from './suppliers.service';
 
-@Module({})
+@Module({ providers: [SuppliersService] })
 export class SuppliersModule {}

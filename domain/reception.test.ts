@@ -1,0 +1,80 @@
+import { buildReception, buildSupplier } from '../test-utils/factories/traceability';
+import {
+  getReceptionMaxC,
+  getRefusalRate,
+  getSuggestedDecision,
+  listDeliveryDefects,
+} from './reception';
+import { getReceptionAnomaly } from './receptionAnomaly';
+import { DEFAULT_ESTABLISHMENT_LIMITS } from './temperature';
+
+const supplier = buildSupplier();
+
+describe('getReceptionMaxC', () => {
+  it.each([
+    ['chilled', 4],
+    ['frozen', -18],
+    ['highly_perishable', 2],
+    ['produce', 8],
+    ['dry', null],
+  ])('limits %s goods to %s by default', (category, expected) => {
+    expect(getReceptionMaxC(category, DEFAULT_ESTABLISHMENT_LIMITS)).toBe(expected);
+  });
+});
+
+describe('getSuggestedDecision', () => {
+  it.each([
+    [{ tempC: 4 }, 'accepted'],
+    [{ tempC: 4.1 }, 'refused'],
+    [{ tempC: -18, maxC: -18 }, 'accepted'],
+    [{ tempC: -17.9, maxC: -18 }, 'refused'],
+    [{ tempC: 22, maxC: null }, 'accepted'],
+    [{ items: [{ useBy: '2027-01-08' }, { useBy: null }] }, 'accepted'],
+    [{ items: [{ useBy: '2027-01-09' }, { useBy: '2027-01-07' }] }, 'refused'],
+    [{ packagingOk: false }, 'reserve'],
+    [{ vehicleOk: false }, 'reserve'],
+    [{ vehicleOk: false, tempC: 9 }, 'refused'],
+  ])('maps a delivery with %j on 2027-01-08 to %s', (fields, expected) => {
+    const defects = listDeliveryDefects(buildReception(supplier, fields), '2027-01-08');
+
+    expect(getSuggestedDecision(defects)).toBe(expected);
+  });
+});
+
+describe('getRefusalRate', () => {
+  it('counts refusals, and neither reserves nor deleted receptions', () => {
+    const rate = getRefusalRate([
+      buildReception(supplier),
+      buildReception(supplier, { decision: 'reserve' }),
+      buildReception(supplier, { decision: 'refused' }),
+      buildReception(supplier, { decision: 'refused', deletedAt: '2027-01-08T08:00:00.000Z' }),
+    ]);
+
+    expect(rate).toEqual({ receptionCount: 3, refusedCount: 1, percent: 33.3 });
+  });
+
+  it('has no percentage without a reception', () => {
+    expect(getRefusalRate([]).percent).toBeNull();
+  });
+});
+
+describe('getReceptionAnomaly', () => {
+  it.each([
+    [{ decision: 'refused' }, 'Livraison Metro refusée à la réception'],
+    [{ tempC: 7 }, 'Livraison Metro acceptée à 7,0\u00a0°C (limite\u00a0: 4\u00a0°C)'],
+    [
+      { decision: 'refused', tempC: 7 },
+      'Livraison Metro refusée à 7,0\u00a0°C (limite\u00a0: 4\u00a0°C)',
+    ],
+  ])('describes a reception with %j', (fields, expected) => {
+    expect(getReceptionAnomaly(buildReception(supplier, fields), 'Metro').description).toBe(
+      expected,
+    );
+  });
+
+  it('opens no anomaly for a reserve within the limit', () => {
+    const reception = buildReception(supplier, { decision: 'reserve', packagingOk: false });
+
+    expect(getReceptionAnomaly(reception, 'Metro')).toBeNull();
+  });
+});

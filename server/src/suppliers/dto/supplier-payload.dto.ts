@@ -1,0 +1,19 @@
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
+import { IsBoolean, IsOptional } from 'class-validator';
+import { IsRequiredText, IsText } from '../../common/validators';
+import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+
+export class SupplierPayloadDto extends RowPayloadDto {
+  @IsRequiredText(MAX_NAME_LENGTH)
+  name!: string;
+
+  @IsText(MAX_NAME_LENGTH)
+  category!: string;
+
+  @IsOptional()
+  @IsText(MAX_TEXT_LENGTH)
+  contact?: string | null;
+
+  @IsBoolean()
+  archived!: boolean;
+}
