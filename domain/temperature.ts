@@ -16,6 +16,15 @@ export const DEFAULT_EQUIPMENT_LIMITS: Record<EquipmentKind, TemperatureLimits> 
   fryer: { minC: null, maxC: 175 },
 };
 
+export const FRIDGE_PRESETS: { label: string; limits: TemperatureLimits }[] = [
+  { label: 'Standard', limits: DEFAULT_EQUIPMENT_LIMITS.fridge },
+  { label: 'Plats préparés', limits: { minC: 0, maxC: 3 } },
+  { label: 'Poissons et viandes hachées', limits: { minC: 0, maxC: 2 } },
+  { label: 'Fruits et légumes', limits: { minC: null, maxC: 8 } },
+];
+
+const TYPO_DEVIATION_C = 10;
+
 /** Initial service and delivery limits of an establishment. */
 export const DEFAULT_ESTABLISHMENT_LIMITS = {
   hotServiceMinC: 63,
@@ -30,6 +39,11 @@ export const DEFAULT_ESTABLISHMENT_LIMITS = {
 export function getDeviation(tempC: number, { minC, maxC }: TemperatureLimits): number {
   const nearestAllowedC = Math.min(Math.max(tempC, minC ?? -Infinity), maxC ?? Infinity);
   return Math.round((tempC - nearestAllowedC) * 10) / 10;
+}
+
+/** Returns true when tempC is more than TYPO_DEVIATION_C outside limits, such as 35 typed for 3.5. */
+export function isLikelyTypo(tempC: number, limits: TemperatureLimits): boolean {
+  return Math.abs(getDeviation(tempC, limits)) > TYPO_DEVIATION_C;
 }
 
 export function evaluateTemperature(

@@ -1,17 +1,17 @@
-import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
 import { getActivePeriods } from '../domain/activePeriods';
 import type { Equipment } from '../services/api/types';
+import { sortEquipment } from '../services/selectors/temperatures';
 import { buildCreation, buildEdit } from '../services/sync/pendingOp';
 import { useRows } from './useRows';
-import { useUserServices } from './useServices';
+import { useAppServices, useUserServices } from './useServices';
 
-type EquipmentInput = Pick<Equipment, 'name' | 'kind' | 'minC' | 'maxC'>;
+export type EquipmentInput = Pick<Equipment, 'name' | 'kind' | 'minC' | 'maxC'>;
 
 /** Returns all equipment in round order, inactive equipment included. */
 export function useEquipmentList(): Equipment[] {
   const equipment = useRows('equipment');
-  return useMemo(() => sortBy(equipment, ['sortOrder', 'name']), [equipment]);
+  return useMemo(() => sortEquipment(equipment), [equipment]);
 }
 
 export function useEquipment(equipmentId: string | null | undefined): Equipment | undefined {
@@ -19,6 +19,7 @@ export function useEquipment(equipmentId: string | null | undefined): Equipment 
 }
 
 export function useEquipmentCommands() {
+  const { clock } = useAppServices();
   const { writer } = useUserServices();
   const nextSortOrder = (useEquipmentList().at(-1)?.sortOrder ?? 0) + 1;
 
@@ -41,5 +42,20 @@ export function useEquipmentCommands() {
     return writer.saveChanges([buildEdit('equipment', equipment, input)]);
   }
 
-  return { addEquipment, editEquipment };
+  function setEquipmentActive(equipment: Equipment, active: boolean): Promise<void> {
+    const activePeriods = getActivePeriods(equipment.activePeriods, active, clock.getNow());
+    return writer.saveChanges([buildEdit('equipment', equipment, { active, activePeriods })]);
+  }
+
+  function reorderEquipment(orderedEquipment: Equipment[]): Promise<void> {
+    return writer.saveChanges(
+      orderedEquipment.flatMap((equipment, index) =>
+        equipment.sortOrder === index + 1
+          ? []
+          : buildEdit('equipment', equipment, { sortOrder: index + 1 }),
+      ),
+    );
+  }
+
+  return { addEquipment, editEquipment, setEquipmentActive, reorderEquipment };
 }

@@ -1,4 +1,6 @@
-import { formatTemperature } from '../domain/frenchFormat';
+import type { EquipmentKind, ServiceType } from '../domain/enums';
+import { formatLimits, formatTemperature } from '../domain/frenchFormat';
+import { EQUIPMENT_KIND_LABELS, SERVICE_TYPE_LABELS } from '../domain/frenchLabels';
 import { getDeviation, type TemperatureLimits } from '../domain/temperature';
 
 /** Formats `2,5 °C au-dessus de la limite`, or `Conforme` within limits. */
@@ -9,4 +11,22 @@ export function formatDeviation(tempC: number, limits: TemperatureLimits): strin
   }
   const side = deviation > 0 ? 'au-dessus' : 'en dessous';
   return `${formatTemperature(Math.abs(deviation))} ${side} de la limite`;
+}
+
+/** Returns the complement of « Tournée » or « Relevés »: `du matin`, or a quoted name of unknown gender. */
+export function formatRoundName(name: string): string {
+  return ['matin', 'midi', 'soir'].includes(name.toLowerCase())
+    ? `du ${name.toLowerCase()}`
+    : `« ${name} »`;
+}
+
+/** Formats `Frigo · 0 à 4 °C`. */
+export function formatEquipmentSummary(
+  equipment: TemperatureLimits & { kind: EquipmentKind },
+): string {
+  return `${EQUIPMENT_KIND_LABELS[equipment.kind]} · ${formatLimits(equipment)}`;
+}
+
+export function formatServiceType(serviceType: ServiceType): string {
+  return `Service ${SERVICE_TYPE_LABELS[serviceType].toLowerCase()}`;
 }

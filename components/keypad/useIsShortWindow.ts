@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const REGULAR_MIN_HEIGHT = 780;
+const REGULAR_MIN_HEIGHT = 800;
 
 /** Returns true when the keypad and its display must shrink to fit without scrolling. */
 export function useIsShortWindow(): boolean {

@@ -1,5 +1,18 @@
+import type { IsoDate } from '../../domain/businessDay';
 import type { EquipmentKind } from '../../domain/enums';
+import type { Dish } from '../../hooks/useReadings';
 import EquipmentFormScreen from '../../screens/equipment/EquipmentFormScreen';
+import EquipmentListScreen from '../../screens/equipment/EquipmentListScreen';
+import EquipmentSetupScreen from '../../screens/equipment/EquipmentSetupScreen';
+import RoundOrderScreen from '../../screens/equipment/RoundOrderScreen';
+import EquipmentHistoryScreen from '../../screens/temperatures/EquipmentHistoryScreen';
+import ReadingDetailScreen from '../../screens/temperatures/ReadingDetailScreen';
+import ReadingEditScreen from '../../screens/temperatures/ReadingEditScreen';
+import ReadingEntryScreen from '../../screens/temperatures/ReadingEntryScreen';
+import RoundScreen from '../../screens/temperatures/RoundScreen';
+import ServiceReadingScreen from '../../screens/temperatures/ServiceReadingScreen';
+import TemperatureDayScreen from '../../screens/temperatures/TemperatureDayScreen';
+import TemperatureLogScreen from '../../screens/temperatures/TemperatureLogScreen';
 import { Stack } from '../Stack';
 
 export type TemperatureParamList = {
@@ -9,12 +22,27 @@ export type TemperatureParamList = {
   EquipmentHistory: { equipmentId: string };
   ReadingEntry: { equipmentId: string };
   ReadingDetail: { readingId: string };
+  ReadingEdit: { readingId: string; editReason: string };
   Round: undefined;
+  RoundOrder: undefined;
+  ServiceReading: Dish;
   TemperatureLog: undefined;
+  TemperatureDay: { date: IsoDate };
 };
 
 export const temperatureRoutes = (
   <>
+    <Stack.Screen name="EquipmentList" component={EquipmentListScreen} />
+    <Stack.Screen name="EquipmentSetup" component={EquipmentSetupScreen} />
     <Stack.Screen name="EquipmentForm" component={EquipmentFormScreen} />
+    <Stack.Screen name="EquipmentHistory" component={EquipmentHistoryScreen} />
+    <Stack.Screen name="ReadingEntry" component={ReadingEntryScreen} />
+    <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
+    <Stack.Screen name="ReadingEdit" component={ReadingEditScreen} />
+    <Stack.Screen name="Round" component={RoundScreen} />
+    <Stack.Screen name="RoundOrder" component={RoundOrderScreen} />
+    <Stack.Screen name="ServiceReading" component={ServiceReadingScreen} />
+    <Stack.Screen name="TemperatureLog" component={TemperatureLogScreen} />
+    <Stack.Screen name="TemperatureDay" component={TemperatureDayScreen} />
   </>
 );

@@ -1,20 +1,26 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useForm } from 'react-hook-form';
 import ChoiceChips from '../../components/ChoiceChips';
-import FormDecimalField from '../../components/form/FormDecimalField';
 import FormTextField from '../../components/form/FormTextField';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import { showToast } from '../../components/ToastHost';
 import { EQUIPMENT_KINDS, type EquipmentKind } from '../../domain/enums';
 import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
-import { areLimitsOrdered, DEFAULT_EQUIPMENT_LIMITS } from '../../domain/temperature';
-import { useEquipment, useEquipmentCommands } from '../../hooks/useEquipment';
+import { DEFAULT_EQUIPMENT_LIMITS } from '../../domain/temperature';
+import { useEquipment, useEquipmentCommands, useEquipmentList } from '../../hooks/useEquipment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDevice } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
-import { formatDecimalInput, parseDecimal, TEMPERATURE_RANGE } from '../../utils/decimalInput';
-import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import { formatDecimalInput, parseDecimal } from '../../utils/decimalInput';
+import { normalizeSearchText } from '../../utils/text';
+import { setFormLimits, type EquipmentFormValues } from './equipmentFormValues';
 import { EQUIPMENT_ICONS } from './equipmentKinds';
+import EquipmentStateSection from './EquipmentStateSection';
+import LimitFields from './LimitFields';
+import { useOpenEquipmentHistory } from './useOpenEquipmentHistory';
 
 const KIND_CHOICES = EQUIPMENT_KINDS.map(kind => ({
   value: kind,
@@ -22,12 +28,23 @@ const KIND_CHOICES = EQUIPMENT_KINDS.map(kind => ({
   icon: EQUIPMENT_ICONS[kind],
 }));
 
+const NAME_PLACEHOLDERS: Record<EquipmentKind, string> = {
+  fridge: 'Frigo viandes, saladette…',
+  freezer: 'Congélateur coffre…',
+  cooling_cell: 'Cellule du labo…',
+  hot_holding: 'Bain-marie, étuve…',
+  fryer: 'Friteuse frites…',
+};
+
 export default function EquipmentFormScreen({ navigation, route }: ScreenProps<'EquipmentForm'>) {
   const equipment = useEquipment(route.params?.equipmentId);
+  const otherEquipment = useEquipmentList().filter(other => other.active && other !== equipment);
   const { addEquipment, editEquipment } = useEquipmentCommands();
+  const openHistory = useOpenEquipmentHistory();
+  const { haptics } = useDevice();
   const initialKind = equipment?.kind ?? route.params?.kind ?? 'fridge';
   const initialLimits = equipment ?? DEFAULT_EQUIPMENT_LIMITS[initialKind];
-  const form = useForm({
+  const form = useForm<EquipmentFormValues>({
     defaultValues: {
       name: equipment?.name ?? '',
       kind: initialKind,
@@ -43,21 +60,43 @@ export default function EquipmentFormScreen({ navigation, route }: ScreenProps<'
       minC: parseDecimal(values.minC),
       maxC: parseDecimal(values.maxC),
     };
-    await (equipment ? editEquipment(equipment, input) : addEquipment([input]));
-    showToast('Équipement enregistré');
+    if (form.formState.isDirty) {
+      await (equipment ? editEquipment(equipment, input) : addEquipment([input]));
+      haptics.triggerFeedback('success');
+      showToast('Équipement enregistré');
+    }
     navigation.goBack();
   });
 
   function selectKind(kind: EquipmentKind): void {
     form.setValue('kind', kind, { shouldDirty: true });
-    form.setValue('minC', formatDecimalInput(DEFAULT_EQUIPMENT_LIMITS[kind].minC));
-    form.setValue('maxC', formatDecimalInput(DEFAULT_EQUIPMENT_LIMITS[kind].maxC));
+    setFormLimits(form, DEFAULT_EQUIPMENT_LIMITS[kind]);
+  }
+
+  function getNameError(name: string): string | null {
+    const isTaken = otherEquipment.some(
+      other => normalizeSearchText(other.name) === normalizeSearchText(name),
+    );
+    return isTaken && name !== equipment?.name ? 'Un autre équipement porte déjà ce nom.' : null;
   }
 
   return (
     <Screen
       header={
-        <StackHeader isForm title={equipment ? 'Modifier l’équipement' : 'Nouvel équipement'} />
+        <StackHeader
+          isForm
+          title={equipment ? 'Modifier l’équipement' : 'Nouvel équipement'}
+          subtitle={equipment && EQUIPMENT_KIND_LABELS[equipment.kind]}
+          trailing={
+            equipment && (
+              <IconButton
+                icon={ChartLine}
+                label="Historique"
+                onPress={() => openHistory(equipment)}
+              />
+            )
+          }
+        />
       }
       footer={<SubmitButton label="Enregistrer" submission={submission} />}
     >
@@ -73,27 +112,12 @@ export default function EquipmentFormScreen({ navigation, route }: ScreenProps<'
         control={form.control}
         name="name"
         label="Nom"
+        placeholder={NAME_PLACEHOLDERS[form.watch('kind')]}
         requiredMessage="Donnez un nom à cet équipement."
+        getError={getNameError}
       />
-      <FormDecimalField
-        control={form.control}
-        name="minC"
-        label="Minimum"
-        isOptional
-        range={TEMPERATURE_RANGE}
-        getError={(minC, values) =>
-          areLimitsOrdered({ minC, maxC: parseDecimal(values.maxC) })
-            ? null
-            : ERROR_MESSAGES.LIMITS_NOT_ORDERED
-        }
-      />
-      <FormDecimalField
-        control={form.control}
-        name="maxC"
-        label="Maximum"
-        isOptional
-        range={TEMPERATURE_RANGE}
-      />
+      <LimitFields form={form} />
+      {equipment && <EquipmentStateSection equipment={equipment} />}
     </Screen>
   );
 }

@@ -1,0 +1,17 @@
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+
+export default function MissingEquipmentScreen() {
+  return (
+    <Screen header={<StackHeader title="Équipement" />}>
+      <EmptyState
+        icon={Refrigerator}
+        tone="neutral"
+        title="Équipement introuvable"
+        message="Il a été supprimé, ou n’est pas encore arrivé sur ce téléphone."
+      />
+    </Screen>
+  );
+}

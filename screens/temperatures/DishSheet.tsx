@@ -1,0 +1,87 @@
+import Flame from 'lucide-react-native/icons/flame';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import { useForm } from 'react-hook-form';
+import Button from '../../components/Button';
+import ChoiceChips from '../../components/ChoiceChips';
+import FormTextField from '../../components/form/FormTextField';
+import Sheet from '../../components/Sheet';
+import SuggestionChips from '../../components/SuggestionChips';
+import { SERVICE_TYPES } from '../../domain/enums';
+import { formatLimits } from '../../domain/frenchFormat';
+import { SERVICE_TYPE_LABELS } from '../../domain/frenchLabels';
+import { getServiceLimits } from '../../domain/temperature';
+import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useEstablishment } from '../../hooks/useEstablishment';
+import { useServiceReadings, type Dish } from '../../hooks/useReadings';
+import { listSuggestions } from '../../utils/suggestions';
+
+const SERVICE_TYPE_ICONS = { hot: Flame, cold: Snowflake };
+
+interface DishSheetProps {
+  initialDish?: Dish;
+  /** Set for a saved reading, whose limits never change. */
+  isTypeFixed?: boolean;
+  onConfirm: (dish: Dish) => void;
+  /** Called after a confirmation too. */
+  onClose: () => void;
+}
+
+export default function DishSheet({
+  initialDish = { product: '', serviceType: 'hot' },
+  isTypeFixed,
+  onConfirm,
+  onClose,
+}: DishSheetProps) {
+  const establishment = useEstablishment();
+  const recentReadings = useServiceReadings();
+  const confirmDiscard = useDiscardConfirmation();
+  const form = useForm({ defaultValues: initialDish });
+
+  function selectSuggestion(product: string): void {
+    const lastType = recentReadings.find(reading => reading.product === product)?.serviceType;
+    form.setValue('product', product, { shouldValidate: true });
+    if (lastType && !isTypeFixed) {
+      form.setValue('serviceType', lastType);
+    }
+  }
+
+  function confirmDish({ product, serviceType }: Dish): void {
+    onClose();
+    onConfirm({ product: product.trim(), serviceType });
+  }
+
+  return (
+    <Sheet
+      title="Quel plat ?"
+      onClose={onClose}
+      confirmClose={form.formState.dirtyFields.product ? confirmDiscard : undefined}
+      footer={<Button label="Continuer" onPress={form.handleSubmit(confirmDish)} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="product"
+        label="Plat"
+        requiredMessage="Indiquez le nom du plat."
+      />
+      <SuggestionChips
+        suggestions={listSuggestions(
+          recentReadings.flatMap(reading => reading.product ?? []),
+          form.watch('product'),
+        )}
+        onSelect={selectSuggestion}
+      />
+      {!isTypeFixed && (
+        <ChoiceChips
+          label="Servi"
+          choices={SERVICE_TYPES.map(type => ({
+            value: type,
+            label: `${SERVICE_TYPE_LABELS[type]} · ${formatLimits(getServiceLimits(type, establishment))}`,
+            icon: SERVICE_TYPE_ICONS[type],
+          }))}
+          value={form.watch('serviceType')}
+          onChange={type => form.setValue('serviceType', type)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,99 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import ListScreen from '../../components/ListScreen';
+import LoadBoundary from '../../components/LoadBoundary';
+import SegmentedControl from '../../components/SegmentedControl';
+import StackHeader from '../../components/StackHeader';
+import { getTrailingRange } from '../../domain/businessDay';
+import { useEquipment } from '../../hooks/useEquipment';
+import { useHistory } from '../../hooks/useHistory';
+import { useToday } from '../../hooks/useNow';
+import { useOpenAlertIds } from '../../hooks/useReadings';
+import { usePullToRefresh } from '../../hooks/useSyncStatus';
+import type { ScreenProps } from '../../navigation/types';
+import { formatEquipmentSummary } from '../../utils/temperatureLabels';
+import EquipmentMenu from '../equipment/EquipmentMenu';
+import MissingEquipmentScreen from '../equipment/MissingEquipmentScreen';
+import OutOfServiceBanner from '../equipment/OutOfServiceBanner';
+import DatedReadingRow from './DatedReadingRow';
+import DriftNotice from './DriftNotice';
+import TemperatureChartCard from './TemperatureChartCard';
+
+const DEFAULT_DAY_COUNT = 7;
+const PERIOD_CHOICES = [DEFAULT_DAY_COUNT, 30, 90].map(value => ({
+  value,
+  label: `${value} jours`,
+}));
+
+export default function EquipmentHistoryScreen({
+  navigation,
+  route,
+}: ScreenProps<'EquipmentHistory'>) {
+  const { equipmentId } = route.params;
+  const equipment = useEquipment(equipmentId);
+  const openAlertIds = useOpenAlertIds();
+  const refresh = usePullToRefresh();
+  const today = useToday();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const range = useMemo(() => getTrailingRange(today, dayCount), [today, dayCount]);
+  const { rows, ...status } = useHistory('tempReadings', range);
+  const readings = useMemo(
+    () => rows.filter(reading => reading.equipmentId === equipmentId),
+    [rows, equipmentId],
+  );
+  if (!equipment) {
+    return <MissingEquipmentScreen />;
+  }
+
+  return (
+    <ListScreen
+      header={
+        <StackHeader
+          title={equipment.name}
+          subtitle={formatEquipmentSummary(equipment)}
+          trailing={equipment.active && <EquipmentMenu equipment={equipment} />}
+        />
+      }
+      footer={
+        equipment.active && (
+          <Button
+            label="Nouveau relevé"
+            icon={Plus}
+            onPress={() => navigation.navigate('ReadingEntry', { equipmentId })}
+          />
+        )
+      }
+      refresh={refresh}
+      items={[...readings].reverse()}
+      getKey={reading => reading.id}
+      getSectionTitle={() => 'Derniers relevés'}
+      renderRow={reading => (
+        <DatedReadingRow reading={reading} hasOpenAnomaly={openAlertIds.has(reading.id)} />
+      )}
+    >
+      {equipment.active ? (
+        <OutOfServiceBanner equipmentId={equipmentId} />
+      ) : (
+        <Banner
+          tone="neutral"
+          icon={Archive}
+          title="Équipement désactivé."
+          message="Son historique est conservé."
+        />
+      )}
+      <SegmentedControl
+        label="Période"
+        choices={PERIOD_CHOICES}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      <LoadBoundary status={status}>
+        <TemperatureChartCard limits={equipment} range={range} readings={readings} />
+        <DriftNotice equipment={equipment} readings={readings} />
+      </LoadBoundary>
+    </ListScreen>
+  );
+}

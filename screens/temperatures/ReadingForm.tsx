@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import Button from '../../components/Button';
+import Keypad from '../../components/keypad/Keypad';
+import KeypadDisplay from '../../components/keypad/KeypadDisplay';
+import { useKeypadField } from '../../components/keypad/useKeypadField';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import { formatTemperature } from '../../domain/frenchFormat';
+import {
+  evaluateTemperature,
+  isLikelyTypo,
+  type TemperatureLimits,
+} from '../../domain/temperature';
+import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import type { ReadingInput } from '../../hooks/useReadings';
+import { useDevice } from '../../hooks/useServices';
+import {
+  formatDecimalInput,
+  getDecimalError,
+  parseValidDecimal,
+  TEMPERATURE_RANGE,
+} from '../../utils/decimalInput';
+import { formatDeviation } from '../../utils/temperatureLabels';
+import { trimToNull } from '../../utils/text';
+import ReadingOptions from './ReadingOptions';
+
+interface ReadingFormProps {
+  title: string;
+  subtitle: string;
+  limits: TemperatureLimits;
+  /** The values to correct, for an edit. */
+  initialInput?: ReadingInput;
+  startsNegative?: boolean;
+  /** The header's action, unless onSkip is set. */
+  trailing?: ReactNode;
+  /** Shown under the header. */
+  progress?: ReactNode;
+  /** Shown under the value. */
+  children?: ReactNode;
+  onSkip?: () => void;
+  onSave: (input: ReadingInput) => Promise<void>;
+}
+
+/** The keypad screen of every storage and service reading, new or edited. */
+export default function ReadingForm({
+  title,
+  subtitle,
+  limits,
+  initialInput,
+  startsNegative,
+  trailing,
+  progress,
+  children,
+  onSkip,
+  onSave,
+}: ReadingFormProps) {
+  const { dialogs } = useDevice();
+  const confirmDiscard = useDiscardConfirmation();
+  const form = useForm({
+    defaultValues: {
+      tempC: startsNegative ? '−' : formatDecimalInput(initialInput?.tempC ?? null),
+      options: { comment: initialInput?.comment ?? '', takenAt: initialInput?.takenAt ?? null },
+    },
+  });
+  const field = useKeypadField(form.control, 'tempC');
+  const isAlert =
+    getDecimalError(field.text, TEMPERATURE_RANGE) === null &&
+    evaluateTemperature(parseValidDecimal(field.text), limits) === 'alert';
+
+  function confirmValue(tempC: number): Promise<boolean> {
+    return dialogs.requestConfirmation({
+      title: `Confirmer ${formatTemperature(tempC)} ?`,
+      message: `Cette valeur est ${formatDeviation(tempC, limits)}. Vérifiez la virgule et le signe.`,
+      confirmLabel: 'Confirmer',
+      cancelLabel: 'Corriger',
+    });
+  }
+
+  const submission = useFormSubmit(form, async ({ tempC: text, options }) => {
+    const tempC = parseValidDecimal(text);
+    const needsConfirmation = tempC !== initialInput?.tempC && isLikelyTypo(tempC, limits);
+    if (!needsConfirmation || (await confirmValue(tempC))) {
+      await onSave({ tempC, takenAt: options.takenAt, comment: trimToNull(options.comment) });
+    }
+  });
+
+  async function requestSkip(): Promise<void> {
+    if (!submission.isPending && (!form.formState.isDirty || (await confirmDiscard()))) {
+      onSkip?.();
+    }
+  }
+
+  const skipButton = onSkip && (
+    <Button label="Passer" variant="text" isCompact className="-mx-3" onPress={requestSkip} />
+  );
+  return (
+    <Screen
+      header={
+        <>
+          <StackHeader isForm title={title} subtitle={subtitle} trailing={skipButton ?? trailing} />
+          {progress}
+        </>
+      }
+      footer={
+        <>
+          <Keypad onKeyPress={field.pressKey} />
+          <SubmitButton
+            label={isAlert ? 'Enregistrer l’alerte' : 'Enregistrer'}
+            variant={isAlert ? 'danger' : 'primary'}
+            // KeypadDisplay shows the error of the value; a banner here would move the keys.
+            submission={field.error ? { ...submission, errorMessage: null } : submission}
+          />
+        </>
+      }
+    >
+      <KeypadDisplay field={field} limits={limits} />
+      {children}
+      <ReadingOptions
+        values={form.watch('options')}
+        onChange={options => form.setValue('options', options, { shouldDirty: true })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Banner from '../../components/Banner';
+import { getAnomalyId } from '../../domain/anomaly';
+import { useReadingCommands, type ReadingInput } from '../../hooks/useReadings';
+import { useStorageOverview } from '../../hooks/useStorageOverview';
+import { useUserNames } from '../../hooks/useUsers';
+import type { ScreenProps } from '../../navigation/types';
+import type { Equipment } from '../../services/api/types';
+import type { EquipmentOverview } from '../../services/selectors/temperatures';
+import { formatRoundName } from '../../utils/temperatureLabels';
+import ReadingForm from './ReadingForm';
+import RoundProgressBar from './RoundProgressBar';
+import RoundSummary from './RoundSummary';
+
+function findNextEquipment(
+  items: EquipmentOverview[],
+  visitedIds: string[],
+): Equipment | undefined {
+  return items.find(item => !item.currentReading && !visitedIds.includes(item.equipment.id))
+    ?.equipment;
+}
+
+export default function RoundScreen({ navigation }: ScreenProps<'Round'>) {
+  const { round, roundItems } = useStorageOverview();
+  const { addStorageReading } = useReadingCommands();
+  const getUserName = useUserNames();
+  const [visitedIds, setVisitedIds] = useState<string[]>([]);
+  // The position is state, so a reading that syncs does not change the equipment during input.
+  const [currentId, setCurrentId] = useState(findNextEquipment(roundItems, [])?.id);
+  const currentIndex = roundItems.findIndex(item => item.equipment.id === currentId);
+  const currentItem = roundItems[currentIndex];
+  const roundTitle = round ? `Tournée ${formatRoundName(round.name)}` : 'Tournée';
+
+  function showNextEquipment(nextVisitedIds: string[]): void {
+    const nextEquipment = findNextEquipment(roundItems, nextVisitedIds);
+    setVisitedIds(nextVisitedIds);
+    setCurrentId(nextEquipment?.id);
+    AccessibilityInfo.announceForAccessibility(nextEquipment?.name ?? 'Fin de la tournée');
+  }
+
+  if (!currentItem) {
+    return (
+      <RoundSummary title={roundTitle} items={roundItems} onResume={() => showNextEquipment([])} />
+    );
+  }
+  const { equipment, currentReading } = currentItem;
+
+  async function saveReading(input: ReadingInput): Promise<void> {
+    const reading = await addStorageReading(equipment, input);
+    showNextEquipment([...visitedIds, equipment.id]);
+    if (reading.status === 'alert') {
+      navigation.navigate('CorrectiveAction', {
+        anomalyIds: [getAnomalyId('temperature', reading.id)],
+      });
+    }
+  }
+
+  return (
+    <ReadingForm
+      key={equipment.id}
+      title={equipment.name}
+      subtitle={`${roundTitle} · ${currentIndex + 1} sur ${roundItems.length}`}
+      limits={equipment}
+      startsNegative={equipment.kind === 'freezer'}
+      progress={<RoundProgressBar items={roundItems} currentIndex={currentIndex} />}
+      onSkip={() => showNextEquipment([...visitedIds, equipment.id])}
+      onSave={saveReading}
+    >
+      {currentReading && (
+        <Banner
+          tone="info"
+          icon={Users}
+          title={`Déjà relevé par ${getUserName(currentReading.userId)}.`}
+          message="Vous pouvez passer."
+        />
+      )}
+    </ReadingForm>
+  );
+}

@@ -1,0 +1,37 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import IconButton from '../../components/IconButton';
+import { getServiceLimits } from '../../domain/temperature';
+import { useEstablishment } from '../../hooks/useEstablishment';
+import { useReadingCommands } from '../../hooks/useReadings';
+import type { ScreenProps } from '../../navigation/types';
+import { formatServiceType } from '../../utils/temperatureLabels';
+import DishSheet from './DishSheet';
+import ReadingForm from './ReadingForm';
+import { useCloseReadingForm } from './useCloseReadingForm';
+
+export default function ServiceReadingScreen({ navigation, route }: ScreenProps<'ServiceReading'>) {
+  const dish = route.params;
+  const { addServiceReading } = useReadingCommands();
+  const closeForm = useCloseReadingForm();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <ReadingForm
+      title={dish.product}
+      subtitle={formatServiceType(dish.serviceType)}
+      limits={getServiceLimits(dish.serviceType, useEstablishment())}
+      trailing={
+        <IconButton icon={Pencil} label="Changer de plat" onPress={() => setIsSheetOpen(true)} />
+      }
+      onSave={async input => closeForm(await addServiceReading(dish, input))}
+    >
+      {isSheetOpen && (
+        <DishSheet
+          initialDish={dish}
+          onConfirm={navigation.setParams}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </ReadingForm>
+  );
+}
