@@ -1,5 +1,6 @@
 import orderBy from 'lodash/orderBy';
 import { useMemo } from 'react';
+import type { AuditAction } from '../domain/enums';
 import type { WritableTable } from '../domain/tables';
 import { listUnsentAuditEvents, type AuditEvent } from '../services/selectors/audit';
 import type { NameTables } from '../utils/recordFields';
@@ -7,29 +8,44 @@ import { usePagedHistory } from './useHistory';
 import { useQueue, useRowsWithDeleted } from './useRows';
 import { useUserServices } from './useServices';
 
-/** Returns the edits, deletions and withdrawals of one row, or of all rows, newest first. */
-export function useAuditEvents(table?: WritableTable, recordId?: string) {
+/** filter must be memoized. */
+function useMatchingEvents(filter: { key: string; isMatch: (event: AuditEvent) => boolean }) {
   const { userId } = useUserServices();
   const queue = useQueue();
+  const { rows, ...history } = usePagedHistory('auditEntries', filter);
+  const events = useMemo(() => {
+    // orderBy is stable, so events with the same `at` keep this newest-first order.
+    const eventsByArrival = [
+      ...listUnsentAuditEvents(queue, rows, userId).filter(filter.isMatch).reverse(),
+      ...orderBy(rows, 'revision', 'desc'),
+    ];
+    return orderBy(eventsByArrival, 'at', 'desc');
+  }, [queue, rows, userId, filter]);
+  return { ...history, events };
+}
+
+/** Returns the edits, deletions and withdrawals of one row, newest first. */
+export function useAuditEvents(table: WritableTable, recordId: string) {
   const filter = useMemo(
     () => ({
       key: `${table}/${recordId}`,
-      isMatch: (event: AuditEvent) =>
-        !table || (event.recordType === table && event.recordId === recordId),
+      isMatch: (event: AuditEvent) => event.recordType === table && event.recordId === recordId,
     }),
     [table, recordId],
   );
-  const { rows, ...history } = usePagedHistory('auditEntries', filter);
-  const events = useMemo(
-    () =>
-      orderBy(
-        [...listUnsentAuditEvents(queue, rows, userId).filter(filter.isMatch), ...rows],
-        event => event.at,
-        'desc',
-      ),
-    [queue, rows, userId, filter],
+  return useMatchingEvents(filter);
+}
+
+/** Returns the events of all rows, newest first, by pages. A null action matches every event. */
+export function useAuditLog(action: AuditAction | null) {
+  const filter = useMemo(
+    () => ({
+      key: `action/${action}`,
+      isMatch: (event: AuditEvent) => action === null || event.action === action,
+    }),
+    [action],
   );
-  return { ...history, events };
+  return useMatchingEvents(filter);
 }
 
 export function useNameTables(): NameTables {

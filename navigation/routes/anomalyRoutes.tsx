@@ -1,11 +1,35 @@
-import type { DateRange } from '../../domain/businessDay';
-import type { AnomalySourceType } from '../../domain/enums';
+import type { AnomalyFilter } from '../../hooks/useAnomalyList';
+import AnomalyDetailScreen from '../../screens/anomalies/AnomalyDetailScreen';
+import AnomalyListScreen from '../../screens/anomalies/AnomalyListScreen';
+import AnomalyReportScreen from '../../screens/anomalies/AnomalyReportScreen';
+import CorrectiveActionDetailScreen from '../../screens/anomalies/CorrectiveActionDetailScreen';
+import CorrectiveActionEditScreen from '../../screens/anomalies/CorrectiveActionEditScreen';
+import CorrectiveActionSheet from '../../screens/anomalies/CorrectiveActionSheet';
+import AuditLogScreen from '../../screens/records/AuditLogScreen';
+import { SHEET_ROUTE_OPTIONS, Stack } from '../Stack';
 
 export type AnomalyParamList = {
-  AnomalyList: { sourceType?: AnomalySourceType; range?: DateRange } | undefined;
+  AnomalyList: AnomalyFilter | undefined;
   AnomalyDetail: { anomalyId: string };
+  AnomalyReport: { anomalyId: string; editReason: string } | undefined;
   CorrectiveAction: { anomalyIds: string[] };
+  CorrectiveActionDetail: { actionId: string };
+  CorrectiveActionEdit: { actionId: string; editReason: string };
   AuditLog: undefined;
 };
 
-export const anomalyRoutes = <></>;
+export const anomalyRoutes = (
+  <>
+    <Stack.Screen name="AnomalyList" component={AnomalyListScreen} />
+    <Stack.Screen name="AnomalyDetail" component={AnomalyDetailScreen} />
+    <Stack.Screen name="AnomalyReport" component={AnomalyReportScreen} />
+    <Stack.Screen
+      name="CorrectiveAction"
+      component={CorrectiveActionSheet}
+      options={SHEET_ROUTE_OPTIONS}
+    />
+    <Stack.Screen name="CorrectiveActionDetail" component={CorrectiveActionDetailScreen} />
+    <Stack.Screen name="CorrectiveActionEdit" component={CorrectiveActionEditScreen} />
+    <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+  </>
+);

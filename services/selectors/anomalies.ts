@@ -8,6 +8,7 @@ import type { Records } from '../../stores/recordsStore';
 import type { Anomaly, RowLists, TempReading } from '../api/types';
 import { isDeletedRow, mergeRows } from '../storage/rows';
 import { listTableOperations, type PendingOp } from '../sync/pendingOp';
+import { selectMissedCleaningDrafts } from './cleaning';
 import { getSourceAnomaly } from './sourceAnomaly';
 
 export type AwaitedStep = 'action' | 'recheck' | 'manager';
@@ -102,11 +103,12 @@ function selectExpiredCoolingDrafts({ rows, serverRows }: Records, now: Instant)
 export function selectAnomalies(
   records: Records,
   now: Instant,
-  _lastSyncAt: Instant | null,
+  lastSyncAt: Instant | null,
 ): Anomaly[] {
-  const deadlineAnomalies = selectExpiredCoolingDrafts(records, now).map(draft =>
-    buildDerivedAnomaly(draft, null, records.rows),
-  );
+  const deadlineAnomalies = [
+    ...selectExpiredCoolingDrafts(records, now),
+    ...selectMissedCleaningDrafts(records.rows, now, lastSyncAt),
+  ].map(draft => buildDerivedAnomaly(draft, null, records.rows));
   const anomalies = mergeRows(deadlineAnomalies, applyQueue(records)).filter(
     anomaly => !isDeletedRow(anomaly),
   );

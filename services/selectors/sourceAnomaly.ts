@@ -1,4 +1,5 @@
 import type { AnomalyDraft } from '../../domain/anomaly';
+import { getCleaningAnomaly } from '../../domain/cleaningAnomaly';
 import { getCoolingAnomaly } from '../../domain/coolingAnomaly';
 import { getOilAnomaly } from '../../domain/oilAnomaly';
 import { getReadingAnomaly } from '../../domain/readingAnomaly';
@@ -18,6 +19,7 @@ const DRAFT_BUILDERS: DraftBuilders = {
     getReadingAnomaly(reading, getEquipmentName(rows, reading.equipmentId)),
   coolingCycles: cycle => (cycle.endAt === null ? null : getCoolingAnomaly(cycle, cycle.endAt)),
   oilLogs: (log, rows) => getOilAnomaly(log, getEquipmentName(rows, log.fryerId)),
+  cleaningRecords: getCleaningAnomaly,
 };
 
 /** Returns the anomaly that the server opens when it receives row, or null. */

@@ -1,0 +1,136 @@
+import upperFirst from 'lodash/upperFirst';
+import xor from 'lodash/xor';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import ListScreen from '../../components/ListScreen';
+import LoadBoundary from '../../components/LoadBoundary';
+import SegmentedControl from '../../components/SegmentedControl';
+import StackHeader from '../../components/StackHeader';
+import { getBusinessDate } from '../../domain/businessDay';
+import { formatCount, formatDate } from '../../domain/frenchFormat';
+import { useAnomalyList } from '../../hooks/useAnomalyList';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useToday } from '../../hooks/useNow';
+import { usePullToRefresh } from '../../hooks/useSyncStatus';
+import type { ScreenProps } from '../../navigation/types';
+import { formatRelativeDate } from '../../utils/dateLabels';
+import AnomalyActions from './AnomalyActions';
+import { AWAITED_STEP_STYLES } from './anomalyAppearance';
+import AnomalyListPlaceholder from './AnomalyListPlaceholder';
+import AnomalyRow, { type AnomalyItem } from './AnomalyRow';
+import AnomalySourceFilter from './AnomalySourceFilter';
+
+export default function AnomalyListScreen({ navigation, route }: ScreenProps<'AnomalyList'>) {
+  const { sourceType, range } = route.params ?? {};
+  const timeZone = useTimeZone();
+  const today = useToday();
+  const { openItems, closedItems, closedStatus, loadNextPage } = useAnomalyList({
+    sourceType,
+    range,
+  });
+  const [isOpenList, setIsOpenList] = useState(true);
+  /** null outside the selection mode. */
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const openAnomalies = openItems.map(item => item.anomaly);
+  const selectedAnomalies = openAnomalies.filter(({ id }) => selectedIds?.includes(id));
+  const isAllSelected = selectedAnomalies.length === openAnomalies.length;
+
+  function getSectionTitle({ anomaly, awaitedStep }: AnomalyItem): string {
+    return awaitedStep
+      ? AWAITED_STEP_STYLES[awaitedStep].label
+      : upperFirst(formatRelativeDate(getBusinessDate(anomaly.openedAt, timeZone), today));
+  }
+
+  const header = selectedIds ? (
+    <StackHeader
+      title="Anomalies"
+      subtitle={formatCount(selectedAnomalies.length, 'sélectionnée')}
+      trailing={
+        <IconButton icon={X} label="Quitter la sélection" onPress={() => setSelectedIds(null)} />
+      }
+    />
+  ) : (
+    <StackHeader
+      title="Anomalies"
+      subtitle={range && `Du ${formatDate(range.from)} au ${formatDate(range.to)}`}
+      trailing={
+        isOpenList &&
+        openItems.length > 1 && (
+          <IconButton icon={ListChecks} label="Sélectionner" onPress={() => setSelectedIds([])} />
+        )
+      }
+    />
+  );
+
+  const placeholder = (
+    <AnomalyListPlaceholder
+      isOpenList={isOpenList}
+      isFiltered={Boolean(sourceType ?? range)}
+      onClearFilter={() => navigation.setParams({ sourceType: undefined, range: undefined })}
+    />
+  );
+
+  return (
+    <ListScreen<AnomalyItem>
+      header={header}
+      footer={
+        selectedIds ? (
+          <AnomalyActions anomalies={selectedAnomalies} onClosed={() => setSelectedIds(null)} />
+        ) : (
+          <Button
+            label="Signaler une anomalie"
+            icon={Megaphone}
+            onPress={() => navigation.navigate('AnomalyReport')}
+          />
+        )
+      }
+      items={isOpenList ? openItems : closedItems}
+      getKey={item => item.anomaly.id}
+      getSectionTitle={getSectionTitle}
+      renderRow={item => (
+        <AnomalyRow
+          item={item}
+          isSelected={selectedIds?.includes(item.anomaly.id)}
+          onPress={anomalyId =>
+            selectedIds
+              ? setSelectedIds(xor(selectedIds, [anomalyId]))
+              : navigation.navigate('AnomalyDetail', { anomalyId })
+          }
+        />
+      )}
+      onEndReached={isOpenList ? undefined : loadNextPage}
+      refresh={usePullToRefresh()}
+      placeholder={
+        isOpenList ? placeholder : <LoadBoundary status={closedStatus}>{placeholder}</LoadBoundary>
+      }
+    >
+      {selectedIds ? (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={ListChecks}
+          label={isAllSelected ? 'Tout désélectionner' : 'Tout sélectionner'}
+          onPress={() => setSelectedIds(isAllSelected ? [] : openAnomalies.map(({ id }) => id))}
+        />
+      ) : (
+        <SegmentedControl
+          label="État"
+          choices={[
+            { value: true, label: `Ouvertes · ${openItems.length}` },
+            { value: false, label: `Clôturées · ${closedItems.length}${loadNextPage ? '+' : ''}` },
+          ]}
+          value={isOpenList}
+          onChange={setIsOpenList}
+        />
+      )}
+      <AnomalySourceFilter
+        value={sourceType}
+        onChange={value => navigation.setParams({ sourceType: value })}
+      />
+    </ListScreen>
+  );
+}

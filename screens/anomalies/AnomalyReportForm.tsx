@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import FormTextField from '../../components/form/FormTextField';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import SuggestionChips from '../../components/SuggestionChips';
+import { showToast } from '../../components/ToastHost';
+import { useAnomalyCommands } from '../../hooks/useAnomalyCommands';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDevice } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
+import type { Anomaly } from '../../services/api/types';
+import { listSuggestions } from '../../utils/suggestions';
+
+const COMMON_TITLES = [
+  'Nuisibles',
+  'Panne d’équipement',
+  'Rappel de produit',
+  'Coupure de courant',
+];
+
+interface AnomalyReportFormProps {
+  /** Omitted for a new report. */
+  edit?: { report: Anomaly; reason: string };
+}
+
+export default function AnomalyReportForm({ edit }: AnomalyReportFormProps) {
+  const navigation = useNavigation<ScreenProps<'AnomalyReport'>['navigation']>();
+  const { haptics } = useDevice();
+  const { addReport, editReport } = useAnomalyCommands();
+  const { title = '', description = '' } = edit?.report ?? {};
+  const form = useForm({
+    defaultValues: { title, description: description === title ? '' : description },
+  });
+
+  const submission = useFormSubmit(form, async values => {
+    // Notifications and reports print description, so it is never empty.
+    const input = {
+      title: values.title.trim(),
+      description: values.description.trim() || values.title.trim(),
+    };
+    if (edit) {
+      await editReport(edit.report, input, edit.reason);
+      showToast('Signalement modifié');
+      navigation.goBack();
+    } else {
+      const anomalyId = await addReport(input);
+      navigation.replace('CorrectiveAction', { anomalyIds: [anomalyId] });
+    }
+    haptics.triggerFeedback('success');
+  });
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          isForm
+          title={edit ? 'Modifier le signalement' : 'Nouveau signalement'}
+          subtitle={edit ? `Motif : ${edit.reason}` : 'Un problème constaté hors contrôle'}
+        />
+      }
+      footer={<SubmitButton label={edit ? 'Enregistrer' : 'Signaler'} submission={submission} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Objet"
+        requiredMessage="Indiquez l’objet ou touchez une suggestion."
+      />
+      <SuggestionChips
+        suggestions={listSuggestions(COMMON_TITLES, form.watch('title'))}
+        onSelect={text => form.setValue('title', text, { shouldDirty: true, shouldValidate: true })}
+      />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label="Constat"
+        hint="Où, depuis quand, quels produits sont concernés."
+        isOptional
+        multiline
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Pressable } from 'react-native';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import Icon from '../../components/Icon';
+import ListRow from '../../components/ListRow';
+import { getElapsedMinutes, type Instant } from '../../domain/businessDay';
+import { formatCount, formatDuration } from '../../domain/frenchFormat';
+import { ANOMALY_SOURCE_LABELS, ANOMALY_STATUS_LABELS } from '../../domain/frenchLabels';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useNow } from '../../hooks/useNow';
+import type { Anomaly } from '../../services/api/types';
+import type { OpenAnomaly } from '../../services/selectors/anomalies';
+import { formatRelativeTime } from '../../utils/dateLabels';
+import RecordMarks from '../records/RecordMarks';
+import {
+  ANOMALY_SOURCE_ICONS,
+  ANOMALY_STATUS_STYLES,
+  AWAITED_STEP_STYLES,
+} from './anomalyAppearance';
+
+/** A closed or withdrawn anomaly awaits nothing, so it has no other field. */
+export interface AnomalyItem extends Partial<OpenAnomaly> {
+  anomaly: Anomaly;
+}
+
+interface AnomalyRowProps {
+  item: AnomalyItem;
+  /** When defined, the row is a checkbox. */
+  isSelected?: boolean;
+  onPress: (anomalyId: string) => void;
+}
+
+function formatAge(openedAt: Instant, now: Instant): string {
+  const minuteCount = getElapsedMinutes(openedAt, now);
+  if (minuteCount >= minutesInDay) {
+    return `depuis ${formatCount(Math.floor(minuteCount / minutesInDay), 'jour')}`;
+  }
+  if (minuteCount >= minutesInHour) {
+    return `depuis ${formatDuration(minuteCount - (minuteCount % minutesInHour))}`;
+  }
+  return minuteCount < 1 ? 'à l’instant' : `depuis ${formatDuration(minuteCount)}`;
+}
+
+export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProps) {
+  const { anomaly, awaitedStep, recheckDueAt } = item;
+  const now = useNow();
+  const timeZone = useTimeZone();
+  const isDerived = anomaly.revision === 0 && anomaly.updatedAt === null;
+  const rowProps = {
+    icon: ANOMALY_SOURCE_ICONS[anomaly.sourceType],
+    tone: awaitedStep
+      ? AWAITED_STEP_STYLES[awaitedStep].tone
+      : ANOMALY_STATUS_STYLES[anomaly.status].tone,
+    title: anomaly.title,
+    subtitle: anomaly.closedAt
+      ? `${ANOMALY_STATUS_LABELS[anomaly.status]} ${formatRelativeTime(anomaly.closedAt, now, timeZone)}`
+      : `${ANOMALY_SOURCE_LABELS[anomaly.sourceType]} · ${formatAge(anomaly.openedAt, now)}`,
+    children: (
+      <>
+        {recheckDueAt ? (
+          <AppText variant="caption" font="medium" color="warning">
+            {`Recontrôle ${formatRelativeTime(recheckDueAt, now, timeZone)}`}
+          </AppText>
+        ) : null}
+        {isDerived ? (
+          <Badge tone="info" label="En attente d’envoi" className="mt-1 self-start" />
+        ) : (
+          <RecordMarks table="anomalies" record={anomaly} />
+        )}
+      </>
+    ),
+  };
+
+  if (isSelected === undefined) {
+    return <ListRow {...rowProps} onPress={() => onPress(anomaly.id)} />;
+  }
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={() => onPress(anomaly.id)}
+      className="active:opacity-60"
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <Icon
+            icon={isSelected ? CircleCheck : Circle}
+            color={isSelected ? 'primary' : 'outline'}
+            size={28}
+          />
+        }
+      />
+    </Pressable>
+  );
+}

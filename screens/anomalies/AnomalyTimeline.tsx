@@ -1,0 +1,133 @@
+import sortBy from 'lodash/sortBy';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import { View } from 'react-native';
+import Card from '../../components/Card';
+import type { Instant } from '../../domain/businessDay';
+import { formatTemperature } from '../../domain/frenchFormat';
+import { CORRECTIVE_ACTION_LABELS } from '../../domain/frenchLabels';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useNow } from '../../hooks/useNow';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useUserNames } from '../../hooks/useUsers';
+import type { Anomaly, CorrectiveAction, TempReading } from '../../services/api/types';
+import type { AwaitedStep } from '../../services/selectors/anomalies';
+import { formatRelativeTime } from '../../utils/dateLabels';
+import RecordMarks from '../records/RecordMarks';
+import { ANOMALY_STATUS_STYLES, AWAITED_STEP_STYLES } from './anomalyAppearance';
+import { CORRECTIVE_ACTION_ICONS } from './correctiveActionChoices';
+import TimelineStep, { type TimelineStepProps } from './TimelineStep';
+
+interface TimelineEvent extends Omit<TimelineStepProps, 'caption' | 'isLast'> {
+  id: string;
+  at: Instant;
+  userId: string | null;
+}
+
+function buildOpeningEvent({ title, description, openedAt, userId }: Anomaly): TimelineEvent {
+  return {
+    ...ANOMALY_STATUS_STYLES.open,
+    id: 'opening',
+    at: openedAt,
+    userId,
+    title: 'Anomalie ouverte',
+    description: description === title ? undefined : description,
+  };
+}
+
+function buildActionEvent(action: CorrectiveAction, onPress: () => void): TimelineEvent {
+  const { id, at, userId, type, description } = action;
+  return {
+    id,
+    at,
+    userId,
+    icon: CORRECTIVE_ACTION_ICONS[type],
+    tone: 'primary',
+    title: type === 'other' ? 'Autre action' : CORRECTIVE_ACTION_LABELS[type],
+    description,
+    children: <RecordMarks table="correctiveActions" record={action} recordedAt={at} />,
+    onPress,
+  };
+}
+
+function buildRecheckEvent(reading: TempReading, onPress: () => void): TimelineEvent {
+  const { id, takenAt, userId, status, tempC } = reading;
+  return {
+    id,
+    at: takenAt,
+    userId,
+    icon: Thermometer,
+    tone: status === 'ok' ? 'success' : 'danger',
+    title: `Recontrôle ${status === 'ok' ? 'conforme' : 'non conforme'} à ${formatTemperature(tempC)}`,
+    children: <RecordMarks table="tempReadings" record={reading} recordedAt={takenAt} />,
+    onPress,
+  };
+}
+
+function buildClosingEvent({ status, closedBy }: Anomaly, closedAt: Instant): TimelineEvent {
+  const event = { ...ANOMALY_STATUS_STYLES[status], id: 'closing', at: closedAt, userId: closedBy };
+  return status === 'withdrawn'
+    ? {
+        ...event,
+        title: 'Anomalie annulée',
+        description: 'Le travail a été fait à temps, ou n’était pas à faire.',
+      }
+    : { ...event, title: 'Anomalie clôturée' };
+}
+
+interface AnomalyTimelineProps {
+  anomaly: Anomaly;
+  actions: CorrectiveAction[];
+  recheckReading: TempReading | undefined;
+  /** undefined once the anomaly is closed or withdrawn. */
+  awaitedStep: AwaitedStep | undefined;
+}
+
+export default function AnomalyTimeline({
+  anomaly,
+  actions,
+  recheckReading,
+  awaitedStep,
+}: AnomalyTimelineProps) {
+  const now = useNow();
+  const timeZone = useTimeZone();
+  const getUserName = useUserNames();
+  const openRecord = useOpenRecord();
+
+  const laterEvents = actions.map(action =>
+    buildActionEvent(action, () => openRecord('correctiveActions', action.id)),
+  );
+  if (recheckReading) {
+    laterEvents.push(
+      buildRecheckEvent(recheckReading, () => openRecord('tempReadings', recheckReading.id)),
+    );
+  }
+  if (anomaly.closedAt) {
+    laterEvents.push(buildClosingEvent(anomaly, anomaly.closedAt));
+  }
+  const events = [buildOpeningEvent(anomaly), ...sortBy(laterEvents, 'at')];
+
+  return (
+    <Card>
+      <View>
+        {events.map(({ id, at, userId, ...stepProps }, index) => (
+          <TimelineStep
+            key={id}
+            {...stepProps}
+            caption={`${getUserName(userId)} · ${formatRelativeTime(at, now, timeZone)}`}
+            isLast={!awaitedStep && index === events.length - 1}
+          />
+        ))}
+        {awaitedStep && (
+          <TimelineStep
+            isLast
+            icon={Hourglass}
+            tone="neutral"
+            title={AWAITED_STEP_STYLES[awaitedStep].label}
+            caption="Prochaine étape"
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import AppText from '../../components/AppText';
+import DetailRow from '../../components/DetailRow';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import { formatDateTime } from '../../domain/frenchFormat';
+import { CORRECTIVE_ACTION_LABELS } from '../../domain/frenchLabels';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useUserNames } from '../../hooks/useUsers';
+import type { ScreenProps } from '../../navigation/types';
+import RecordDetail from '../records/RecordDetail';
+import RecordLoader from '../records/RecordLoader';
+import RecordMarks from '../records/RecordMarks';
+import AnomalyLink from './AnomalyLink';
+import { CORRECTIVE_ACTION_ICONS } from './correctiveActionChoices';
+
+export default function CorrectiveActionDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'CorrectiveActionDetail'>) {
+  const { actionId } = route.params;
+  const timeZone = useTimeZone();
+  const getUserName = useUserNames();
+  return (
+    <RecordLoader table="correctiveActions" recordId={actionId}>
+      {action => (
+        <RecordDetail
+          table="correctiveActions"
+          record={action}
+          title="Détail de l’action"
+          onEdit={editReason =>
+            navigation.navigate('CorrectiveActionEdit', { actionId, editReason })
+          }
+        >
+          <RowGroup>
+            <ListRow
+              icon={CORRECTIVE_ACTION_ICONS[action.type]}
+              title={CORRECTIVE_ACTION_LABELS[action.type]}
+            >
+              <RecordMarks table="correctiveActions" record={action} recordedAt={action.at} />
+            </ListRow>
+            <AppText className="py-3.5">{action.description}</AppText>
+            <DetailRow label="Faite par" value={getUserName(action.userId)} />
+            <DetailRow label="Date" value={formatDateTime(action.at, timeZone)} />
+          </RowGroup>
+          <AnomalyLink anomalyId={action.anomalyId} />
+        </RecordDetail>
+      )}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import { showToast } from '../../components/ToastHost';
+import { getAnomalySourceType } from '../../domain/anomalyState';
+import { useAnomalyCommands, type CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDevice } from '../../hooks/useServices';
+import type { CorrectiveAction } from '../../services/api/types';
+import CorrectiveActionFields from './CorrectiveActionFields';
+
+interface CorrectiveActionEditFormProps {
+  action: CorrectiveAction;
+  editReason: string;
+}
+
+export default function CorrectiveActionEditForm({
+  action,
+  editReason,
+}: CorrectiveActionEditFormProps) {
+  const navigation = useNavigation();
+  const { haptics } = useDevice();
+  const { editAction } = useAnomalyCommands();
+  const { type, description, photoKey } = action;
+  const form = useForm<CorrectiveActionInput>({ defaultValues: { type, description, photoKey } });
+
+  const submission = useFormSubmit(form, async values => {
+    await editAction(action, { ...values, description: values.description.trim() }, editReason);
+    haptics.triggerFeedback('success');
+    showToast('Action corrective modifiée');
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      header={<StackHeader isForm title="Modifier l’action" subtitle={`Motif : ${editReason}`} />}
+      footer={<SubmitButton label="Enregistrer" submission={submission} />}
+    >
+      <CorrectiveActionFields form={form} sourceType={getAnomalySourceType(action.anomalyId)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import ChoiceChips from '../../components/ChoiceChips';
+import FormTextField from '../../components/form/FormTextField';
+import SuggestionChips from '../../components/SuggestionChips';
+import type { AnomalySourceType } from '../../domain/enums';
+import type { CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
+import { appendPhrase, listActionChoices, listActionPhrases } from './correctiveActionChoices';
+
+const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+interface CorrectiveActionFieldsProps {
+  form: UseFormReturn<CorrectiveActionInput>;
+  sourceType: AnomalySourceType;
+}
+
+export default function CorrectiveActionFields({
+  form: { control, setValue },
+  sourceType,
+}: CorrectiveActionFieldsProps) {
+  const [type, description] = useWatch({ control, name: ['type', 'description'] });
+  return (
+    <>
+      <ChoiceChips
+        label="Qu’avez-vous fait ?"
+        choices={listActionChoices(sourceType)}
+        value={type}
+        onChange={value => setValue('type', value, CHANGE_OPTIONS)}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        requiredMessage="Décrivez l’action ou touchez une suggestion."
+        multiline
+      />
+      <SuggestionChips
+        icon={Plus}
+        suggestions={listActionPhrases(sourceType, type).filter(
+          phrase => !description.includes(phrase),
+        )}
+        onSelect={phrase =>
+          setValue('description', appendPhrase(description, phrase), CHANGE_OPTIONS)
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ErrorBanner from '../../components/ErrorBanner';
+import Icon from '../../components/Icon';
+import Sheet from '../../components/Sheet';
+import { showToast } from '../../components/ToastHost';
+import { getAnomalySourceType } from '../../domain/anomalyState';
+import { formatCount, formatTime } from '../../domain/frenchFormat';
+import { useOpenAnomalies } from '../../hooks/useAnomalies';
+import { useAnomalyCommands, type CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
+import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDevice } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
+import { DEFAULT_ACTION_TYPES } from './correctiveActionChoices';
+import CorrectiveActionFields from './CorrectiveActionFields';
+import UnsentAlertBanner from './UnsentAlertBanner';
+
+export default function CorrectiveActionSheet({
+  navigation,
+  route,
+}: ScreenProps<'CorrectiveAction'>) {
+  const { anomalyIds } = route.params;
+  const [firstId = ''] = anomalyIds;
+  const sourceType = getAnomalySourceType(firstId);
+  const firstItem = useOpenAnomalies().find(item => item.anomaly.id === firstId);
+  const timeZone = useTimeZone();
+  const { haptics } = useDevice();
+  const { addAction } = useAnomalyCommands();
+  const confirmDiscard = useDiscardConfirmation();
+  const form = useForm<CorrectiveActionInput>({
+    defaultValues: { type: DEFAULT_ACTION_TYPES[sourceType], description: '', photoKey: null },
+  });
+
+  const { submitForm, isPending, errorMessage, runUnguarded } = useFormSubmit(
+    form,
+    async values => {
+      await addAction(anomalyIds, { ...values, description: values.description.trim() });
+      haptics.triggerFeedback('success');
+      showToast('Action corrective enregistrée');
+      navigation.goBack();
+    },
+  );
+
+  return (
+    <Sheet
+      isRoute
+      title="Action corrective"
+      subtitle={
+        anomalyIds.length > 1
+          ? `Pour ${formatCount(anomalyIds.length, 'anomalie')}`
+          : firstItem?.anomaly.title
+      }
+      confirmClose={form.formState.isDirty ? confirmDiscard : undefined}
+      onClose={() => runUnguarded(navigation.goBack)}
+      footer={
+        <>
+          <ErrorBanner message={errorMessage} />
+          <View className="flex-row gap-2">
+            <Button isCompact label="Plus tard" variant="text" onPress={navigation.goBack} />
+            <Button
+              label="Enregistrer l’action"
+              className="flex-1"
+              isLoading={isPending}
+              onPress={submitForm}
+            />
+          </View>
+        </>
+      }
+    >
+      {firstItem && <UnsentAlertBanner anomaly={firstItem.anomaly} />}
+      <CorrectiveActionFields form={form} sourceType={sourceType} />
+      {firstItem?.recheckDueAt ? (
+        <View className="flex-row items-center gap-2">
+          <Icon icon={Bell} color="muted" size={16} />
+          <AppText variant="caption" color="muted" className="flex-1">
+            {`Recontrôle de cet équipement à ${formatTime(firstItem.recheckDueAt, timeZone)}`}
+          </AppText>
+        </View>
+      ) : null}
+    </Sheet>
+  );
+}

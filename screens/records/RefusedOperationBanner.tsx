@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import type { WritableTable } from '../../domain/tables';
+import { useRowOperation } from '../../hooks/useRows';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
+
+interface RefusedOperationBannerProps {
+  table: WritableTable;
+  recordId: string;
+}
+
+/** Says why the server refused a change to the record. It renders nothing otherwise. */
+export default function RefusedOperationBanner({ table, recordId }: RefusedOperationBannerProps) {
+  const navigation = useNavigation();
+  const errorCode = useRowOperation(table, recordId)?.errorCode;
+  if (!errorCode) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="danger"
+      icon={CloudAlert}
+      title="Envoi refusé."
+      message={ERROR_MESSAGES[errorCode]}
+    >
+      <Button
+        label="Ouvrir la file d’attente"
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.navigate('SyncQueue')}
+      />
+    </Banner>
+  );
+}
