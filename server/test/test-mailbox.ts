@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+/** Decodes the body of a single-part quoted-printable message. */
+function decodeBody(source: string) {
+  const body = source.slice(source.indexOf('\r\n\r\n'));
+  return decodeURIComponent(body.replace(/=\r\n/g, '').replace(/%/g, '%25').replace(/=/g, '%'));
+}
+
+/** An SMTP server on a loopback port that records what it receives. */
+export class TestMailbox {
+  /** Runs before each greeting. A test replaces it to delay or refuse connections. */
+  acceptConnection = async () => {};
+  url!: string;
+  private readonly messages: { to: string; html: string }[] = [];
+  private readonly smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onConnect: (_session, callback) => this.acceptConnection().then(() => callback(), callback),
+    onData: async (stream, { envelope }, callback) => {
+      const html = decodeBody(await text(stream));
+      this.messages.push(...envelope.rcptTo.map(({ address }) => ({ to: address, html })));
+      callback();
+    },
+  });
+
+  async startListening() {
+    const listener = this.smtpServer.listen(0, '127.0.0.1');
+    await once(listener, 'listening');
+    this.url = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  }
+
+  stopListening() {
+    return new Promise<void>(resolve => this.smtpServer.close(resolve));
+  }
+
+  /** Returns the HTML of each message sent to address. */
+  listMessages(address: string | null) {
+    return this.messages.filter(message => message.to === address).map(message => message.html);
+  }
+}
