@@ -1,9 +1,12 @@
 import type { Device } from '../device/Device';
 import type { SessionClient } from '../services/api/SessionClient';
 import type { AppClock } from '../services/AppClock';
-import { JsonStorage } from '../services/storage/JsonStorage';
+import { ChunkedStorage } from '../services/storage/ChunkedStorage';
+import { JsonStorage, StorageError } from '../services/storage/JsonStorage';
 import { RowStorage } from '../services/storage/RowStorage';
+import { checkStorageVersion } from '../services/storage/storageVersion';
 import { readWorkingSet } from '../services/storage/workingSet';
+import { OperationArchive } from '../services/sync/OperationArchive';
 import { OperationQueue } from '../services/sync/OperationQueue';
 import { loadPreferencesStore, type PreferencesStore } from '../stores/preferencesStore';
 import { createRecordsStore, type RecordsStore } from '../stores/recordsStore';
@@ -15,12 +18,27 @@ export interface UserContext {
   clock: AppClock;
   api: SessionClient;
   queue: OperationQueue;
+  archive: OperationArchive;
   rowStorage: RowStorage;
   /** Values that belong to this user on this phone. */
   userStorage: JsonStorage;
   recordsStore: RecordsStore;
   syncStore: SyncStore;
   preferencesStore: PreferencesStore;
+}
+
+/** When a value is unreadable the stores stay empty, and the app starts as it does before a first sync. */
+async function loadRows({ rowStorage, recordsStore, syncStore }: UserContext): Promise<void> {
+  try {
+    await rowStorage.loadIndexes();
+    const { lastSyncAt, hasMore, restoreId } = rowStorage.pullState;
+    recordsStore.getState().replaceServerRows(await readWorkingSet(rowStorage));
+    syncStore.setState({ lastSyncAt, restoreId, isHistoryComplete: !hasMore });
+  } catch (error) {
+    if (!(error instanceof StorageError)) {
+      throw error;
+    }
+  }
 }
 
 /** Each user has separate databases, so no account reads or sends another's data. */
@@ -30,31 +48,37 @@ export async function loadUserContext(
   api: SessionClient,
 ): Promise<UserContext> {
   const userId = api.session.user.id;
+  const openDatabase = (name: string) => device.openStorage(`${name}-${userId}`);
+  const userStorage = new JsonStorage(openDatabase('user'));
+  await checkStorageVersion(userStorage);
+
   const recordsStore = createRecordsStore();
-  const userStorage = new JsonStorage(device.openStorage(`user-${userId}`));
-  const rowStorage = new RowStorage(new JsonStorage(device.openStorage(`rows-${userId}`)));
-  const queue = new OperationQueue(
-    new JsonStorage(device.openStorage(`queue-${userId}`)),
-    recordsStore,
+  const syncStore = createSyncStore();
+  const rowStorage = new RowStorage(
+    new JsonStorage(new ChunkedStorage(openDatabase('rows'))),
+    error => {
+      device.crashReports.reportError(error);
+      syncStore.setState({ hasUnreadableRows: true });
+    },
   );
-
-  const [preferencesStore] = await Promise.all([
-    loadPreferencesStore(userStorage),
-    rowStorage.loadIndexes(),
-    queue.loadOperations(),
-  ]);
-  recordsStore.getState().replaceServerRows(await readWorkingSet(rowStorage));
-
-  return {
+  const context: UserContext = {
     userId,
     device,
     clock,
     api,
-    queue,
+    queue: new OperationQueue(new JsonStorage(openDatabase('queue')), recordsStore),
+    archive: new OperationArchive(new JsonStorage(openDatabase('archive'))),
     rowStorage,
     userStorage,
     recordsStore,
-    preferencesStore,
-    syncStore: createSyncStore(rowStorage.pullState),
+    syncStore,
+    preferencesStore: await loadPreferencesStore(userStorage),
   };
+
+  const [corruptOperationIds] = await Promise.all([
+    context.queue.loadOperations(),
+    loadRows(context),
+  ]);
+  syncStore.setState({ corruptOperationIds });
+  return context;
 }

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Instant } from '../domain/businessDay';
-import type { PullState } from '../services/storage/RowStorage';
 
 export interface SyncState {
   isOnline: boolean;
@@ -15,18 +14,24 @@ export interface SyncState {
   pulledRowCount: number;
   /** Changes when the server's database is restored from a backup; null until the first restore. */
   restoreId: string | null;
+  /** True from a failed read of the stored rows until they have been pulled again. */
+  hasUnreadableRows: boolean;
+  /** Queued operations whose stored value is corrupt. They stay in storage and cannot be sent. */
+  corruptOperationIds: string[];
 }
 
 export type SyncStore = StoreApi<SyncState>;
 
-export function createSyncStore({ lastSyncAt, hasMore, restoreId }: PullState): SyncStore {
+export function createSyncStore(): SyncStore {
   return createStore<SyncState>(() => ({
     isOnline: true,
     attemptCount: 0,
     lastError: null,
-    lastSyncAt,
-    isHistoryComplete: !hasMore,
+    lastSyncAt: null,
+    isHistoryComplete: false,
     pulledRowCount: 0,
-    restoreId,
+    restoreId: null,
+    hasUnreadableRows: false,
+    corruptOperationIds: [],
   }));
 }

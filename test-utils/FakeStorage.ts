@@ -1,7 +1,8 @@
+import { Buffer } from 'node:buffer';
 import type { KeyValueStorage } from '../device/storage';
 
 const MAX_KEY_COUNT = 500;
-const MAX_VALUE_LENGTH = 2_000_000;
+const MAX_VALUE_BYTES = 2_000_000;
 
 function assertKeyCount(keys: string[]) {
   if (keys.length > MAX_KEY_COUNT) {
@@ -9,7 +10,7 @@ function assertKeyCount(keys: string[]) {
   }
 }
 
-/** An in-memory store with the limits of the native one. */
+/** An in-memory store with the limits and the UTF-8 conversion of the native one. */
 export class FakeStorage implements KeyValueStorage {
   readonly values = new Map<string, string>();
 
@@ -17,8 +18,8 @@ export class FakeStorage implements KeyValueStorage {
 
   async getMany(keys: string[]) {
     assertKeyCount(keys);
-    if (keys.some(key => (this.values.get(key)?.length ?? 0) > MAX_VALUE_LENGTH)) {
-      throw new Error(`A value longer than ${MAX_VALUE_LENGTH} cannot be read`);
+    if (keys.some(key => Buffer.byteLength(this.values.get(key) ?? '') > MAX_VALUE_BYTES)) {
+      throw new Error(`A value above ${MAX_VALUE_BYTES} bytes cannot be read`);
     }
     return Object.fromEntries(keys.map(key => [key, this.values.get(key) ?? null]));
   }
@@ -28,7 +29,9 @@ export class FakeStorage implements KeyValueStorage {
     if (this.isFull()) {
       throw new Error('database or disk is full');
     }
-    Object.entries(entries).forEach(([key, value]) => this.values.set(key, value));
+    Object.entries(entries).forEach(([key, value]) =>
+      this.values.set(key, Buffer.from(value).toString()),
+    );
   }
 
   async removeMany(keys: string[]) {

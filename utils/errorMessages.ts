@@ -1,6 +1,6 @@
 import { RequestError } from '../services/api/RequestError';
 import type { ErrorCode } from '../services/api/types';
-import { StorageError } from '../services/storage/JsonStorage';
+import { StorageError, type StorageErrorKind } from '../services/storage/JsonStorage';
 
 export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   INVALID_INPUT: 'Le serveur a refusé une valeur. Vérifiez la saisie.',
@@ -33,9 +33,13 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   SERVICE_UNAVAILABLE: 'Le serveur est momentanément indisponible. Réessayez dans un instant.',
 };
 
-const STORAGE_MESSAGES = {
+const STORAGE_MESSAGES: Record<StorageErrorKind, string> = {
   read: 'Les données de ce téléphone n’ont pas pu être lues. Rien n’a été effacé.',
   write: 'Enregistrement impossible sur ce téléphone. Libérez de l’espace, puis réessayez.',
+  missingRows:
+    'L’historique de ce téléphone doit être téléchargé à nouveau, ce qui demande une connexion. Vos saisies en attente sont conservées.',
+  newerVersion:
+    'Ces données viennent d’une version plus récente d’Impec. Mettez l’application à jour.',
 };
 
 export function isExpectedError(error: unknown): boolean {
@@ -49,6 +53,6 @@ export function getErrorMessage(error: unknown): string {
       : 'Le serveur est injoignable. Vérifiez votre connexion, puis réessayez.';
   }
   return error instanceof StorageError
-    ? STORAGE_MESSAGES[error.operation]
+    ? STORAGE_MESSAGES[error.kind]
     : 'Une erreur inattendue est survenue. Réessayez.';
 }

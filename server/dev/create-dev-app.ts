@@ -12,6 +12,7 @@ const DEVELOPMENT_DEFAULTS = {
   JWT_SECRET: 'development-secret-never-used-in-production',
   LOG_LEVEL: 'warn',
   AUTH_REQUESTS_PER_MINUTE: 100_000,
+  REQUESTS_PER_MINUTE: 1_000_000,
 };
 
 /** Returns the production application plus development settings, CORS and the /dev routes. */

@@ -9,7 +9,7 @@ export function getDatabaseUrl(nameSuffix = ''): string {
   return url.href;
 }
 
-async function withMaintenanceClient(
+export async function withMaintenanceClient(
   databaseUrl: string,
   callback: (client: Client, databaseName: string) => Promise<unknown>,
 ): Promise<void> {

@@ -1,11 +1,15 @@
 import { Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
-import { minutes, ThrottlerModule } from '@nestjs/throttler';
+import { ThrottlerModule } from '@nestjs/throttler';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { LoggerModule } from 'nestjs-pino';
 import { CommonModule } from './common/common.module';
+import { getThrottlerOptions, RequestRateGuard } from './common/request-rate.guard';
 import { Environment } from './config/environment';
+import { getLoggerOptions } from './config/logger-options';
 import { getDataSourceOptions } from './database/data-source-options';
+import { openDatabase } from './database/open-database';
 import { AnomaliesModule } from './anomalies/anomalies.module';
 import { AuthModule } from './auth/auth.module';
 import { CalendarsModule } from './calendars/calendars.module';
@@ -31,21 +35,18 @@ import { UsersModule } from './users/users.module';
     LoggerModule.forRootAsync({
       inject: [Environment],
       useFactory: (environment: Environment) => ({
-        pinoHttp: {
-          level: environment.LOG_LEVEL,
-          redact: { paths: ['req.headers', 'res.headers', 'err.parameters'], remove: true },
-        },
+        pinoHttp: getLoggerOptions(environment.LOG_LEVEL),
       }),
     }),
     TypeOrmModule.forRootAsync({
       inject: [Environment],
       useFactory: (environment: Environment) => getDataSourceOptions(environment.DATABASE_URL),
+      dataSourceFactory: openDatabase,
     }),
     ThrottlerModule.forRootAsync({
       inject: [Environment],
-      useFactory: (environment: Environment) => [
-        { ttl: minutes(1), limit: environment.AUTH_REQUESTS_PER_MINUTE },
-      ],
+      useFactory: (environment: Environment) =>
+        getThrottlerOptions('default', environment.AUTH_REQUESTS_PER_MINUTE),
     }),
     ScheduleModule.forRoot(),
     AnomaliesModule,
@@ -67,5 +68,6 @@ import { UsersModule } from './users/users.module';
     TemperaturesModule,
     UsersModule,
   ],
+  providers: [{ provide: APP_GUARD, useClass: RequestRateGuard }],
 })
 export class AppModule {}

@@ -4,12 +4,15 @@ import type { KeyValueStorage } from '../../device/storage';
 
 export const MAX_KEYS_PER_CALL = 500;
 
+/** 'missingRows' ends once the server's rows have been pulled again. */
+export type StorageErrorKind = 'read' | 'write' | 'missingRows' | 'newerVersion';
+
 export class StorageError extends Error {
   constructor(
-    readonly operation: 'read' | 'write',
+    readonly kind: StorageErrorKind,
     cause: unknown,
   ) {
-    super(`Storage ${operation} failed: ${String(cause)}`);
+    super(`Storage error (${kind}): ${String(cause)}`);
   }
 }
 
@@ -17,25 +20,37 @@ export class StorageError extends Error {
 export class JsonStorage {
   constructor(private readonly storage: KeyValueStorage) {}
 
-  /** Returns the values of the keys that exist. */
+  /** Returns the values of the keys that exist. Throws if one is corrupt. */
   async readValues<Value>(keys: string[]): Promise<Map<string, Value>> {
-    const values = new Map<string, Value>();
-    try {
-      for (const keyChunk of chunk(keys, MAX_KEYS_PER_CALL)) {
-        for (const [key, json] of Object.entries(await this.storage.getMany(keyChunk))) {
-          if (json !== null) {
-            values.set(key, JSON.parse(json));
-          }
-        }
-      }
-    } catch (error) {
-      throw new StorageError('read', error);
+    const { values, corruptKeys } = await this.readValidValues<Value>(keys);
+    if (corruptKeys.length > 0) {
+      throw new StorageError('read', `invalid JSON under ${corruptKeys.join(', ')}`);
     }
     return values;
   }
 
+  /** For a setting that has a default: returns undefined when the value is absent or corrupt. */
   async readValue<Value>(key: string): Promise<Value | undefined> {
-    return (await this.readValues<Value>([key])).get(key);
+    return (await this.readValidValues<Value>([key])).values.get(key);
+  }
+
+  async readValidValues<Value>(
+    keys: string[],
+  ): Promise<{ values: Map<string, Value>; corruptKeys: string[] }> {
+    const values = new Map<string, Value>();
+    const corruptKeys: string[] = [];
+    for (const keyChunk of chunk(keys, MAX_KEYS_PER_CALL)) {
+      for (const [key, json] of Object.entries(await this.readTexts(keyChunk))) {
+        try {
+          if (json !== null) {
+            values.set(key, JSON.parse(json));
+          }
+        } catch {
+          corruptKeys.push(key);
+        }
+      }
+    }
+    return { values, corruptKeys };
   }
 
   async listKeys(): Promise<string[]> {
@@ -62,6 +77,14 @@ export class JsonStorage {
       }
     } catch (error) {
       throw new StorageError('write', error);
+    }
+  }
+
+  private async readTexts(keys: string[]): Promise<Record<string, string | null>> {
+    try {
+      return await this.storage.getMany(keys);
+    } catch (error) {
+      throw new StorageError('read', error);
     }
   }
 }

@@ -1,67 +1,32 @@
 import chunk from 'lodash/chunk';
-import groupBy from 'lodash/groupBy';
 import union from 'lodash/union';
 import type { Instant, IsoDate } from '../../domain/businessDay';
-import {
-  HISTORY_TABLES,
-  isHistoryTable,
-  TABLES,
-  type HistoryTable,
-  type TableName,
-} from '../../domain/tables';
-import type { Anomaly, AuditEntry, PullPage, Row } from '../api/types';
-import { MAX_KEYS_PER_CALL, type JsonStorage } from './JsonStorage';
-import { getStorageDay, mergeRows, TIME_FIELDS } from './rows';
+import { HISTORY_TABLES, type HistoryTable, type TableName } from '../../domain/tables';
+import type { Anomaly, PullPage, Row } from '../api/types';
+import { MAX_KEYS_PER_CALL, StorageError, type JsonStorage } from './JsonStorage';
+import { getDayIndexKey, getDayKey, groupRowsByKey, listMovedRows } from './rowKeys';
+import { getStorageDay, mergeRows } from './rows';
 
-export interface PullState {
+interface PullState {
   cursor: number;
-  /** serverTime of the last pull that reached the end; null until the first sync completes. */
+  /** serverTime of the last pull that reached the end; null until a pull from 0 completes. */
   lastSyncAt: Instant | null;
   hasMore: boolean;
   restoreId: string | null;
+  restoreDetectedAt: Instant | null;
   /** The storage day of each open anomaly, by id. */
   openAnomalyDays: Record<string, IsoDate>;
 }
 
-type AnyRow = Row<TableName>;
-
 const PULL_STATE_KEY = 'pullState';
-
-function getDayKey(table: HistoryTable, day: IsoDate): string {
-  return `${table}/${day}`;
-}
-
-function getDayIndexKey(table: HistoryTable): string {
-  return `days/${table}`;
-}
-
-function groupRowsByKey(changes: PullPage['changes']): Map<string, AnyRow[]> {
-  return new Map(
-    TABLES.flatMap((table): [string, AnyRow[]][] => {
-      if (isHistoryTable(table)) {
-        return Object.entries(
-          groupBy<Row<HistoryTable>>(changes[table], row =>
-            getDayKey(table, getStorageDay(table, row)),
-          ),
-        );
-      }
-      return changes[table].length > 0 ? [[table, changes[table]]] : [];
-    }),
-  );
-}
-
-/** An edit that changes a row's time leaves a copy under its former day, which the audit entry names. */
-function listMovedRows(entries: AuditEntry[]) {
-  return entries.flatMap(({ recordType, recordId, revision, before, after, isSuperseded }) => {
-    if (!before || isSuperseded || !isHistoryTable(recordType)) {
-      return [];
-    }
-    const formerDay = String(before[TIME_FIELDS[recordType]]).slice(0, 10);
-    return String(after[TIME_FIELDS[recordType]]).startsWith(formerDay)
-      ? []
-      : [{ formerKey: getDayKey(recordType, formerDay), id: recordId, revision }];
-  });
-}
+const INITIAL_PULL_STATE: PullState = {
+  cursor: 0,
+  lastSyncAt: null,
+  hasMore: true,
+  restoreId: null,
+  restoreDetectedAt: null,
+  openAnomalyDays: {},
+};
 
 function updateOpenAnomalyDays(
   openAnomalyDays: PullState['openAnomalyDays'],
@@ -80,20 +45,20 @@ function updateOpenAnomalyDays(
 
 /** The phone's copy of the server's rows: one key per configuration table, one per history table and day. */
 export class RowStorage {
-  pullState: PullState = {
-    cursor: 0,
-    lastSyncAt: null,
-    hasMore: true,
-    restoreId: null,
-    openAnomalyDays: {},
-  };
+  pullState = INITIAL_PULL_STATE;
+  /** Set by a failed read. The next sync then replaces every row with the server's. */
+  needsReset = false;
   private dayIndexes = new Map<string, IsoDate[]>();
 
-  constructor(private readonly storage: JsonStorage) {}
+  constructor(
+    private readonly storage: JsonStorage,
+    private readonly onReadError: (error: unknown) => void,
+  ) {}
 
   async loadIndexes(): Promise<void> {
-    this.pullState = (await this.storage.readValue<PullState>(PULL_STATE_KEY)) ?? this.pullState;
-    this.dayIndexes = await this.storage.readValues(HISTORY_TABLES.map(getDayIndexKey));
+    const values = await this.readValues<PullState>([PULL_STATE_KEY]);
+    this.pullState = values.get(PULL_STATE_KEY) ?? INITIAL_PULL_STATE;
+    this.dayIndexes = await this.readValues(HISTORY_TABLES.map(getDayIndexKey));
   }
 
   /** Returns the storage days that hold rows of table, oldest first. */
@@ -102,18 +67,27 @@ export class RowStorage {
   }
 
   async readDays<Table extends HistoryTable>(table: Table, days: IsoDate[]): Promise<Row<Table>[]> {
-    const rowsByKey = await this.storage.readValues<Row<Table>[]>(
-      days.map(day => getDayKey(table, day)),
-    );
+    const rowsByKey = await this.readValues<Row<Table>[]>(days.map(day => getDayKey(table, day)));
     return [...rowsByKey.values()].flat();
   }
 
   async readConfiguration<Table extends TableName>(table: Table): Promise<Row<Table>[]> {
-    return (await this.storage.readValue<Row<Table>[]>(table)) ?? [];
+    return (await this.readValues<Row<Table>[]>([table])).get(table) ?? [];
+  }
+
+  /** Makes the next pull start from 0. */
+  async resetCursor(restoreId: string | null, restoreDetectedAt: Instant | null): Promise<void> {
+    const pullState = { ...INITIAL_PULL_STATE, restoreId, restoreDetectedAt };
+    await this.storage.writeValues({ [PULL_STATE_KEY]: pullState });
+    this.pullState = pullState;
+    this.needsReset = false;
   }
 
   /** Writes the rows, then the cursor, so an interruption only makes the same page arrive again. */
   async storePage(page: PullPage): Promise<void> {
+    if (this.pullState.cursor === 0) {
+      await this.removeRows();
+    }
     await this.writeRows(page.changes);
     const changedIndexes = HISTORY_TABLES.filter(table => page.changes[table].length > 0).flatMap(
       (table): [string, IsoDate[]][] => {
@@ -127,9 +101,9 @@ export class RowStorage {
       },
     );
     const pullState: PullState = {
+      ...this.pullState,
       cursor: page.cursor,
       hasMore: page.hasMore,
-      restoreId: page.restoreId,
       lastSyncAt: page.hasMore ? this.pullState.lastSyncAt : page.serverTime,
       openAnomalyDays: updateOpenAnomalyDays(
         this.pullState.openAnomalyDays,
@@ -144,10 +118,26 @@ export class RowStorage {
     this.dayIndexes = new Map([...this.dayIndexes, ...changedIndexes]);
   }
 
+  private async readValues<Value>(keys: string[]): Promise<Map<string, Value>> {
+    try {
+      return await this.storage.readValues<Value>(keys);
+    } catch (error) {
+      this.needsReset = true;
+      this.onReadError(error);
+      throw new StorageError('missingRows', error);
+    }
+  }
+
+  private async removeRows(): Promise<void> {
+    const keys = await this.storage.listKeys();
+    await this.storage.removeValues(keys.filter(key => key !== PULL_STATE_KEY));
+    this.dayIndexes = new Map();
+  }
+
   private async writeRows(changes: PullPage['changes']): Promise<void> {
     const pulledRowsByKey = groupRowsByKey(changes);
     const movedRows = listMovedRows(changes.auditEntries);
-    const rowsByKey = await this.storage.readValues<AnyRow[]>(
+    const rowsByKey = await this.readValues<Row<TableName>[]>(
       union(
         [...pulledRowsByKey.keys()],
         movedRows.map(moved => moved.formerKey),

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { addDaysToDate, type DateRange, type IsoDate } from '../../domain/businessDay';
 import type { HistoryTable } from '../../domain/tables';
 import type { Row } from '../api/types';
+import { StorageError } from './JsonStorage';
 import { getRowBusinessDate, getRowTime, mergeRows } from './rows';
 import type { RowStorage } from './RowStorage';
 
@@ -13,8 +14,16 @@ export interface HistoryPage<Table extends HistoryTable> {
   oldestDay: IsoDate | null;
 }
 
+/** Throws during a pull from 0, so a partial history is never shown as the whole one. */
+function listHistoryDays(storage: RowStorage, table: HistoryTable): IsoDate[] {
+  if (storage.pullState.lastSyncAt === null) {
+    throw new StorageError('missingRows', `${table} is still being pulled`);
+  }
+  return storage.listDays(table);
+}
+
 /** Reads every storage day that can hold a row of range. Pass the result to selectRowsInRange. */
-export function readStoredRange<Table extends HistoryTable>(
+export async function readStoredRange<Table extends HistoryTable>(
   storage: RowStorage,
   table: Table,
   range: DateRange,
@@ -23,7 +32,7 @@ export function readStoredRange<Table extends HistoryTable>(
   const lastDay = addDaysToDate(range.to, 1);
   return storage.readDays(
     table,
-    storage.listDays(table).filter(day => day >= firstDay && day <= lastDay),
+    listHistoryDays(storage, table).filter(day => day >= firstDay && day <= lastDay),
   );
 }
 
@@ -54,7 +63,9 @@ export async function readHistoryPage<Table extends HistoryTable>(
   },
 ): Promise<HistoryPage<Table>> {
   const { beforeDay, minRowCount, isMatch, signal } = query;
-  const unreadDays = storage.listDays(table).filter(day => beforeDay === null || day < beforeDay);
+  const unreadDays = listHistoryDays(storage, table).filter(
+    day => beforeDay === null || day < beforeDay,
+  );
   const rows: Row<Table>[] = [];
   let oldestDay = beforeDay;
   while (unreadDays.length > 0 && rows.length < minRowCount && !signal?.aborted) {

@@ -1,8 +1,9 @@
 import { Mutex } from 'async-mutex';
+import chunk from 'lodash/chunk';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import type { RecordsStore } from '../../stores/recordsStore';
-import type { JsonStorage } from '../storage/JsonStorage';
+import { MAX_KEYS_PER_CALL, type JsonStorage } from '../storage/JsonStorage';
 import { mergeRows } from '../storage/rows';
 import type { PendingOp } from './pendingOp';
 
@@ -19,11 +20,12 @@ export class OperationQueue {
     return this.recordsStore.getState().queue;
   }
 
-  async loadOperations(): Promise<void> {
-    const stored = await this.storage.readValues<PendingOp>(await this.storage.listKeys());
-    this.recordsStore
-      .getState()
-      .setQueue(sortBy([...stored.values()], operation => operation.sequence));
+  /** Returns the ids of the corrupt operations, which stay in storage and block no other. */
+  async loadOperations(): Promise<string[]> {
+    const ids = await this.storage.listKeys();
+    const { values, corruptKeys } = await this.storage.readValidValues<PendingOp>(ids);
+    this.publishOperations([...values.values()]);
+    return corruptKeys;
   }
 
   /** Stores all of operations or none of them. */
@@ -33,6 +35,20 @@ export class OperationQueue {
       return this.writeOperations(
         operations.map((operation, index) => ({ ...operation, sequence: nextSequence + index })),
       );
+    });
+  }
+
+  /** Puts operations ahead of the queue, in order. Repeating an interrupted call completes it. */
+  prependOperations(operations: PendingOp[]): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const firstSequence = (this.operations[0]?.sequence ?? 0) - operations.length;
+      const renumberedOperations = operations.map((operation, index) => ({
+        ...operation,
+        sequence: firstSequence + index,
+      }));
+      for (const operationChunk of chunk(renumberedOperations, MAX_KEYS_PER_CALL)) {
+        await this.writeOperations(operationChunk);
+      }
     });
   }
 
@@ -49,9 +65,7 @@ export class OperationQueue {
     if (ids.size > 0) {
       await this.mutex.runExclusive(async () => {
         await this.storage.removeValues([...ids]);
-        this.recordsStore
-          .getState()
-          .setQueue(this.operations.filter(operation => !ids.has(operation.id)));
+        this.publishOperations(this.operations.filter(operation => !ids.has(operation.id)));
       });
     }
   }
@@ -59,7 +73,11 @@ export class OperationQueue {
   private async writeOperations(operations: PendingOp[]): Promise<void> {
     if (operations.length > 0) {
       await this.storage.writeValues(keyBy(operations, operation => operation.id));
-      this.recordsStore.getState().setQueue(mergeRows(this.operations, operations));
+      this.publishOperations(mergeRows(this.operations, operations));
     }
+  }
+
+  private publishOperations(operations: PendingOp[]): void {
+    this.recordsStore.getState().setQueue(sortBy(operations, operation => operation.sequence));
   }
 }

@@ -1,23 +1,15 @@
 import { addDaysToDate } from '../../domain/businessDay';
-import { MAX_BATCH_OPERATION_COUNT } from '../../domain/limits';
 import { HISTORY_TABLES } from '../../domain/tables';
 import type { RecordsStore } from '../../stores/recordsStore';
 import type { SyncStore } from '../../stores/syncStore';
-import { RequestError } from '../api/RequestError';
-import type { SessionClient } from '../api/SessionClient';
-import type { PullPage, Schemas } from '../api/types';
+import type { PullPage } from '../api/types';
 import type { AppClock } from '../AppClock';
 import { getStorageDay } from '../storage/rows';
-import type { RowStorage } from '../storage/RowStorage';
 import { readWorkingSet, RECENT_DAY_COUNT } from '../storage/workingSet';
-import type { OperationQueue } from './OperationQueue';
-import type { PendingOp } from './pendingOp';
+import { OperationSender, type SenderDependencies } from './OperationSender';
 
-interface SyncDependencies {
-  api: SessionClient;
+interface SyncDependencies extends SenderDependencies {
   clock: AppClock;
-  queue: OperationQueue;
-  rowStorage: RowStorage;
   recordsStore: RecordsStore;
   syncStore: SyncStore;
 }
@@ -31,23 +23,22 @@ function hasOldRows({ changes, serverTime }: PullPage): boolean {
 
 /** The sync protocol. A RetryingWorker decides when it runs. */
 export class SyncEngine {
-  /** Not persisted: after a restart these operations are sent again, and a replay changes nothing. */
-  private readonly acknowledgedIds = new Set<string>();
+  private readonly sender: OperationSender;
   private isWorkingSetStale = false;
   private isStopped = false;
 
-  constructor(private readonly dependencies: SyncDependencies) {}
+  constructor(private readonly dependencies: SyncDependencies) {
+    this.sender = new OperationSender(dependencies);
+  }
 
   /** Pushes one batch or, when none is waiting, pulls one page. Resolves true when work remains. */
   async runStep(): Promise<boolean> {
-    const batch = this.dependencies.queue.operations
-      .filter(operation => operation.errorCode === null && !this.acknowledgedIds.has(operation.id))
-      .slice(0, MAX_BATCH_OPERATION_COUNT);
-    if (batch.length === 0) {
-      return this.pullPage();
+    if (this.sender.hasUnsentOperations()) {
+      await this.sender.pushBatch();
+      return true;
     }
-    await this.pushBatch(batch);
-    return true;
+    await this.pullPage();
+    return this.dependencies.rowStorage.pullState.hasMore || this.sender.hasUnsentOperations();
   }
 
   /** Discards a page that is still in flight, since a later sign-in may own the storage by then. */
@@ -55,86 +46,56 @@ export class SyncEngine {
     this.isStopped = true;
   }
 
-  private async pushBatch(batch: PendingOp[]): Promise<void> {
-    const resultsById = new Map((await this.sendBatch(batch)).map(result => [result.id, result]));
-    const failedOperations: PendingOp[] = [];
-    for (const operation of batch) {
-      const result = resultsById.get(operation.id);
-      if (!result) {
-        throw new Error(`POST /ops returned no result for operation ${operation.id}`);
-      }
-      if (result.status === 'rejected') {
-        failedOperations.push({
-          ...operation,
-          attempts: operation.attempts + 1,
-          errorCode: result.errorCode ?? 'INVALID_INPUT',
-        });
-      } else {
-        this.acknowledgedIds.add(operation.id);
-      }
-    }
-    await this.dependencies.queue.updateOperations(failedOperations);
-  }
-
-  private async sendBatch(batch: PendingOp[]): Promise<Schemas['OperationResultDto'][]> {
-    const data: Schemas['PushRequestDto'] = {
-      ops: batch.map(({ id, table, payload, editReason, createdAt }) => ({
-        id,
-        table,
-        payload: { ...payload, editReason },
-        createdAt,
-      })),
-    };
-    try {
-      return (
-        await this.dependencies.api.sendRequest<Schemas['PushResponseDto']>({
-          method: 'POST',
-          url: '/ops',
-          data,
-        })
-      ).results;
-    } catch (error) {
-      if (error instanceof RequestError && error.isPermanent) {
-        return batch.map(({ id }) => ({
-          id,
-          status: 'rejected',
-          errorCode: error.errorCode ?? undefined,
-        }));
-      }
-      throw error;
-    }
-  }
-
-  private async pullPage(): Promise<boolean> {
-    const { api, clock, queue, rowStorage, syncStore } = this.dependencies;
+  private async pullPage(): Promise<void> {
+    const { api, clock, rowStorage } = this.dependencies;
     const requestedAt = clock.getNow();
     const page = await api.sendRequest<PullPage>({
       url: '/sync',
       params: { since: rowStorage.pullState.cursor },
     });
     if (this.isStopped) {
-      return false;
+      return;
     }
     await clock.correctOffset(page.serverTime, requestedAt);
+
+    if (page.restoreId !== rowStorage.pullState.restoreId) {
+      // restoreId is stored last, so an interruption repeats both steps.
+      await this.sender.requeueArchive();
+      await rowStorage.resetCursor(page.restoreId, page.serverTime);
+      await this.pullPage();
+    } else if (rowStorage.needsReset) {
+      await rowStorage.resetCursor(page.restoreId, rowStorage.pullState.restoreDetectedAt);
+      await this.pullPage();
+    } else {
+      await this.applyPage(page);
+    }
+  }
+
+  private async applyPage(page: PullPage): Promise<void> {
+    const { rowStorage, syncStore } = this.dependencies;
+    this.isWorkingSetStale ||= rowStorage.pullState.hasMore || page.hasMore || hasOldRows(page);
     await rowStorage.storePage(page);
     await this.publishRows(page);
-    if (!page.hasMore) {
-      await queue.removeOperations(this.acknowledgedIds);
-      this.acknowledgedIds.clear();
+    if (page.hasMore) {
+      syncStore.setState(({ pulledRowCount }) => ({
+        isHistoryComplete: false,
+        pulledRowCount: pulledRowCount + Object.values(page.changes).flat().length,
+      }));
+      return;
     }
-    syncStore.setState(({ pulledRowCount }) => ({
-      lastSyncAt: rowStorage.pullState.lastSyncAt,
+    await this.sender.applyResults(page.serverTime);
+    syncStore.setState({
+      lastSyncAt: page.serverTime,
       restoreId: page.restoreId,
-      isHistoryComplete: !page.hasMore,
-      pulledRowCount: page.hasMore ? pulledRowCount + Object.values(page.changes).flat().length : 0,
-    }));
-    return page.hasMore;
+      isHistoryComplete: true,
+      hasUnreadableRows: rowStorage.needsReset,
+      pulledRowCount: 0,
+    });
   }
 
   /** Merges a page of recent rows into memory. After a longer pull, reloads the working set so memory stays bounded. */
   private async publishRows(page: PullPage): Promise<void> {
     const { rowStorage, recordsStore } = this.dependencies;
-    this.isWorkingSetStale ||= page.hasMore || hasOldRows(page);
     if (!this.isWorkingSetStale) {
       recordsStore.getState().mergeServerRows(page.changes);
     } else if (!page.hasMore) {

@@ -20,6 +20,8 @@ export interface PendingOp<Table extends TableName = WritableTable> extends RowC
   attempts: number;
   /** Set when the server refused it. A failed operation waits for its author to retry or discard it. */
   errorCode: ErrorCode | null;
+  /** Set when the server had acknowledged it before being restored from a backup. */
+  isResent?: boolean;
 }
 
 export function buildCreation<Table extends WritableTable>(

@@ -59,6 +59,11 @@ export function startSync(
       reconnectAndSync();
     }
   });
+  const removeReadErrorListener = syncStore.subscribe((state, previousState) => {
+    if (state.hasUnreadableRows && !previousState.hasUnreadableRows) {
+      worker.requestRun();
+    }
+  });
   runIdleSync();
 
   return {
@@ -68,6 +73,7 @@ export function startSync(
       cancelIdleSync();
       removeForegroundListener();
       removeConnectivityListener();
+      removeReadErrorListener();
       events.stopConnection();
       worker.stopWorker();
       engine.stopEngine();

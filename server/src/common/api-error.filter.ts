@@ -1,3 +1,4 @@
+import { MAX_BODY_BYTES } from '@domain/limits';
 import {
   Catch,
   HttpException,
@@ -7,6 +8,7 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import type { Response } from 'express';
+import { isUnavailableError } from '../database/database-errors';
 import { ApiError, type ErrorCode } from './api-error';
 import type { ErrorResponseDto } from './dto/error-response.dto';
 
@@ -18,6 +20,16 @@ const ERROR_CODE_BY_STATUS: Record<number, ErrorCode> = {
   [HttpStatus.SERVICE_UNAVAILABLE]: 'SERVICE_UNAVAILABLE',
 };
 
+/** Express and its body parser report a bad request as an Error with a 4xx status. */
+function isMiddlewareError(exception: unknown): exception is Error & { status: number } {
+  return (
+    exception instanceof Error &&
+    'status' in exception &&
+    typeof exception.status === 'number' &&
+    exception.status < HttpStatus.INTERNAL_SERVER_ERROR
+  );
+}
+
 function toApiError(exception: unknown): ApiError {
   if (exception instanceof ApiError) {
     return exception;
@@ -27,6 +39,14 @@ function toApiError(exception: unknown): ApiError {
       ERROR_CODE_BY_STATUS[exception.getStatus()] ?? 'INTERNAL_ERROR',
       exception.message,
     );
+  }
+  if (isMiddlewareError(exception)) {
+    return exception.status === HttpStatus.PAYLOAD_TOO_LARGE
+      ? new ApiError('PAYLOAD_TOO_LARGE', `body must not exceed ${MAX_BODY_BYTES} bytes`)
+      : new ApiError('INVALID_INPUT', exception.message);
+  }
+  if (isUnavailableError(exception)) {
+    return new ApiError('SERVICE_UNAVAILABLE', 'The database is unavailable');
   }
   return new ApiError('INTERNAL_ERROR', 'Internal server error');
 }
@@ -39,6 +59,8 @@ export class ApiErrorFilter implements ExceptionFilter {
     const error = toApiError(exception);
     if (error.errorCode === 'INTERNAL_ERROR') {
       this.logger.error(exception);
+    } else if (error.errorCode === 'SERVICE_UNAVAILABLE') {
+      this.logger.warn(String(exception));
     }
     const body: ErrorResponseDto = {
       statusCode: error.getStatus(),

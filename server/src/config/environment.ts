@@ -37,6 +37,11 @@ export class Environment {
   @Min(1)
   AUTH_REQUESTS_PER_MINUTE = 30;
 
+  @Type(() => Number)
+  @IsInt()
+  @Min(1)
+  REQUESTS_PER_MINUTE = 3000;
+
   @IsOptional()
   @Matches(/^smtps?:\/\//, { message: 'SMTP_URL must be an smtp:// or smtps:// URL' })
   SMTP_URL?: string;

@@ -3,6 +3,7 @@ import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@ne
 import { Client } from 'pg';
 import { fromEventPattern, Subject, type Observable } from 'rxjs';
 import { Environment } from '../config/environment';
+import { CONNECTION_OPTIONS } from '../database/data-source-options';
 import { CHANGE_CHANNEL, type ChangeNotification } from './change-channel';
 
 const RECONNECT_DELAY_MS = 1000;
@@ -38,7 +39,10 @@ export class ChangeListener implements OnModuleInit, OnModuleDestroy {
   }
 
   private async openConnection(): Promise<void> {
-    const client = new Client({ connectionString: this.environment.DATABASE_URL, keepAlive: true });
+    const client = new Client({
+      ...CONNECTION_OPTIONS,
+      connectionString: this.environment.DATABASE_URL,
+    });
     this.client = client;
     client.on('notification', ({ payload = '{}' }) => {
       const notification: ChangeNotification = JSON.parse(payload);

@@ -28,16 +28,19 @@ export class EventsService implements OnModuleDestroy {
     this.shutdown.next();
   }
 
-  /** The stream ends when the token expires, the user is revoked or the instance stops. */
+  /**
+   * The stream ends when the token expires, the user is revoked or the instance stops. It also ends
+   * when LISTEN is restored, because a change or a revocation may have been missed.
+   */
   streamEvents(user: User, tokenExpiresAtMs: number): Observable<MessageEvent> {
     const changes = this.listener.observeChanges(user.establishmentId);
     const revocations = changes.pipe(filter(change => change.revokedUserIds.includes(user.id)));
     const expiry = timer(tokenExpiresAtMs - this.clock.getTime());
     return merge(
-      merge(changes, this.listener.connections).pipe(map(() => ({ type: 'changed', data: {} }))),
+      changes.pipe(map(() => ({ type: 'changed', data: {} }))),
       timer(0, HEARTBEAT_INTERVAL_MS).pipe(map(() => ({ type: 'heartbeat', data: {} }))),
     ).pipe(
-      takeUntil(merge(revocations, expiry, this.shutdown)),
+      takeUntil(merge(revocations, expiry, this.shutdown, this.listener.connections)),
       endWith({ type: 'close', data: {} }),
     );
   }

@@ -1,5 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
+import { isDataError } from '../database/database-errors';
 import { getActiveUser } from '../users/active-user';
 import type { User } from '../users/entities/user.entity';
 import type { OperationDto, OperationResultDto } from './dto/push.dto';
@@ -46,12 +47,45 @@ function toAcknowledgement(id: string, isSuperseded: boolean): OperationResultDt
 
 @Injectable()
 export class OperationsService {
+  private readonly logger = new Logger(OperationsService.name);
+
   constructor(
     private readonly transactions: TransactionsService,
     private readonly registry: TableRegistry,
   ) {}
 
+  /** When the database refuses a value that validation accepted, only that operation is rejected. */
   async applyOperations(sender: User, inputs: OperationDto[]): Promise<OperationResultDto[]> {
+    try {
+      return await this.applyBatch(sender, inputs);
+    } catch (error) {
+      if (!isDataError(error)) {
+        throw error;
+      }
+      if (inputs.length > 1) {
+        return this.applySeparately(sender, inputs);
+      }
+      this.logger.error(error);
+      const refusal = new ApiError(
+        'INVALID_INPUT',
+        'payload holds a value that the database refuses',
+      );
+      return inputs.map(input => toRejection(input.id, refusal));
+    }
+  }
+
+  private async applySeparately(
+    sender: User,
+    inputs: OperationDto[],
+  ): Promise<OperationResultDto[]> {
+    const results: OperationResultDto[] = [];
+    for (const input of inputs) {
+      results.push(...(await this.applyOperations(sender, [input])));
+    }
+    return results;
+  }
+
+  private async applyBatch(sender: User, inputs: OperationDto[]): Promise<OperationResultDto[]> {
     const results: ResultsById = new Map();
     const operations = this.parseOperations(inputs, results);
 
@@ -139,11 +173,7 @@ export class OperationsService {
       }
     });
 
-    const changes = writes.filter(write => !write.isSuperseded);
-    await transaction.saveRows(
-      handler.entity,
-      changes.map(change => change.after),
-    );
+    // Entries take their revisions first: phones discard a moved row's copy that is older than the entry.
     for (const write of writes) {
       transaction.addAuditEntry({
         ...write,
@@ -153,6 +183,11 @@ export class OperationsService {
         userId: user.id,
       });
     }
+    const changes = writes.filter(write => !write.isSuperseded);
+    await transaction.saveRows(
+      handler.entity,
+      changes.map(change => change.after),
+    );
     await handler.applySideEffects?.(transaction, changes);
   }
 }

@@ -1,4 +1,5 @@
 import type { AuditAction } from '@domain/enums';
+import { ApiError } from '../common/api-error';
 import type { RowPayloadDto } from './dto/row-payload.dto';
 import type { SyncedRow } from './entities/synced-row.entity';
 import type { RowWrite, WriteDecision } from './table-handler';
@@ -17,6 +18,13 @@ export function resolveWrite(
   decision: WriteDecision<SyncedRow>,
 ): ResolvedWrite {
   const { current, payload, writtenAt } = write;
+  if (!current && payload.revision) {
+    // After a restore an edit can precede the row's creation, and its sender would become the author.
+    throw new ApiError(
+      'NOT_FOUND',
+      `row ${payload.id} with revision ${payload.revision} does not exist`,
+    );
+  }
   if (!current) {
     const deletedAt = payload.deletedAt ? writtenAt : null;
     const after = {

@@ -1,7 +1,7 @@
 import { buildEquipment, buildReading } from '../../test/payloads/temperatures';
 import { setUpTestServer } from '../../test/test-server';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 
 async function createTeamWithFridge() {
   const team = await server.createTeam();
@@ -68,6 +68,41 @@ describe('POST /ops', () => {
     expect(await manager.pullRows('tempReadings')).toMatchObject([
       { tempC: 3, deletedAt: expect.any(String) },
     ]);
+  });
+
+  it('rejects only the operation whose value the database refuses', async () => {
+    const { staff, fridge } = await createTeamWithFridge();
+    await server.dataSource.query(
+      `ALTER TABLE temp_readings ADD CHECK (comment <> 'check-violation')`,
+    );
+
+    const results = await staff.pushOperations(
+      ['first', 'check-violation', 'last'].map(comment =>
+        staff.buildOperation('tempReadings', buildReading(fridge.id, { comment })),
+      ),
+    );
+
+    expect(results.map(result => result.status)).toEqual(['applied', 'rejected', 'applied']);
+  });
+
+  it('creates no row from the edit of a pulled row that a restore has removed', async () => {
+    const { manager, fridge } = await createTeamWithFridge();
+
+    const result = await manager.pushRow('tempReadings', buildReading(fridge.id, { revision: 1 }));
+
+    expect(result).toMatchObject({ status: 'rejected', errorCode: 'NOT_FOUND' });
+  });
+
+  it('gives an edited row a later revision than the audit entries of its batch', async () => {
+    const { staff, fridge } = await createTeamWithFridge();
+    const reading = buildReading(fridge.id);
+
+    await staff.pushOperations(
+      [1, 2, 3].map(tempC => staff.buildOperation('tempReadings', { ...reading, tempC })),
+    );
+
+    const { tempReadings, auditEntries } = (await staff.pullPage()).changes;
+    expect(tempReadings[0].revision).toBeGreaterThan(auditEntries.at(-1).revision);
   });
 
   it('leaves a row unchanged when another establishment writes the same id', async () => {

@@ -129,7 +129,7 @@ export class WriteTransaction {
       });
       await publishChange(this.manager, {
         establishmentId: this.establishment.id,
-        revokedUserIds: this.revokedUserIds,
+        revokedUserIds: [...new Set(this.revokedUserIds)],
       });
     }
   }

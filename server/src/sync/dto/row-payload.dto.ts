@@ -1,10 +1,15 @@
 import { MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsOptional } from 'class-validator';
+import { IsInt, IsOptional } from 'class-validator';
 import { IsId, IsInstant, IsText } from '../../common/validators';
 
 export class RowPayloadDto {
   @IsId()
   id!: string;
+
+  /** Above 0 when the phone received the row from the server. Such a payload never creates a row. */
+  @IsOptional()
+  @IsInt()
+  revision?: number | null;
 
   @IsOptional()
   @IsInstant()

@@ -1,0 +1,4 @@
+import { restoreBackup } from '../database/backups';
+import { runFileCommand } from './run-file-command';
+
+void runFileCommand('restore', restoreBackup);
