@@ -3,6 +3,7 @@ import { getCleaningAnomaly } from '../../domain/cleaningAnomaly';
 import { getCoolingAnomaly } from '../../domain/coolingAnomaly';
 import { getOilAnomaly } from '../../domain/oilAnomaly';
 import { getReadingAnomaly } from '../../domain/readingAnomaly';
+import { getReceptionAnomaly } from '../../domain/receptionAnomaly';
 import type { TableName } from '../../domain/tables';
 import type { Row, RowLists } from '../api/types';
 
@@ -10,16 +11,18 @@ type DraftBuilders = {
   [Table in TableName]?: (row: Row<Table>, rows: RowLists) => AnomalyDraft | null;
 };
 
-function getEquipmentName(rows: RowLists, equipmentId: string | null): string | undefined {
-  return rows.equipment.find(equipment => equipment.id === equipmentId)?.name;
+function findName(rows: { id: string; name: string }[], id: string | null): string | undefined {
+  return rows.find(row => row.id === id)?.name;
 }
 
 const DRAFT_BUILDERS: DraftBuilders = {
   tempReadings: (reading, rows) =>
-    getReadingAnomaly(reading, getEquipmentName(rows, reading.equipmentId)),
+    getReadingAnomaly(reading, findName(rows.equipment, reading.equipmentId)),
   coolingCycles: cycle => (cycle.endAt === null ? null : getCoolingAnomaly(cycle, cycle.endAt)),
-  oilLogs: (log, rows) => getOilAnomaly(log, getEquipmentName(rows, log.fryerId)),
+  oilLogs: (log, rows) => getOilAnomaly(log, findName(rows.equipment, log.fryerId)),
   cleaningRecords: getCleaningAnomaly,
+  receptions: (reception, rows) =>
+    getReceptionAnomaly(reception, findName(rows.suppliers, reception.supplierId)),
 };
 
 /** Returns the anomaly that the server opens when it receives row, or null. */
