@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { AnomaliesModule } from '../anomalies/anomalies.module';
+import { OilChangeActionsService } from './oil-change-actions.service';
+import { OilService } from './oil.service';
 
-@Module({})
+@Module({ imports: [AnomaliesModule], providers: [OilService, OilChangeActionsService] })
 export class OilModule {}

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import Timer from 'lucide-react-native/icons/timer';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import ErrorBanner from '../../components/ErrorBanner';
+import Keypad from '../../components/keypad/Keypad';
+import KeypadDisplay, { type KeypadFeedback } from '../../components/keypad/KeypadDisplay';
+import { useKeypadField } from '../../components/keypad/useKeypadField';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import { getAnomalyId } from '../../domain/anomaly';
+import type { Instant } from '../../domain/businessDay';
+import {
+  COOLING_END_LIMITS,
+  COOLING_MAX_MINUTES,
+  evaluateCoolingCycle,
+  type CoolingFailureCause,
+} from '../../domain/cooling';
+import { formatDuration, formatLimits } from '../../domain/frenchFormat';
+import { useCoolingCommands } from '../../hooks/useCooling';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useNow } from '../../hooks/useNow';
+import { useDevice } from '../../hooks/useServices';
+import type { CoolingCycle } from '../../services/api/types';
+import { parseDecimal, parseValidDecimal } from '../../utils/decimalInput';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import RecordTimeField from '../records/RecordTimeField';
+
+/** Names a cause that no end temperature can fix. KeypadDisplay reports an end that is too warm. */
+function getFeedback(causes: CoolingFailureCause[]): KeypadFeedback | undefined {
+  if (causes.includes('deadline_exceeded')) {
+    return { tone: 'danger', message: `Délai de ${formatDuration(COOLING_MAX_MINUTES)} dépassé` };
+  }
+  return causes.includes('start_too_cold')
+    ? { tone: 'danger', message: 'Début du cycle trop froid' }
+    : undefined;
+}
+
+export default function CoolingEndForm({ cycle }: { cycle: CoolingCycle }) {
+  const navigation = useNavigation();
+  const { haptics } = useDevice();
+  const { endCycle } = useCoolingCommands();
+  const now = useNow();
+  const form = useForm<{ endTempC: string; endAt: Instant | null }>({
+    defaultValues: { endTempC: '', endAt: null },
+  });
+  const field = useKeypadField(form.control, 'endTempC');
+  const endAt = useWatch({ control: form.control, name: 'endAt' }) ?? now;
+  const { causes, elapsedMinutes, deadline } = evaluateCoolingCycle(
+    { ...cycle, endTempC: parseDecimal(field.text), endAt },
+    now,
+  );
+  const canKeepCooling = causes.includes('end_too_warm') && now < deadline;
+  const remainingMinutes = COOLING_MAX_MINUTES - evaluateCoolingCycle(cycle, now).elapsedMinutes;
+
+  const submission = useFormSubmit(form, async values => {
+    const { status } = await endCycle(cycle, parseValidDecimal(values.endTempC), values.endAt);
+    haptics.triggerFeedback(status === 'failed' ? 'alert' : 'success');
+    if (status === 'failed') {
+      navigation.navigate('CorrectiveAction', { anomalyIds: [getAnomalyId('cooling', cycle.id)] });
+    }
+  });
+
+  return (
+    <Screen
+      header={<StackHeader isForm title={cycle.product} subtitle="Température à cœur à la fin" />}
+      footer={
+        <>
+          <Keypad onKeyPress={field.pressKey} />
+          <ErrorBanner message={submission.errorMessage} />
+          {/* One row, so the keys stay in position when the second button appears. */}
+          <View className="flex-row gap-2">
+            {canKeepCooling && (
+              <Button
+                label="Poursuivre"
+                accessibilityLabel="Poursuivre le refroidissement"
+                className="grow"
+                onPress={() => submission.runUnguarded(navigation.goBack)}
+              />
+            )}
+            <Button
+              label={canKeepCooling ? 'Terminer' : 'Terminer le cycle'}
+              accessibilityLabel="Terminer le cycle"
+              variant={causes.length > 0 ? 'danger' : 'primary'}
+              className="grow"
+              isLoading={submission.isPending}
+              onPress={submission.submitForm}
+            />
+          </View>
+        </>
+      }
+    >
+      <KeypadDisplay
+        field={field}
+        limits={COOLING_END_LIMITS}
+        feedback={getFeedback(causes)}
+        caption={`Limite : ${formatLimits(COOLING_END_LIMITS)} · Durée : ${formatDuration(elapsedMinutes)}`}
+      />
+      {canKeepCooling && (
+        <Banner
+          tone="info"
+          icon={Timer}
+          title={`Il reste ${formatDuration(remainingMinutes)}.`}
+          message="Poursuivez, ou terminez avec une anomalie."
+        />
+      )}
+      <RecordTimeField
+        control={form.control}
+        name="endAt"
+        labelSuffix="de fin"
+        getError={instant => (instant < cycle.startAt ? ERROR_MESSAGES.END_BEFORE_START : null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import type { Instant } from '@domain/businessDay';
+import {
+  findCorrectingChange,
+  isOilChangeAction,
+  listMissingChangeActions,
+} from '@domain/oilChangeAction';
+import { Injectable } from '@nestjs/common';
+import { AnomalyLifecycleService } from '../anomalies/anomaly-lifecycle.service';
+import { Anomaly } from '../anomalies/entities/anomaly.entity';
+import { CorrectiveAction } from '../anomalies/entities/corrective-action.entity';
+import type { WriteTransaction } from '../sync/write-transaction';
+import { OilLog } from './entities/oil-log.entity';
+
+const CORRECTIVE_ACTIONS = { table: 'correctiveActions', entity: CorrectiveAction } as const;
+
+function findOilChangesFrom(transaction: WriteTransaction, from: Instant): Promise<OilLog[]> {
+  return transaction
+    .createQuery(OilLog)
+    .andWhere(`row.type = 'change' AND row.deletedAt IS NULL AND row.loggedAt >= :from`, { from })
+    .getMany();
+}
+
+/** Keeps the corrective actions that stand for oil changes consistent with oilLogs. */
+@Injectable()
+export class OilChangeActionsService {
+  constructor(private readonly anomalies: AnomalyLifecycleService) {}
+
+  /** Adds the actions that no phone could add, because a check and its change came from different phones. */
+  async addMissingActions(transaction: WriteTransaction, fryerIds: string[]): Promise<void> {
+    const openAnomalies = await transaction
+      .createQuery(Anomaly)
+      .andWhere(`row.sourceType = 'oil' AND row.status = 'open'`)
+      .andWhere('row.equipmentId = ANY(:fryerIds)', { fryerIds })
+      .orderBy('row.openedAt')
+      .getMany();
+    const [oldestAnomaly] = openAnomalies;
+    if (!oldestAnomaly) {
+      return;
+    }
+    const oilChanges = await findOilChangesFrom(transaction, oldestAnomaly.openedAt);
+    const actions = await transaction
+      .createQuery(CorrectiveAction)
+      .andWhere('row.anomalyId = ANY(:ids)', { ids: openAnomalies.map(anomaly => anomaly.id) })
+      .getMany();
+    const creations = listMissingChangeActions(openAnomalies, oilChanges, actions).map(action => ({
+      before: undefined,
+      after: { ...transaction.createRowMetadata(action.id), ...action },
+    }));
+    await transaction.saveChanges<CorrectiveAction>(CORRECTIVE_ACTIONS, 'create', creations);
+  }
+
+  /**
+   * Updates the actions of an oil change that is no longer dated at. Each one moves to the change
+   * that now follows its anomaly, or is deleted when there is none.
+   */
+  async updateActionsAt(transaction: WriteTransaction, at: Instant): Promise<void> {
+    const actions = await transaction
+      .createQuery(CorrectiveAction)
+      .andWhere('row.at = :at AND row.deletedAt IS NULL', { at })
+      .getMany();
+    const anomaliesById = await transaction.findRows(
+      Anomaly,
+      actions.map(action => action.anomalyId),
+    );
+    for (const action of actions.filter(isOilChangeAction)) {
+      const anomaly = anomaliesById.get(action.anomalyId);
+      if (anomaly) {
+        await this.updateAction(transaction, action, anomaly);
+      }
+    }
+  }
+
+  private async updateAction(
+    transaction: WriteTransaction,
+    before: CorrectiveAction,
+    anomaly: Anomaly,
+  ): Promise<void> {
+    const oilChanges = await findOilChangesFrom(transaction, anomaly.openedAt);
+    const oilChange = findCorrectingChange(anomaly, oilChanges);
+    if (!oilChange) {
+      const after = { ...before, deletedAt: transaction.now };
+      await transaction.saveChanges(CORRECTIVE_ACTIONS, 'delete', [{ before, after }]);
+      await this.anomalies.reopenAnomaliesWithoutAction(transaction, [anomaly.id]);
+    } else if (oilChange.loggedAt !== before.at) {
+      const after = { ...before, at: oilChange.loggedAt, userId: oilChange.userId };
+      await transaction.saveChanges(CORRECTIVE_ACTIONS, 'edit', [{ before, after }]);
+    }
+  }
+}

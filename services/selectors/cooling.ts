@@ -1,0 +1,23 @@
+import { minutesInDay } from 'date-fns/constants';
+import orderBy from 'lodash/orderBy';
+import partition from 'lodash/partition';
+import { getElapsedMinutes, type Instant } from '../../domain/businessDay';
+import type { CoolingCycle } from '../api/types';
+
+/**
+ * activeCycles await their end, nearest deadline first. pastCycles, newest first, also holds the
+ * cycles that still have no end a day after their start.
+ */
+export function splitCoolingCycles(
+  cycles: CoolingCycle[],
+  now: Instant,
+): { activeCycles: CoolingCycle[]; pastCycles: CoolingCycle[] } {
+  const [activeCycles, pastCycles] = partition(
+    cycles,
+    cycle => cycle.endAt === null && getElapsedMinutes(cycle.startAt, now) < minutesInDay,
+  );
+  return {
+    activeCycles: orderBy(activeCycles, 'startAt', 'asc'),
+    pastCycles: orderBy(pastCycles, 'startAt', 'desc'),
+  };
+}
