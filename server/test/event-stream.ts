@@ -1,0 +1,23 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { createInterface } from 'node:readline';
+import type { TestClient } from './test-client';
+import type { TestServer } from './test-server';
+
+async function* readEventNames(input: NodeJS.ReadableStream) {
+  for await (const line of createInterface({ input })) {
+    if (line.startsWith('event: ')) {
+      yield line.slice('event: '.length);
+    }
+  }
+}
+
+/** Opens GET /events and consumes the first heartbeat. readEvent resolves undefined once the stream ends. */
+export async function openEventStream(server: TestServer, client: TestClient) {
+  const headers = { Authorization: `Bearer ${client.session.accessToken}` };
+  const [response] = await once(get(`${server.url}/events`, { headers }), 'response');
+  const eventNames = readEventNames(response);
+  const readEvent = async () => (await eventNames.next()).value;
+  expect(await readEvent()).toBe('heartbeat');
+  return { readEvent };
+}
