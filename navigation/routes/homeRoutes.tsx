@@ -1,6 +1,13 @@
+import NotificationSettingsScreen from '../../screens/notifications/NotificationSettingsScreen';
+import { Stack } from '../Stack';
+
 export type HomeParamList = {
   Summary: undefined;
   NotificationSettings: undefined;
 };
 
-export const homeRoutes = <></>;
+export const homeRoutes = (
+  <>
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+  </>
+);
