@@ -34,6 +34,13 @@ export interface OilBath<Log extends OilEntry = OilEntry> {
   checks: Log[];
 }
 
+export type PastOilBath<Log extends OilEntry> = OilBath<Log> & { endChange: Log };
+
+interface FryerLog extends OilEntry {
+  fryerId: string;
+  isOilChanged: boolean;
+}
+
 interface Fryer {
   id: string;
   activePeriods: ActivePeriod[];
@@ -55,6 +62,16 @@ export function hasPolarPct<Log extends OilCriteria>(log: Log): log is Log & { p
   return log.polarPct !== null;
 }
 
+/** Returns true for a check and the change that was saved with it, in either order. */
+export function areSavedTogether(first: FryerLog, second: FryerLog): boolean {
+  return (
+    first.fryerId === second.fryerId &&
+    first.loggedAt === second.loggedAt &&
+    first.type !== second.type &&
+    (first.isOilChanged || second.isOilChanged)
+  );
+}
+
 /** Returns logs oldest first. A check precedes a change of the same loggedAt: it judged the old oil. */
 export function sortOilLogs<Log extends OilEntry>(logs: Log[]): Log[] {
   return [...logs].sort(
@@ -67,8 +84,8 @@ export function sortOilLogs<Log extends OilEntry>(logs: Log[]): Log[] {
 /** Splits the non-deleted logs of one fryer, given in any order. pastBaths is oldest first. */
 export function splitOilBaths<Log extends OilEntry>(
   logs: Log[],
-): { pastBaths: OilBath<Log>[]; currentBath: OilBath<Log> } {
-  const pastBaths: OilBath<Log>[] = [];
+): { pastBaths: PastOilBath<Log>[]; currentBath: OilBath<Log> } {
+  const pastBaths: PastOilBath<Log>[] = [];
   let currentBath: OilBath<Log> = { startChange: null, endChange: null, checks: [] };
   for (const log of sortOilLogs(logs)) {
     if (log.type === 'check') {
@@ -81,9 +98,14 @@ export function splitOilBaths<Log extends OilEntry>(
   return { pastBaths, currentBath };
 }
 
-/** Returns the last recorded value of each criterion, including those noted on endChange. */
-export function getLastCriteria({ checks, endChange }: OilBath): OilCriteria {
-  const logs = endChange ? [...checks, endChange] : checks;
+/** Returns the logs that describe the bath's oil: the values on a change are those of the old oil. */
+export function listBathLogs<Log extends OilEntry>({ checks, endChange }: OilBath<Log>): Log[] {
+  return endChange ? [...checks, endChange] : checks;
+}
+
+/** Returns the last recorded value of each criterion. */
+export function getLastCriteria(bath: OilBath): OilCriteria {
+  const logs = listBathLogs(bath);
   return {
     polarPct: logs.filter(hasPolarPct).at(-1)?.polarPct ?? null,
     visual: logs.filter(log => log.visual !== null).at(-1)?.visual ?? null,

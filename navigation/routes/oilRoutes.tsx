@@ -1,9 +1,27 @@
+import FryerDetailScreen from '../../screens/oil/FryerDetailScreen';
+import OilChangeScreen from '../../screens/oil/OilChangeScreen';
+import OilCheckScreen from '../../screens/oil/OilCheckScreen';
+import OilHistoryScreen from '../../screens/oil/OilHistoryScreen';
+import OilLogDetailScreen from '../../screens/oil/OilLogDetailScreen';
+import OilLogEditScreen from '../../screens/oil/OilLogEditScreen';
+import { Stack } from '../Stack';
+
 export type OilParamList = {
   OilCheck: { fryerId: string };
   OilChange: { fryerId: string };
   OilLogDetail: { oilLogId: string };
+  OilLogEdit: { oilLogId: string; editReason: string };
   FryerDetail: { fryerId: string };
   OilHistory: undefined;
 };
 
-export const oilRoutes = <></>;
+export const oilRoutes = (
+  <>
+    <Stack.Screen name="OilCheck" component={OilCheckScreen} />
+    <Stack.Screen name="OilChange" component={OilChangeScreen} />
+    <Stack.Screen name="OilLogDetail" component={OilLogDetailScreen} />
+    <Stack.Screen name="OilLogEdit" component={OilLogEditScreen} />
+    <Stack.Screen name="FryerDetail" component={FryerDetailScreen} />
+    <Stack.Screen name="OilHistory" component={OilHistoryScreen} />
+  </>
+);

@@ -1,0 +1,44 @@
+import { getBusinessDate, type DateRange } from './businessDay';
+import { getBathAgeDays, splitOilBaths, type OilEntry, type PastOilBath } from './oil';
+
+interface OilLog extends OilEntry {
+  volumeLitres: number | null;
+}
+
+export interface OilStatistics<Log extends OilLog> {
+  /** The baths that a change ended in the range, oldest first. */
+  endedBaths: PastOilBath<Log>[];
+  /** null when no ended bath has a known start. */
+  meanLifeDays: number | null;
+  /** null when no change of the range has a volume. */
+  changedLitres: number | null;
+}
+
+function getSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+/** logs holds the non-deleted logs of one fryer, from the last change before range onwards. */
+export function getOilStatistics<Log extends OilLog>(
+  logs: Log[],
+  range: DateRange,
+  timeZone: string,
+): OilStatistics<Log> {
+  const endedBaths = splitOilBaths(logs).pastBaths.filter(({ endChange }) => {
+    const endDate = getBusinessDate(endChange.loggedAt, timeZone);
+    return range.from <= endDate && endDate <= range.to;
+  });
+  const durations = endedBaths.flatMap(
+    bath => getBathAgeDays(bath, bath.endChange.loggedAt, timeZone) ?? [],
+  );
+  const volumes = endedBaths.flatMap(bath => bath.endChange.volumeLitres ?? []);
+  return {
+    endedBaths,
+    meanLifeDays: durations.length > 0 ? roundToTenth(getSum(durations) / durations.length) : null,
+    changedLitres: volumes.length > 0 ? roundToTenth(getSum(volumes)) : null,
+  };
+}

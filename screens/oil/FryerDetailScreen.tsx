@@ -1,0 +1,108 @@
+import Droplet from 'lucide-react-native/icons/droplet';
+import Lock from 'lucide-react-native/icons/lock';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import { useMemo, useState } from 'react';
+import Banner from '../../components/Banner';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import ListScreen from '../../components/ListScreen';
+import LoadBoundary from '../../components/LoadBoundary';
+import SegmentedControl from '../../components/SegmentedControl';
+import StackHeader from '../../components/StackHeader';
+import { getBusinessDayStart, getTrailingRange, type IsoDate } from '../../domain/businessDay';
+import { formatLimits } from '../../domain/frenchFormat';
+import { sortOilLogs } from '../../domain/oil';
+import { getOilStatistics } from '../../domain/oilStatistics';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useFryer, useFryerLogs, useFryerState } from '../../hooks/useFryers';
+import { useToday } from '../../hooks/useNow';
+import { usePullToRefresh } from '../../hooks/useSyncStatus';
+import { useIsManager } from '../../hooks/useUsers';
+import type { ScreenProps } from '../../navigation/types';
+import type { OilLog } from '../../services/api/types';
+import CurrentBathSection from './CurrentBathSection';
+import FryerActions from './FryerActions';
+import OilBathRow from './OilBathRow';
+import OilChartCard from './OilChartCard';
+import OilLogRow from './OilLogRow';
+
+const PERIOD_CHOICES = [7, 30, 90].map(value => ({ value, label: `${value} jours` }));
+
+/** items lists the baths that ended in the period, then its logs, each newest first. */
+function buildPeriod(logs: OilLog[], today: IsoDate, dayCount: number, timeZone: string) {
+  const range = getTrailingRange(today, dayCount);
+  const startAt = getBusinessDayStart(range.from, timeZone);
+  const statistics = getOilStatistics(logs, range, timeZone);
+  const periodLogs = sortOilLogs(logs).filter(log => log.loggedAt >= startAt);
+  return { range, statistics, items: [...periodLogs, ...statistics.endedBaths].reverse() };
+}
+
+export default function FryerDetailScreen({ navigation, route }: ScreenProps<'FryerDetail'>) {
+  const { fryerId } = route.params;
+  const timeZone = useTimeZone();
+  const today = useToday();
+  const isManager = useIsManager();
+  const fryer = useFryer(fryerId);
+  const state = useFryerState(fryerId);
+  const { logs, ...loadStatus } = useFryerLogs(fryerId);
+  const [dayCount, setDayCount] = useState(30);
+  const { range, statistics, items } = useMemo(
+    () => buildPeriod(logs, today, dayCount, timeZone),
+    [logs, today, dayCount, timeZone],
+  );
+
+  return (
+    <ListScreen
+      header={
+        <StackHeader
+          title={fryer?.name ?? 'Friteuse'}
+          subtitle={fryer && `Friteuse · ${formatLimits(fryer)}`}
+          trailing={
+            isManager &&
+            fryer?.deletedAt === null && (
+              <IconButton
+                icon={Settings2}
+                label="Modifier la friteuse"
+                onPress={() => navigation.navigate('EquipmentForm', { equipmentId: fryerId })}
+              />
+            )
+          }
+        />
+      }
+      footer={state && <FryerActions state={state} />}
+      refresh={usePullToRefresh()}
+      items={loadStatus.isLoading || loadStatus.error ? [] : items}
+      getKey={item => ('checks' in item ? `bath:${item.endChange.id}` : item.id)}
+      getSectionTitle={item => ('checks' in item ? 'Bains précédents' : 'Contrôles et changements')}
+      renderRow={item => ('checks' in item ? <OilBathRow bath={item} /> : <OilLogRow log={item} />)}
+    >
+      {state ? (
+        <CurrentBathSection state={state} />
+      ) : (
+        <Banner
+          tone="neutral"
+          icon={Lock}
+          message="Cette friteuse est désactivée. Son historique est conservé."
+        />
+      )}
+      <SegmentedControl
+        label="Période"
+        choices={PERIOD_CHOICES}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      <LoadBoundary status={loadStatus}>
+        {items.length > 0 ? (
+          <OilChartCard logs={logs} range={range} statistics={statistics} />
+        ) : (
+          <EmptyState
+            icon={Droplet}
+            tone="warning"
+            title={`Aucune saisie sur ${dayCount} jours`}
+            message="La courbe et la durée des bains apparaîtront avec vos contrôles et changements."
+          />
+        )}
+      </LoadBoundary>
+    </ListScreen>
+  );
+}

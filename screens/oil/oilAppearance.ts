@@ -1,0 +1,46 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import Clock from 'lucide-react-native/icons/clock';
+import Eye from 'lucide-react-native/icons/eye';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { BadgeProps } from '../../components/Badge';
+import type { OilVisual } from '../../domain/enums';
+import { OIL_STATUS_LABELS, type OilStatus } from '../../domain/oil';
+import type { FryerState } from '../../services/selectors/oil';
+import type { ColorName } from '../../theme/tokens';
+
+export const OIL_STATUS_BADGES: Record<OilStatus, BadgeProps> = {
+  ok: { label: OIL_STATUS_LABELS.ok, tone: 'success', icon: Check },
+  warning: { label: OIL_STATUS_LABELS.warning, tone: 'warning', icon: Eye },
+  change_required: {
+    label: OIL_STATUS_LABELS.change_required,
+    tone: 'danger',
+    icon: TriangleAlert,
+  },
+};
+
+export const OIL_FIGURE_COLORS: Record<OilStatus, ColorName> = {
+  ok: 'ink',
+  warning: 'warning',
+  change_required: 'danger',
+};
+
+export const OIL_SHADES: Record<OilVisual, { label: string; backgroundClass: string }> = {
+  good: { label: 'Clair', backgroundClass: 'bg-oil-good' },
+  fair: { label: 'Ambré', backgroundClass: 'bg-oil-fair' },
+  bad: { label: 'Foncé', backgroundClass: 'bg-oil-bad' },
+};
+
+/** Unfit oil keeps its badge in a fryer that is out of service. */
+export function getFryerBadge({ status, ageDays, isOutOfService }: FryerState): BadgeProps {
+  if (isOutOfService && status !== 'change_required') {
+    return { label: 'Hors service', tone: 'neutral', icon: CircleOff };
+  }
+  if (status !== null) {
+    return OIL_STATUS_BADGES[status];
+  }
+  return ageDays === 0
+    ? { label: 'Huile neuve', tone: 'success', icon: Sparkles }
+    : { label: 'Non contrôlée', tone: 'neutral', icon: Clock };
+}
