@@ -2,12 +2,15 @@ import type { Device } from '../device/Device';
 import type { SessionClient } from '../services/api/SessionClient';
 import type { AppClock } from '../services/AppClock';
 import { startNotifications } from '../services/notifications/startNotifications';
+import { startPhotos, type PhotoServices } from '../services/photos/startPhotos';
 import { RecordWriter } from '../services/sync/RecordWriter';
 import { startSync, type SyncControl } from '../services/sync/startSync';
 import { SyncEngine } from '../services/sync/SyncEngine';
+import { createPhotoStore } from '../stores/photoStore';
 import { loadUserContext, type UserContext } from './loadUserContext';
 
 export interface UserServices extends UserContext {
+  photos: PhotoServices;
   sync: SyncControl;
   writer: RecordWriter;
   stopServices(): void;
@@ -20,10 +23,12 @@ export async function startUserServices(
   api: SessionClient,
 ): Promise<UserServices> {
   const context = await loadUserContext(device, clock, api);
+  const photos = await startPhotos(context, createPhotoStore());
   const stopNotifications = await startNotifications(context);
   const sync = startSync(new SyncEngine(context), device, api, context.syncStore);
   return {
     ...context,
+    photos,
     sync,
     writer: new RecordWriter(
       api.session.user.establishmentId,
@@ -33,6 +38,7 @@ export async function startUserServices(
     ),
     stopServices() {
       sync.stopSync();
+      photos.stopPhotos();
       stopNotifications();
     },
   };

@@ -13,6 +13,9 @@ import { haptics } from './haptics';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
 import { createNotifications } from './notifications';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
+import { photoTransfers } from './photoTransfers';
 import { createPushService } from './pushService';
 import { sharing } from './sharing';
 import { openStorage } from './storage';
@@ -31,6 +34,9 @@ export function createNativeDevice(config: AppConfig): Device {
     keychain,
     lifecycle,
     notifications,
+    photoFiles,
+    photoPicker,
+    photoTransfers,
     push: createPushService(config.apiUrl, notifications),
     sharing,
     hideSplash: () => BootSplash.hide({ fade: true }),

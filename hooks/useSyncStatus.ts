@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { PullToRefresh } from '../components/ScreenFrame';
 import { MAX_ATTEMPT_COUNT } from '../services/sync/backoff';
 import type { SyncState } from '../stores/syncStore';
+import { usePhotoUploads } from './usePhotoUploads';
 import { useQueue } from './useRows';
 import { useUserServices } from './useServices';
 
@@ -14,12 +15,14 @@ export function useSyncState<Value>(selector: (state: SyncState) => Value): Valu
 
 export function useSyncStatus(): { status: SyncStatus; pendingCount: number } {
   const queue = useQueue();
+  const { uploads } = usePhotoUploads();
   const isOnline = useSyncState(state => state.isOnline);
   const attemptCount = useSyncState(state => state.attemptCount);
-  const pendingCount = queue.length;
+  const pendingCount = queue.length + uploads.length;
 
   if (
     queue.some(operation => operation.errorCode !== null) ||
+    uploads.some(upload => upload.state === 'failed') ||
     (isOnline && attemptCount >= MAX_ATTEMPT_COUNT)
   ) {
     return { status: 'error', pendingCount };

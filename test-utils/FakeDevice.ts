@@ -5,6 +5,9 @@ import type { Confirmation } from '../device/dialogs';
 import type { FakeClock } from './FakeClock';
 import { FakeExports } from './FakeExports';
 import { FakeNotifications } from './FakeNotifications';
+import { FakePhotoFiles } from './FakePhotoFiles';
+import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakePhotoTransfers } from './FakePhotoTransfers';
 import { FakeStorage } from './FakeStorage';
 
 /** One phone. Its storage and keychain outlive a restart of the app. It imports no React Native module. */
@@ -39,6 +42,10 @@ export class FakeDevice implements Device {
 
   readonly httpAdapter: AxiosAdapter = config =>
     this.isOnline ? this.serverAdapter(config) : Promise.reject(new AxiosError('Network Error'));
+
+  readonly photoPicker = new FakePhotoPicker();
+  readonly photoFiles = new FakePhotoFiles(() => this.isDiskFull);
+  readonly photoTransfers = new FakePhotoTransfers(this.photoFiles, this.httpAdapter);
 
   readonly connectivity = {
     addListener: (listener: (isOnline: boolean) => void) => {

@@ -4,12 +4,15 @@ import App from '../App';
 import { createAppServices } from '../bootstrap/createAppServices';
 import { createFixedSession } from '../dev/stand-ins/authRoutes';
 import { InMemoryServer } from '../dev/stand-ins/InMemoryServer';
+import { removeTemporaryDirectories } from '../dev/stand-ins/TemporaryDirectory';
 import type { DateTimePickerProps } from '../device/DateTimePicker';
 import type { RowLists } from '../services/api/types';
 import { buildEstablishment, buildUser, TEST_NOW } from './factories/establishment';
 import { FakeClock } from './FakeClock';
 import { FakeDevice } from './FakeDevice';
 import { flushUpdates } from './interactions';
+
+afterAll(removeTemporaryDirectories);
 
 interface RenderOptions extends Partial<RowLists> {
   /** null starts signed out. */

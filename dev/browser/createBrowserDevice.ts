@@ -8,6 +8,8 @@ import { browserClock } from './clock';
 import { browserDialogs } from './dialogs';
 import { createBrowserExports } from './exports';
 import { createBrowserNotifications } from './notifications';
+import { browserPhotoFiles, browserPhotoTransfers } from './photoFiles';
+import { browserPhotoPicker } from './photoPicker';
 
 function addConnectivityListener(listener: (isOnline: boolean) => void): () => void {
   const controller = new AbortController();
@@ -35,6 +37,9 @@ export function createBrowserDevice(apiUrl: string): Device {
     },
     lifecycle,
     notifications,
+    photoFiles: browserPhotoFiles,
+    photoPicker: browserPhotoPicker,
+    photoTransfers: browserPhotoTransfers,
     push: createPushService(apiUrl, notifications),
     hideSplash: async () => undefined,
     openStorage,

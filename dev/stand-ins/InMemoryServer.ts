@@ -5,14 +5,20 @@ import { TABLES, type TableName } from '../../domain/tables';
 import type { Row, RowLists, User } from '../../services/api/types';
 import { createEmptyRows, mergeRows } from '../../services/storage/rows';
 import { authRoutes, getFixedToken } from './authRoutes';
+import { mediaRoutes } from './mediaRoutes';
 import { RouteError, type Routes } from './routes';
 import { syncRoutes } from './syncRoutes';
+import { TemporaryDirectory } from './TemporaryDirectory';
+
+const PHOTO_KEY_PATTERN = /(?<=^\/media\/).+/;
 
 /** A stand-in for the API that holds one establishment. Permissions are tested on the real server. */
 export class InMemoryServer {
   readonly rows: RowLists = createEmptyRows();
   /** A test can add or replace a route. */
-  readonly routes: Routes = { ...authRoutes, ...syncRoutes };
+  readonly routes: Routes = { ...authRoutes, ...mediaRoutes, ...syncRoutes };
+  /** One file per photo, named after its photoKey. */
+  readonly mediaDirectory = new TemporaryDirectory();
   lastRevision = 0;
 
   constructor(readonly getNow: () => Instant) {}
@@ -20,7 +26,8 @@ export class InMemoryServer {
   readonly httpAdapter: AxiosAdapter = async config => {
     const response = { config, headers: {}, statusText: '' };
     try {
-      const handleRequest = this.routes[`${config.method?.toUpperCase()} ${config.url}`];
+      const path = config.url?.replace(PHOTO_KEY_PATTERN, ':photoKey');
+      const handleRequest = this.routes[`${config.method?.toUpperCase()} ${path}`];
       if (!handleRequest) {
         throw new RouteError(404, 'NOT_FOUND');
       }
@@ -28,10 +35,19 @@ export class InMemoryServer {
         server: this,
         getUser: () =>
           this.getUserByToken(String(config.headers.Authorization).replace('Bearer ', '')),
-        getBody: () => JSON.parse(config.data),
-        query: config.params,
+        getBody: () =>
+          config.data instanceof FormData
+            ? Object.fromEntries(config.data)
+            : JSON.parse(config.data),
+        query: { ...config.params, photoKey: config.url?.match(PHOTO_KEY_PATTERN)?.[0] },
       });
-      return { ...response, status: 200, data: JSON.stringify(body) };
+      // A label and its file arrive in either order.
+      this.markUploadedLabels();
+      return {
+        ...response,
+        status: 200,
+        data: Buffer.isBuffer(body) ? body : JSON.stringify(body),
+      };
     } catch (error) {
       if (error instanceof RouteError) {
         throw new AxiosError(error.message, undefined, config, undefined, {
@@ -76,6 +92,14 @@ export class InMemoryServer {
       editedAt: null,
       deletedAt: null,
     };
+  }
+
+  private markUploadedLabels(): void {
+    this.rows.labelPhotos
+      .filter(
+        label => label.uploadState !== 'uploaded' && this.mediaDirectory.hasFile(label.photoKey),
+      )
+      .forEach(label => this.putRow('labelPhotos', { ...label, uploadState: 'uploaded' }));
   }
 
   /** Creates the anomaly of draft unless it exists. */

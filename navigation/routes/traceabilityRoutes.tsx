@@ -1,3 +1,6 @@
+import PhotoViewerScreen from '../../screens/photos/PhotoViewerScreen';
+import { Stack } from '../Stack';
+
 export type TraceabilityParamList = {
   ReceptionList: undefined;
   ReceptionForm: { receptionId?: string; supplierId?: string } | undefined;
@@ -9,4 +12,12 @@ export type TraceabilityParamList = {
   PhotoViewer: { photoKey: string };
 };
 
-export const traceabilityRoutes = <></>;
+export const traceabilityRoutes = (
+  <>
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+    />
+  </>
+);

@@ -1,0 +1,26 @@
+import type { PhotoPicker, PickResult } from '../../device/photoPicker';
+
+function chooseImageFile(): Promise<PickResult> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'image/*',
+    });
+    input.addEventListener('cancel', () => resolve({ status: 'cancelled' }));
+    input.addEventListener('change', () => {
+      const file = input.files?.[0];
+      resolve(
+        file ? { status: 'picked', uri: URL.createObjectURL(file) } : { status: 'cancelled' },
+      );
+    });
+    input.showPicker();
+  });
+}
+
+/** Both sources open the file chooser. Set `cameraPermission` to `denied` in localStorage to refuse the camera. */
+export const browserPhotoPicker: PhotoPicker = {
+  async pickPhoto(source) {
+    const isDenied = source === 'camera' && localStorage.getItem('cameraPermission') === 'denied';
+    return isDenied ? { status: 'denied' } : chooseImageFile();
+  },
+};
