@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { formatDateTime, NBSP } from '@domain/frenchFormat';
+import { formatCount, formatDateTime } from '@domain/frenchFormat';
 import { ANOMALY_SOURCE_LABELS } from '@domain/frenchLabels';
 import { Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
@@ -14,18 +14,17 @@ import { PendingEmail } from './entities/pending-email.entity';
 import { NotificationSettingsService } from './notification-settings.service';
 
 function buildMessage(establishment: Establishment, anomalies: Anomaly[]) {
-  const heading =
-    anomalies.length === 1
-      ? `Anomalie${NBSP}: ${anomalies[0]?.title}`
-      : `${anomalies.length} nouvelles anomalies`;
+  const heading = formatCount(anomalies.length, 'nouvelle anomalie', 'nouvelles anomalies');
+  const summary = anomalies.length === 1 ? anomalies[0]?.title : heading;
   return {
-    subject: `${heading} · ${establishment.name}`,
+    subject: `${summary} · ${establishment.name}`,
     templatePath: join(__dirname, 'templates/new-anomalies.hbs'),
     context: {
       heading,
       establishmentName: establishment.name,
-      anomalies: anomalies.map(({ sourceType, description, openedAt }) => ({
-        description,
+      anomalies: anomalies.map(({ sourceType, title, description, openedAt }) => ({
+        title,
+        description: description === title ? '' : description,
         source: ANOMALY_SOURCE_LABELS[sourceType],
         time: formatDateTime(openedAt, establishment.timezone),
       })),

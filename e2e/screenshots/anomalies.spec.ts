@@ -1,0 +1,131 @@
+import { getAnomalyId } from '../../domain/anomaly';
+import { buildAnomaly, buildCorrectiveAction } from '../../test-utils/factories/anomalies';
+import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
+import { buildEndedCoolingCycle } from '../../test-utils/factories/cooling';
+import { buildFryer, buildOilCheck } from '../../test-utils/factories/oil';
+import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
+import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
+import { openAnomaly, openAnomalyList, submitAction } from '../steps/anomalies';
+import { submitKeypad, submitReading } from '../steps/temperatures';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { pushRows, type TestEnvironment } from '../support/TestEnvironment';
+
+const LONG_NAME = 'Chambre froide positive du laboratoire pâtisserie (sous-sol)';
+
+/** Opens one anomaly per source type, plus a missed task that the server then withdraws. */
+async function createTeamWithAnomalies(environment: TestEnvironment) {
+  const { manager, staff } = await environment.createTeam();
+  const fridge = buildEquipment();
+  const fryer = buildFryer();
+  const supplier = buildSupplier();
+  const missedTask = buildCleaningTask({ dueTime: '06:00' });
+  const doneTask = buildCleaningTask({ name: 'Lave-mains', dueTime: '06:30' });
+  const oilCheck = buildOilCheck(fryer, {
+    polarPct: 27,
+    visual: 'fair',
+    loggedAt: '2027-01-08T06:10:00.000Z',
+  });
+  await pushRows(manager, 'equipment', [fridge, fryer]);
+  await pushRows(manager, 'suppliers', [supplier]);
+  await pushRows(manager, 'cleaningTasks', [missedTask, doneTask]);
+  await environment.server.setNow(environment.getNow());
+  await pushRows(staff, 'cleaningRecords', [buildCleaningRecord(doneTask)]);
+  await pushRows(staff, 'tempReadings', [
+    buildReading(fridge, { tempC: 6.5, takenAt: '2027-01-08T07:42:00.000Z' }),
+  ]);
+  await pushRows(staff, 'oilLogs', [oilCheck]);
+  await pushRows(staff, 'correctiveActions', [
+    buildCorrectiveAction(
+      { id: getAnomalyId('oil', oilCheck.id) },
+      { description: 'Friteuse arrêtée, huile à changer', at: '2027-01-08T06:12:00.000Z' },
+    ),
+  ]);
+  await pushRows(staff, 'coolingCycles', [
+    buildEndedCoolingCycle({ endTempC: 12, startAt: '2027-01-07T14:00:00.000Z' }),
+  ]);
+  await pushRows(staff, 'receptions', [
+    buildReception(supplier, {
+      tempC: 9,
+      decision: 'refused',
+      receivedAt: '2027-01-06T07:20:00.000Z',
+    }),
+  ]);
+  await pushRows(staff, 'anomalies', [buildAnomaly({ openedAt: '2027-01-05T16:30:00.000Z' })]);
+  return { manager, staff };
+}
+
+test('anomalies on the manager’s phone', async ({ environment }) => {
+  const { manager } = await createTeamWithAnomalies(environment);
+  const phone = await environment.openPhone(manager);
+  await openAnomalyList(phone);
+  await captureScreen(phone, 'anomalies-list');
+
+  await phone.pressButton('Sélectionner');
+  await phone.page.getByRole('checkbox', { name: /Frigo viandes/ }).click();
+  await captureScreen(phone, 'anomalies-selection');
+  await phone.pressButton('Quitter la sélection');
+
+  const titlesBySource = {
+    cleaning: /Trancheuse/,
+    cooling: /Blanquette/,
+    reception: /Boucherie Morel/,
+    manual: /Nuisibles/,
+    oil: /Friteuse/,
+  };
+  for (const [source, title] of Object.entries(titlesBySource)) {
+    await phone.pressButton(title);
+    await captureScreen(phone, `anomalies-detail-${source}`);
+    await phone.pressButton('Retour');
+  }
+
+  await phone.pressButton(/Frigo viandes/);
+  await phone.pressButton('Clôturer');
+  await captureScreen(phone, 'anomalies-detail-blocked');
+  await phone.pressButton('Ajouter une action');
+  await phone.pressButton('Porte refermée');
+  await phone.pressButton('Thermostat réglé');
+  await captureScreen(phone, 'anomalies-action-sheet');
+  await phone.pressButton('Enregistrer l’action');
+  await environment.setNow('2027-01-08T08:14:00.000Z');
+  await phone.pressButton('Recontrôler');
+  await submitKeypad(phone, '3,4');
+  await phone.pressButton('Clôturer');
+  await phone.getText('1 anomalie clôturée').waitFor();
+  await phone.getText('1 anomalie clôturée').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'anomalies-detail-closed');
+
+  await phone.pressButton('Retour');
+  await phone.selectRadio(/^Clôturées/);
+  await captureScreen(phone, 'anomalies-list-closed');
+  await phone.pressButton(/Lave-mains/);
+  await captureScreen(phone, 'anomalies-detail-withdrawn');
+  await phone.pressButton('Retour');
+  await phone.selectRadio('Refroidissement');
+  await captureScreen(phone, 'anomalies-list-no-result');
+});
+
+test('anomalies on an offline staff phone', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(manager, 'equipment', [buildEquipment({ name: LONG_NAME })]);
+  const phone = await environment.openPhone(staff);
+  await openAnomalyList(phone);
+  await captureScreen(phone, 'anomalies-list-empty');
+  await phone.pressButton('Signaler une anomalie');
+  await captureScreen(phone, 'anomalies-report');
+  await phone.pressButton('Fermer');
+  await phone.pressButton('Retour');
+
+  await phone.setOnline(false);
+  await submitReading(phone, 'Chambre froide.*', '11,5');
+  await phone.pressButton('Enregistrer l’action');
+  await captureScreen(phone, 'anomalies-action-sheet-offline');
+  await submitAction(phone, 'Frigoriste appelé');
+  await openAnomaly(phone, /Chambre froide/);
+  await phone.pressButton('Recontrôler');
+  await submitKeypad(phone, '12');
+  await phone.pressButton('Plus tard');
+  await captureScreen(phone, 'anomalies-detail-failed-recheck');
+  await phone.pressButton('Retour');
+  await captureScreen(phone, 'anomalies-list-offline');
+});

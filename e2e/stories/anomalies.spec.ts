@@ -1,0 +1,53 @@
+import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
+import { openAnomaly, submitAction } from '../steps/anomalies';
+import { submitKeypad, submitReading } from '../steps/temperatures';
+import { expect, test } from '../support/fixtures';
+import { pushRows } from '../support/TestEnvironment';
+
+const TITLE = /Frigo viandes à 6,5/;
+
+test('an anomaly without a corrective action cannot be closed', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  const fridge = buildEquipment();
+  await pushRows(manager, 'equipment', [fridge]);
+  await pushRows(staff, 'tempReadings', [buildReading(fridge, { tempC: 6.5 })]);
+  const phone = await environment.openPhone(manager);
+  await openAnomaly(phone, TITLE);
+
+  await phone.pressButton('Clôturer');
+
+  await expect(phone.page.getByRole('alert')).toHaveText(
+    'Ajoutez une action corrective avant de clôturer.',
+  );
+  expect(await manager.pullRows('anomalies')).toMatchObject([{ status: 'open' }]);
+});
+
+test('an offline alert is acted on, notified, rechecked and closed', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(manager, 'equipment', [buildEquipment()]);
+  const managerPhone = await environment.openPhone(manager);
+  const staffPhone = await environment.openPhone(staff);
+
+  await staffPhone.setOnline(false);
+  await submitReading(staffPhone, 'Frigo viandes', '6,5');
+  await expect(staffPhone.getText(/Prévenez votre responsable de vive voix/)).toBeVisible();
+  await submitAction(staffPhone, 'Porte refermée');
+  await openAnomaly(staffPhone, TITLE);
+  await staffPhone.setOnline(true);
+
+  const notification = managerPhone.page.getByRole('status', { name: 'Notification' });
+  await expect(notification).toContainText(TITLE);
+  await notification.click();
+  await expect(managerPhone.getText('Porte refermée')).toBeVisible();
+
+  await environment.setNow('2027-01-08T08:25:00.000Z');
+  await staffPhone.pressButton('Recontrôler');
+  await submitKeypad(staffPhone, '3,5');
+  await expect(managerPhone.getText(/Recontrôle conforme à 3,5/)).toBeVisible();
+  await managerPhone.pressButton('Clôturer');
+
+  await expect(staffPhone.getText('Anomalie clôturée')).toBeVisible();
+  expect(await manager.pullRows('anomalies')).toMatchObject([
+    { status: 'closed', closedBy: manager.session.user.id },
+  ]);
+});

@@ -1,0 +1,187 @@
+import { screen } from '@testing-library/react-native';
+import { addDaysToDate } from '../../domain/businessDay';
+import {
+  buildAnomaly,
+  buildCorrectiveAction,
+  buildReadingAnomaly,
+} from '../../test-utils/factories/anomalies';
+import { buildCleaningTask } from '../../test-utils/factories/cleaning';
+import { buildCoolingCycle } from '../../test-utils/factories/cooling';
+import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
+import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../test-utils/interactions';
+import { renderApp } from '../../test-utils/renderApp';
+import { openAnomaly, openAnomalyList, submitAction } from '../../test-utils/steps/anomalies';
+
+const pests = buildAnomaly({ title: 'Nuisibles', openedAt: '2027-01-05T07:00:00.000Z' });
+const outage = buildAnomaly({ title: 'Coupure de courant' });
+const fridge = buildEquipment();
+const alert = buildReading(fridge, { tempC: 6.5 });
+const fridgeAnomaly = buildReadingAnomaly(fridge, alert);
+
+async function renderList(options: Parameters<typeof renderApp>[0] = {}) {
+  const app = await renderApp(options);
+  await openAnomalyList();
+  return app;
+}
+
+describe('the list', () => {
+  it('says when nothing is open', async () => {
+    await renderList();
+
+    expect(screen.getByRole('heading', { name: 'Aucune anomalie ouverte' })).toBeOnTheScreen();
+  });
+
+  it('counts withdrawn anomalies with the closed ones', async () => {
+    await renderList({
+      anomalies: [pests, buildAnomaly({ status: 'closed' }), buildAnomaly({ status: 'withdrawn' })],
+    });
+
+    expect(screen.getByRole('radio', { name: 'Ouvertes · 1' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Clôturées · 2' })).toBeOnTheScreen();
+  });
+
+  it('shows the age of an open anomaly', async () => {
+    await renderList({ anomalies: [pests] });
+
+    expect(screen.getByText('Signalement · depuis 3 jours')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Action corrective à saisir', [], []],
+    ['Recontrôle à faire', [buildCorrectiveAction(fridgeAnomaly)], []],
+    [
+      'À clôturer par un responsable',
+      [buildCorrectiveAction(fridgeAnomaly)],
+      [buildReading(fridge, { takenAt: '2027-01-08T08:30:00.000Z' })],
+    ],
+  ])('lists a storage alert under « %s »', async (heading, correctiveActions, rechecks) => {
+    await renderList({
+      now: '2027-01-08T09:00:00.000Z',
+      equipment: [fridge],
+      tempReadings: [alert, ...rechecks],
+      anomalies: [fridgeAnomaly],
+      correctiveActions,
+    });
+
+    expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+  });
+
+  it('filters by module', async () => {
+    await renderList({ anomalies: [pests, fridgeAnomaly] });
+
+    await selectRadio('Température');
+
+    expect(screen.getByRole('button', { name: /Frigo viandes/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Nuisibles/ })).toBeNull();
+  });
+
+  it('opens a closed anomaly that is older than the working set, with its action', async () => {
+    const anomalies = Array.from({ length: 16 }, (_, index) =>
+      buildAnomaly({
+        status: 'closed',
+        openedAt: `${addDaysToDate('2026-12-01', index)}T08:00:00.000Z`,
+      }),
+    );
+    const oldAnomaly = buildAnomaly({
+      sourceType: 'oil',
+      title: 'Huile à changer',
+      status: 'closed',
+      openedAt: '2026-03-01T08:00:00.000Z',
+    });
+    await renderList({
+      anomalies: [oldAnomaly, ...anomalies],
+      correctiveActions: [
+        buildCorrectiveAction(oldAnomaly, { at: oldAnomaly.openedAt, description: 'Bain vidangé' }),
+        ...anomalies.map(anomaly => buildCorrectiveAction(anomaly, { at: anomaly.openedAt })),
+      ],
+    });
+
+    await selectRadio(/^Clôturées/);
+    await selectRadio('Huile');
+    await pressButton(/Huile à changer/);
+
+    expect(await screen.findByText('Bain vidangé')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['an expired cooling cycle', { coolingCycles: [buildCoolingCycle()] }, /Blanquette de veau/],
+    ['a missed cleaning task', { cleaningTasks: [buildCleaningTask()] }, /Trancheuse/],
+  ])('lists %s that the server has not seen', async (_source, rows, name) => {
+    const { setOnline, setNow } = await renderList(rows);
+    await setOnline(false);
+
+    await setNow('2027-01-08T11:01:00.000Z');
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+});
+
+describe('a selection', () => {
+  it('takes one corrective action and is closed together', async () => {
+    const { server } = await renderList({ anomalies: [pests, outage, fridgeAnomaly] });
+    await pressButton('Sélectionner');
+    await toggleCheckbox(/Coupure de courant/);
+    await toggleCheckbox(/Frigo viandes/);
+
+    await pressButton('Ajouter une action');
+    await submitAction('Prestataire appelé');
+    await pressButton('Clôturer');
+
+    expect(server.rows.correctiveActions).toMatchObject([
+      { anomalyId: outage.id },
+      { anomalyId: fridgeAnomaly.id },
+    ]);
+    expect(server.rows.anomalies.map(anomaly => anomaly.status)).toEqual([
+      'open',
+      'closed',
+      'closed',
+    ]);
+  });
+
+  it('is not closed while one of its anomalies has no action', async () => {
+    const { server } = await renderList({
+      anomalies: [pests, outage],
+      correctiveActions: [buildCorrectiveAction(pests)],
+    });
+    await pressButton('Sélectionner');
+    await pressButton('Tout sélectionner');
+
+    await pressButton('Clôturer');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Ajoutez une action corrective/);
+    expect(server.rows.anomalies).toMatchObject([{ status: 'open' }, { status: 'open' }]);
+  });
+});
+
+describe('a report', () => {
+  it('can be made by staff, and opens the corrective action sheet', async () => {
+    const { server } = await renderList({ role: 'staff' });
+
+    await pressButton('Signaler une anomalie');
+    await pressButton('Rappel de produit');
+    await fillField('Constat', ' Reblochon, lot 2412 ');
+    await pressButton('Signaler');
+
+    expect(screen.getByRole('heading', { name: 'Action corrective' })).toBeOnTheScreen();
+    expect(server.rows.anomalies).toMatchObject([
+      {
+        sourceType: 'manual',
+        title: 'Rappel de produit',
+        description: 'Reblochon, lot 2412',
+        userId: 'staff',
+      },
+    ]);
+  });
+
+  it('can be corrected by its author', async () => {
+    await renderApp({ role: 'staff', anomalies: [outage] });
+    await openAnomaly(/Coupure de courant/);
+
+    await pressButton('Modifier');
+    await pressButton('Erreur de saisie');
+    await fillField('Objet', 'Coupure d’eau');
+    await pressButton('Enregistrer');
+
+    expect(screen.getByText('Objet : Coupure de courant → Coupure d’eau')).toBeOnTheScreen();
+  });
+});

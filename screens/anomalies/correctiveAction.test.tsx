@@ -1,0 +1,82 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildAnomaly } from '../../test-utils/factories/anomalies';
+import { fillField, flushUpdates, pressButton, selectRadio } from '../../test-utils/interactions';
+import { renderApp } from '../../test-utils/renderApp';
+import { openAnomaly, submitAction } from '../../test-utils/steps/anomalies';
+
+async function renderSheet(anomaly = buildAnomaly({ sourceType: 'temperature' })) {
+  const app = await renderApp({ role: 'staff', anomalies: [anomaly] });
+  await openAnomaly(new RegExp(anomaly.title));
+  await pressButton('Ajouter une action');
+  return app;
+}
+
+it('preselects the likeliest type for the source', async () => {
+  await renderSheet(buildAnomaly({ sourceType: 'reception' }));
+
+  const [firstChoice] = screen.getAllByRole('radio');
+  expect(firstChoice).toHaveAccessibleName('Retour fournisseur');
+  expect(firstChoice).toBeChecked();
+});
+
+it('builds the description from one-tap phrases', async () => {
+  const { server } = await renderSheet();
+
+  await pressButton('Porte refermée');
+  await selectRadio('Produit jeté');
+  await submitAction('Produits sensibles jetés');
+
+  expect(server.rows.correctiveActions).toMatchObject([
+    { type: 'discarded', description: 'Porte refermée. Produits sensibles jetés', userId: 'staff' },
+  ]);
+});
+
+it('requires a description', async () => {
+  const { server } = await renderSheet();
+
+  await pressButton('Enregistrer l’action');
+
+  expect(screen.getByText('Décrivez l’action ou touchez une suggestion.')).toBeOnTheScreen();
+  expect(server.rows.correctiveActions).toEqual([]);
+});
+
+it('saves one action for a double tap', async () => {
+  const { server } = await renderSheet();
+  await pressButton('Porte refermée');
+  const button = screen.getByRole('button', { name: 'Enregistrer l’action' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+
+  expect(server.rows.correctiveActions).toHaveLength(1);
+});
+
+it('can be postponed', async () => {
+  await renderSheet();
+
+  await pressButton('Plus tard');
+
+  expect(screen.queryByRole('heading', { name: 'Action corrective' })).toBeNull();
+  expect(screen.getByText('Action corrective à saisir')).toBeOnTheScreen();
+});
+
+it('keeps typed text when the user declines to discard it', async () => {
+  const { device } = await renderSheet();
+  device.confirmationAnswer = false;
+  await fillField('Description', 'Joint changé');
+
+  await pressButton('Plus tard');
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Joint changé');
+});
+
+it('keeps its content and shows the error when the phone cannot store the action', async () => {
+  const { device } = await renderSheet();
+  device.isDiskFull = true;
+
+  await submitAction('Porte refermée');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enregistrement impossible/);
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Porte refermée');
+});

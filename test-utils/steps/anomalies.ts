@@ -1,0 +1,19 @@
+import { openTab, pressButton } from '../interactions';
+
+/** Starts from any tab. */
+export async function openAnomalyList() {
+  await openTab('Plus');
+  await pressButton(/^Anomalies/);
+}
+
+/** Starts from any tab. */
+export async function openAnomaly(title: RegExp) {
+  await openAnomalyList();
+  await pressButton(title);
+}
+
+/** Fills the open corrective action sheet with a one-tap phrase and saves it. */
+export async function submitAction(phrase: string) {
+  await pressButton(phrase);
+  await pressButton('Enregistrer l’action');
+}
