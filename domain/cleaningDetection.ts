@@ -31,7 +31,10 @@ export function getDetectionStep(
   now: Instant,
 ): DetectionStep {
   const { timeZone } = schedule;
-  const from = getBusinessDate(addMinutesToInstant(checkFrom, -MISSED_DELAY_MINUTES), timeZone);
+  // A closure or a calendar can move checkFrom to long before the first task.
+  const [planCreatedAt = now] = tasks.flatMap(task => task.scheduleVersions[0]?.from ?? []).sort();
+  const firstDueAt = addMinutesToInstant(checkFrom, -MISSED_DELAY_MINUTES);
+  const from = getBusinessDate(firstDueAt > planCreatedAt ? firstDueAt : planCreatedAt, timeZone);
   const isCatchingUp = addDaysToDate(from, 1) < getBusinessDate(now, timeZone);
   const to = addDaysToDate(from, isCatchingUp ? MAX_STEP_DAY_COUNT - 1 : 1);
   const occurrences = listCleaningOccurrences(tasks, schedule, { from, to }).filter(

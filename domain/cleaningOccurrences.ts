@@ -1,8 +1,6 @@
 import { isActiveAt } from './activePeriods';
 import {
   addDaysToDate,
-  addMinutesToInstant,
-  getBusinessDayStart,
   getBusinessInstant,
   listDates,
   type DateRange,
@@ -16,12 +14,9 @@ import {
   type Schedule,
   type ScheduledMealService,
 } from './calendar';
+import { getAvailableAt } from './cleaningAvailability';
 import { isRecurrenceDate, MAX_DAY_OF_MONTH, type ScheduleVersion } from './cleaningSchedule';
 import { getCleaningDeadline } from './cleaningStatus';
-import type { CleaningFrequency } from './enums';
-
-export const EARLY_DAY_COUNT = 3;
-const PER_SERVICE_EARLY_MINUTES = 180;
 
 /** A Schedule whose closures have their time of declaration. */
 export interface CleaningSchedule extends Schedule {
@@ -69,21 +64,13 @@ export function getCleaningRecordId({ taskId, dueDate, mealServiceId }: Occurren
   return mealServiceId ? `${taskId}:${dueDate}:${mealServiceId}` : `${taskId}:${dueDate}`;
 }
 
+export function parseDueDate(recordId: string): IsoDate | undefined {
+  return /:(\d{4}-\d\d-\d\d)(:[\w-]+)?$/.exec(recordId)?.[1];
+}
+
 export function getOccurrenceSnapshot(source: OccurrenceSnapshot): OccurrenceSnapshot {
   const { taskId, dueDate, mealServiceId, taskName, zone, dueAt } = source;
   return { taskId, dueDate, mealServiceId, taskName, zone, dueAt };
-}
-
-export function getAvailableAt(
-  frequency: CleaningFrequency,
-  { dueDate, dueAt }: { dueDate: IsoDate; dueAt: Instant },
-  timeZone: string,
-): Instant {
-  if (frequency === 'per_service') {
-    return addMinutesToInstant(dueAt, -PER_SERVICE_EARLY_MINUTES);
-  }
-  const firstDate = frequency === 'daily' ? dueDate : addDaysToDate(dueDate, -EARLY_DAY_COUNT);
-  return getBusinessDayStart(firstDate, timeZone);
 }
 
 /** Ignores the calendars that take effect after dueAt, so they neither add nor remove an occurrence. */

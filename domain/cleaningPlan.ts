@@ -31,9 +31,9 @@ function isFinalRecord(record: StoredRecord): boolean {
 }
 
 /** A final record keeps its name, zone and due time, and outlives its occurrence. */
-function getRecordedOccurrence(
+export function getRecordedOccurrence(
   record: StoredRecord,
-  occurrence: CleaningOccurrence | undefined,
+  occurrence?: CleaningOccurrence,
 ): CleaningOccurrence {
   return {
     ...getOccurrenceSnapshot(record),

@@ -1,7 +1,9 @@
 import { addMinutesToInstant, type Instant } from './businessDay';
 import type { CleaningStatus } from './enums';
+import type { AuthoredRecord } from './recordRules';
 
 export const MISSED_DELAY_MINUTES = 120;
+const UNDO_WINDOW_MINUTES = 5;
 
 /** The reasons for « Non faite » that settle an occurrence, so it never becomes missed. */
 export const SETTLING_REASONS = ['Matériel non utilisé', 'Hors service'];
@@ -55,4 +57,11 @@ export function getOccurrenceStatus(
     return 'missed';
   }
   return now > dueAt ? 'overdue' : 'due';
+}
+
+/** Returns true while userId can remove their own entry without a reason or a visible audit entry. */
+export function canUndoEntry(record: AuthoredRecord, userId: string, now: Instant): boolean {
+  return (
+    record.userId === userId && now <= addMinutesToInstant(record.createdAt, UNDO_WINDOW_MINUTES)
+  );
 }

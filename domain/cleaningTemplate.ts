@@ -1,4 +1,4 @@
-import { BUSINESS_DAY_START, WEEKDAYS, type WallTime } from './businessDay';
+import { getBusinessMinute, WEEKDAYS, type WallTime } from './businessDay';
 import { DEFAULT_CALENDAR, type Calendar, type MealService } from './calendar';
 import { normalizeRecurrence, type Recurrence } from './cleaningSchedule';
 import type { CleaningFrequency } from './enums';
@@ -88,18 +88,18 @@ export const CLEANING_TEMPLATE: TemplateTask[] = Object.entries(TASKS_BY_ZONE).f
   ([zone, tasks]) => tasks.map(task => ({ ...task, zone })),
 );
 
-function listServedMeals(calendar: Calendar): MealService[] {
+function listMealServicesInUse(calendar: Calendar): MealService[] {
   const mealServices = calendar.mealServices.filter(({ weekdays }) => weekdays.length > 0);
   return mealServices.length > 0 ? mealServices : DEFAULT_CALENDAR.mealServices;
 }
 
-/** Returns the end of the last meal service of the business day, in which 00:30 follows 23:00. */
+/** Returns the end of the last meal service of the business day. */
 export function getClosingTime(calendar: Calendar): WallTime {
-  const endTimes = listServedMeals(calendar).map(mealService => mealService.endTime);
-  const nightEndTimes = endTimes.filter(endTime => endTime < BUSINESS_DAY_START);
-  return (nightEndTimes.length > 0 ? nightEndTimes : endTimes).reduce((latest, endTime) =>
-    endTime > latest ? endTime : latest,
-  );
+  return listMealServicesInUse(calendar)
+    .map(mealService => mealService.endTime)
+    .reduce((latest, time) =>
+      getBusinessMinute(time) > getBusinessMinute(latest) ? time : latest,
+    );
 }
 
 /**
@@ -111,7 +111,7 @@ export function buildTemplateTasks(
   calendar: Calendar,
 ): CleaningTaskFields[] {
   const openWeekdays = WEEKDAYS.filter(weekday =>
-    listServedMeals(calendar).some(mealService => mealService.weekdays.includes(weekday)),
+    listMealServicesInUse(calendar).some(mealService => mealService.weekdays.includes(weekday)),
   );
   return templateTasks.map(task => {
     const index = templateTasks.filter(other => other.frequency === task.frequency).indexOf(task);

@@ -1,3 +1,4 @@
+import type { Instant } from '../domain/businessDay';
 import { MAX_DAY_OF_MONTH, type Recurrence } from '../domain/cleaningSchedule';
 import type { OccurrenceStatus } from '../domain/cleaningStatus';
 import { formatWallTime } from '../domain/frenchFormat';
@@ -10,6 +11,11 @@ export const OCCURRENCE_STATUS_LABELS: Record<OccurrenceStatus, string> = {
   overdue: 'En retard',
   ...CLEANING_STATUS_LABELS,
 };
+
+/** A missed task that was done afterwards stays missed and reads « Faite en retard ». */
+export function formatRecordStatus(status: OccurrenceStatus, doneAt: Instant | null): string {
+  return status === 'missed' && doneAt ? 'Faite en retard' : OCCURRENCE_STATUS_LABELS[status];
+}
 
 function formatDayOfMonth(dayOfMonth: number | null): string {
   if (dayOfMonth === MAX_DAY_OF_MONTH) {

@@ -1,12 +1,10 @@
-import { getElapsedMinutes, type Instant } from '@domain/businessDay';
+import type { Instant } from '@domain/businessDay';
 import { getOccurrenceSnapshot } from '@domain/cleaningOccurrences';
-import { isSettlingReason } from '@domain/cleaningStatus';
+import { canUndoEntry, isSettlingReason } from '@domain/cleaningStatus';
 import type { WriteDecision } from '../sync/table-handler';
 import { assertCanEdit } from '../sync/write-rules';
 import type { CleaningRecord } from './entities/cleaning-record.entity';
 import { buildRecordFields, type RecordFields, type RecordWrite } from './record-fields';
-
-const UNDO_WINDOW_MINUTES = 1;
 
 /** Of two entries for one occurrence, the one with the higher precedence is kept. */
 const PRECEDENCE = { detectedMiss: 0, notDone: 1, doneLate: 2, settled: 3, doneInTime: 4 };
@@ -19,18 +17,6 @@ function getPrecedence({ status, doneAt, reason }: RecordFields): number {
     return PRECEDENCE.settled;
   }
   return reason === null ? PRECEDENCE.detectedMiss : PRECEDENCE.notDone;
-}
-
-function isImmediateUndo(
-  { payload, user, writtenAt }: RecordWrite,
-  current: CleaningRecord,
-): boolean {
-  return (
-    Boolean(payload.deletedAt) &&
-    !payload.editReason &&
-    current.userId === user.id &&
-    getElapsedMinutes(current.createdAt, writtenAt) < UNDO_WINDOW_MINUTES
-  );
 }
 
 /**
@@ -64,8 +50,9 @@ export function decideRecordWrite(
   }
 
   assertCanEdit(write);
+  const isUndo = Boolean(payload.deletedAt) && !payload.editReason;
   return {
     fields: buildRecordFields(write, getOccurrenceSnapshot(current), current, now),
-    isTransition: isImmediateUndo(write, current),
+    isTransition: isUndo && canUndoEntry(current, user.id, write.writtenAt),
   };
 }

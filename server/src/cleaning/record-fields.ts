@@ -1,6 +1,7 @@
 import { getBusinessDayEnd, getBusinessInstant, type Instant } from '@domain/businessDay';
 import { listMealServices, type Schedule } from '@domain/calendar';
-import { getAvailableAt, type OccurrenceSnapshot } from '@domain/cleaningOccurrences';
+import { getEarliestDoneAt } from '@domain/cleaningAvailability';
+import type { OccurrenceSnapshot } from '@domain/cleaningOccurrences';
 import { getCleaningDeadline, getEntryStatus } from '@domain/cleaningStatus';
 import { ApiError } from '../common/api-error';
 import type { RowFields, RowWrite } from '../sync/table-handler';
@@ -72,11 +73,8 @@ export function buildRecordFields(
   };
 }
 
-/** Accepts the window of any frequency that task has had, since the sender's plan may be outdated. */
 export function assertAvailable(fields: RecordFields, task: CleaningTask, timeZone: string): void {
-  const availableAt = [task, ...task.scheduleVersions]
-    .map(({ frequency }) => getAvailableAt(frequency, fields, timeZone))
-    .reduce(capInstant);
+  const availableAt = getEarliestDoneAt(task, fields, timeZone);
   if (fields.doneAt !== null && fields.doneAt < availableAt) {
     throw new ApiError(
       'INVALID_INPUT',

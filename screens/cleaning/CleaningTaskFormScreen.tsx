@@ -1,0 +1,24 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import { useCleaningTask } from '../../hooks/useCleaningTasks';
+import type { ScreenProps } from '../../navigation/types';
+import TaskForm from './TaskForm';
+
+export default function CleaningTaskFormScreen({ route }: ScreenProps<'CleaningTaskForm'>) {
+  const task = useCleaningTask(route.params?.taskId);
+  if (route.params && !task) {
+    return (
+      <Screen header={<StackHeader isForm title="Modifier la tâche" />}>
+        <EmptyState
+          icon={FileX}
+          tone="neutral"
+          title="Cette tâche a été supprimée"
+          message="Elle a été retirée du plan depuis un autre téléphone."
+        />
+      </Screen>
+    );
+  }
+  return <TaskForm task={task} />;
+}

@@ -1,0 +1,94 @@
+import difference from 'lodash/difference';
+import differenceBy from 'lodash/differenceBy';
+import groupBy from 'lodash/groupBy';
+import union from 'lodash/union';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import AppText from '../../components/AppText';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import { showToast } from '../../components/ToastHost';
+import { getCalendarAt } from '../../domain/calendar';
+import { buildTemplateTasks, CLEANING_TEMPLATE } from '../../domain/cleaningTemplate';
+import { formatCount } from '../../domain/frenchFormat';
+import { useCleaningTaskCommands, useCleaningTasks } from '../../hooks/useCleaningTasks';
+import { useSchedule } from '../../hooks/useEstablishment';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useNow } from '../../hooks/useNow';
+import type { ScreenProps } from '../../navigation/types';
+import { normalizeSearchText } from '../../utils/text';
+import TemplateZone from './TemplateZone';
+
+export default function CleaningTemplateScreen({ navigation }: ScreenProps<'CleaningTemplate'>) {
+  // Read once, so the list does not empty while the screen closes after the save.
+  const [existingTasks] = useState(useCleaningTasks());
+  const { addTasks } = useCleaningTaskCommands();
+  const form = useForm<{ excludedNames: string[] }>({ defaultValues: { excludedNames: [] } });
+  const excludedNames = form.watch('excludedNames');
+  const offeredTasks = differenceBy(
+    buildTemplateTasks(CLEANING_TEMPLATE, getCalendarAt(useSchedule(), useNow())),
+    existingTasks,
+    task => normalizeSearchText(task.name),
+  );
+  const selectedTasks = offeredTasks.filter(task => !excludedNames.includes(task.name));
+
+  const submission = useFormSubmit(form, async () => {
+    await addTasks(selectedTasks);
+    showToast(formatCount(selectedTasks.length, 'tâche ajoutée', 'tâches ajoutées'));
+    navigation.goBack();
+  });
+
+  function selectTasks(taskNames: string[], isSelected: boolean): void {
+    const names = isSelected
+      ? difference(excludedNames, taskNames)
+      : union(excludedNames, taskNames);
+    form.setValue('excludedNames', names, { shouldDirty: true });
+  }
+
+  const header = <StackHeader isForm title="Modèle de plan" />;
+  if (offeredTasks.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={ListChecks}
+          tone="success"
+          title="Rien à ajouter"
+          message="Toutes les tâches du modèle figurent déjà dans votre plan."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        <SubmitButton
+          label={
+            selectedTasks.length > 0
+              ? `Ajouter ${formatCount(selectedTasks.length, 'tâche')}`
+              : 'Choisissez une zone'
+          }
+          isDisabled={selectedTasks.length === 0}
+          submission={submission}
+        />
+      }
+    >
+      <AppText color="muted">
+        Gardez vos zones et décochez ce qui ne vous concerne pas. Les heures suivent vos services,
+        et tout reste modifiable.
+      </AppText>
+      {Object.entries(groupBy(offeredTasks, 'zone')).map(([zone, tasks]) => (
+        <TemplateZone
+          key={zone}
+          zone={zone}
+          tasks={tasks}
+          excludedNames={excludedNames}
+          onSelect={selectTasks}
+        />
+      ))}
+    </Screen>
+  );
+}

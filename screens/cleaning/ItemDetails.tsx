@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import DetailRow from '../../components/DetailRow';
+import IconSquare from '../../components/IconSquare';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import { getAnomalyId } from '../../domain/anomaly';
+import { formatDateTime } from '../../domain/frenchFormat';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useUserNames } from '../../hooks/useUsers';
+import type { DisplayedItem } from '../../services/selectors/cleaningResults';
+import { tones } from '../../theme/tones';
+import AnomalyLink from '../anomalies/AnomalyLink';
+import RecordMarks from '../records/RecordMarks';
+import { getItemAppearance } from './cleaningAppearance';
+
+export default function ItemDetails({ item }: { item: DisplayedItem }) {
+  const navigation = useNavigation();
+  const timeZone = useTimeZone();
+  const getUserName = useUserNames();
+  const { label, tone, icon } = getItemAppearance(item);
+  const { record, taskId } = item;
+  return (
+    <>
+      <Card className="flex-row items-center">
+        <IconSquare icon={icon} tone={tone} />
+        <View className="flex-1">
+          <AppText variant="figureSmall" color={tones[tone].color}>
+            {label}
+          </AppText>
+          {record && (
+            <RecordMarks table="cleaningRecords" record={record} recordedAt={record.doneAt} />
+          )}
+        </View>
+      </Card>
+      <RowGroup>
+        <DetailRow label="Prévue le" value={formatDateTime(item.dueAt, timeZone)} />
+        {record?.doneAt ? (
+          <DetailRow label="Faite le" value={formatDateTime(record.doneAt, timeZone)} />
+        ) : null}
+        {record?.userId ? (
+          <DetailRow label="Saisie par" value={getUserName(record.userId)} />
+        ) : null}
+        {record?.reason ? <DetailRow label="Motif" value={record.reason} /> : null}
+        {record?.comment ? <DetailRow label="Commentaire" value={record.comment} /> : null}
+      </RowGroup>
+      <AnomalyLink anomalyId={getAnomalyId('cleaning', item.id)} />
+      <RowGroup>
+        <ListRow
+          icon={History}
+          title="Historique de la tâche"
+          onPress={() => navigation.navigate('CleaningTaskDetail', { taskId })}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import isEqual from 'lodash/isEqual';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import ErrorBanner from '../../components/ErrorBanner';
+import IconButton from '../../components/IconButton';
+import { useCleaningCommands } from '../../hooks/useCleaningCommands';
+import { useCommand } from '../../hooks/useCommand';
+import { useAppServices } from '../../hooks/useServices';
+import {
+  canTickItem,
+  isUndoneMiss,
+  type DisplayedItem,
+} from '../../services/selectors/cleaningResults';
+import ItemRowContent from './ItemRowContent';
+
+interface OccurrenceRowProps {
+  item: DisplayedItem;
+  onOpen: (itemId: string) => void;
+}
+
+/** A tap ticks a task that can be done now, and opens the sheet of any other. */
+function OccurrenceRow({ item, onOpen }: OccurrenceRowProps) {
+  const { clock } = useAppServices();
+  const { recordItems } = useCleaningCommands();
+  const { runCommand, errorMessage } = useCommand(() => recordItems([item]));
+
+  return (
+    <View className={errorMessage ? 'pb-3' : undefined}>
+      <View className="flex-row items-center">
+        <Pressable
+          role="checkbox"
+          aria-checked={Boolean(item.record?.doneAt)}
+          onPress={() => (canTickItem(item, clock.getNow()) ? runCommand() : onOpen(item.id))}
+          className="flex-1 active:opacity-60"
+        >
+          <ItemRowContent item={item} title={item.taskName} />
+        </Pressable>
+        {!isUndoneMiss(item) && (
+          <View className="-mr-3">
+            <IconButton
+              isFlat
+              icon={Ellipsis}
+              label={`Détails, ${item.taskName}`}
+              onPress={() => onOpen(item.id)}
+            />
+          </View>
+        )}
+      </View>
+      <ErrorBanner message={errorMessage} />
+    </View>
+  );
+}
+
+// The plan is rebuilt after each save, so items are compared by value.
+export default memo(OccurrenceRow, isEqual);

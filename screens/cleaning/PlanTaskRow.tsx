@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import Pause from 'lucide-react-native/icons/pause';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import ListRow from '../../components/ListRow';
+import type { CleaningTask } from '../../services/api/types';
+import { formatRecurrence } from '../../utils/cleaningLabels';
+import { useNextDueLabel } from './useNextDueLabel';
+
+export default function PlanTaskRow({ task }: { task: CleaningTask }) {
+  const navigation = useNavigation();
+  const nextDueLabel = useNextDueLabel(task);
+  return (
+    <ListRow
+      title={task.name}
+      subtitle={formatRecurrence(task)}
+      onPress={() => navigation.navigate('CleaningTaskDetail', { taskId: task.id })}
+    >
+      {task.active ? (
+        <AppText variant="caption" font="medium" color="primary">
+          {`Échéance : ${nextDueLabel}`}
+        </AppText>
+      ) : (
+        <Badge tone="neutral" icon={Pause} label="En pause" className="mt-1 self-start" />
+      )}
+    </ListRow>
+  );
+}

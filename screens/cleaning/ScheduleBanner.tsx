@@ -1,0 +1,29 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Pause from 'lucide-react-native/icons/pause';
+import Banner from '../../components/Banner';
+import type { ScheduledTask } from '../../domain/cleaningOccurrences';
+import type { Recurrence } from '../../domain/cleaningSchedule';
+import { formatRecurrence } from '../../utils/cleaningLabels';
+import { useNextDueLabel } from './useNextDueLabel';
+
+interface ScheduleBannerProps {
+  task: ScheduledTask & Recurrence & { active: boolean };
+  isNew?: boolean;
+}
+
+export default function ScheduleBanner({ task, isNew }: ScheduleBannerProps) {
+  const nextDueLabel = useNextDueLabel(task);
+  const title = `${formatRecurrence(task)}.`;
+  if (!task.active) {
+    return (
+      <Banner
+        tone="neutral"
+        icon={Pause}
+        title={title}
+        message="En pause : aucune nouvelle échéance."
+      />
+    );
+  }
+  const message = `${isNew ? 'Première' : 'Prochaine'} échéance : ${nextDueLabel}.`;
+  return <Banner tone="info" icon={CalendarClock} title={title} message={message} />;
+}

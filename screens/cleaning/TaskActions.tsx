@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import ErrorBanner from '../../components/ErrorBanner';
+import { showToast } from '../../components/ToastHost';
+import { useCleaningTaskCommands } from '../../hooks/useCleaningTasks';
+import { useCommand } from '../../hooks/useCommand';
+import { useDevice } from '../../hooks/useServices';
+import type { CleaningTask } from '../../services/api/types';
+
+export default function TaskActions({ task }: { task: CleaningTask }) {
+  const navigation = useNavigation();
+  const { dialogs } = useDevice();
+  const { editTasks, deleteTask } = useCleaningTaskCommands();
+
+  const toggle = useCommand(async () => {
+    await editTasks([task], { active: !task.active });
+    showToast(task.active ? 'Tâche mise en pause' : 'Tâche reprise');
+  });
+  const deletion = useCommand(async () => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Supprimer cette tâche ?',
+      message: 'Elle sera retirée du plan. Ses saisies passées sont conservées.',
+      confirmLabel: 'Supprimer',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteTask(task);
+      showToast('Tâche supprimée');
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={task.active ? 'Mettre en pause' : 'Reprendre'}
+          icon={task.active ? Pause : Play}
+          variant="secondary"
+          isCompact
+          className="grow"
+          onPress={toggle.runCommand}
+        />
+        <Button
+          label="Supprimer"
+          icon={Trash}
+          variant="dangerSecondary"
+          isCompact
+          className="grow"
+          onPress={deletion.runCommand}
+        />
+      </View>
+      <ErrorBanner message={toggle.errorMessage ?? deletion.errorMessage} />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import FormTextField from '../../components/form/FormTextField';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import SuggestionChips from '../../components/SuggestionChips';
+import { showToast } from '../../components/ToastHost';
+import { WALL_TIME_PATTERN } from '../../domain/businessDay';
+import { getCalendarAt } from '../../domain/calendar';
+import { getScheduleVersions, type Recurrence } from '../../domain/cleaningSchedule';
+import { CLEANING_TEMPLATE, getClosingTime } from '../../domain/cleaningTemplate';
+import { useCleaningTaskCommands, useCleaningTasks } from '../../hooks/useCleaningTasks';
+import { useSchedule } from '../../hooks/useEstablishment';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useNow } from '../../hooks/useNow';
+import type { CleaningTask } from '../../services/api/types';
+import { listSuggestions } from '../../utils/suggestions';
+import RecurrenceFields from './RecurrenceFields';
+import ScheduleBanner from './ScheduleBanner';
+import { getTaskFormValues, toTaskFields } from './taskFormValues';
+import { INSTRUCTION_FIELDS } from './TaskInstructions';
+
+function isRecurrenceComplete({ frequency, dueTime, weekdays, dayOfMonth }: Recurrence): boolean {
+  return (
+    WALL_TIME_PATTERN.test(dueTime) &&
+    (frequency !== 'weekly' || weekdays.length > 0) &&
+    (frequency !== 'monthly' || dayOfMonth !== null)
+  );
+}
+
+/** Edits task, or creates one when task is undefined. */
+export default function TaskForm({ task }: { task: CleaningTask | undefined }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const otherTasks = useCleaningTasks().filter(other => other.id !== task?.id);
+  const { addTasks, editTasks } = useCleaningTaskCommands();
+  const closingTime = getClosingTime(getCalendarAt(useSchedule(), now));
+  const form = useForm({ defaultValues: getTaskFormValues(task, closingTime) });
+  const values = form.watch();
+  const fields = { ...toTaskFields(values, otherTasks), active: task?.active ?? true };
+  const scheduleVersions = getScheduleVersions(task?.scheduleVersions ?? [], fields, now);
+  const zones = [...otherTasks, ...CLEANING_TEMPLATE].map(({ zone }) => zone);
+
+  const submission = useFormSubmit(form, async () => {
+    await (task ? editTasks([task], fields) : addTasks([fields]));
+    showToast('Tâche enregistrée');
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      header={<StackHeader isForm title={task ? 'Modifier la tâche' : 'Nouvelle tâche'} />}
+      footer={<SubmitButton label="Enregistrer" submission={submission} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Tâche"
+        requiredMessage="Indiquez ce qu’il faut nettoyer."
+      />
+      <FormTextField
+        control={form.control}
+        name="zone"
+        label="Zone"
+        requiredMessage="Choisissez ou saisissez une zone."
+      />
+      <SuggestionChips
+        suggestions={listSuggestions(zones, values.zone)}
+        onSelect={zone => form.setValue('zone', zone, { shouldDirty: true, shouldValidate: true })}
+      />
+      <RecurrenceFields form={form} />
+      {isRecurrenceComplete(fields) && (
+        <ScheduleBanner
+          isNew={!task}
+          task={{ ...fields, id: 'preview', deletedAt: null, scheduleVersions }}
+        />
+      )}
+      <SectionHeader title="Consignes" />
+      {INSTRUCTION_FIELDS.map(({ name, label }) => (
+        <FormTextField
+          key={name}
+          control={form.control}
+          name={name}
+          label={label}
+          isOptional
+          multiline={name === 'method'}
+        />
+      ))}
+    </Screen>
+  );
+}

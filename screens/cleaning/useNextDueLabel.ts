@@ -1,0 +1,13 @@
+import type { ScheduledTask } from '../../domain/cleaningOccurrences';
+import { useCleaningSchedule } from '../../hooks/useCleaningPlan';
+import { useNow } from '../../hooks/useNow';
+import { findNextDueAt } from '../../services/selectors/upcomingCleaning';
+import { formatDayAndTime } from './itemLabels';
+
+/** Returns the words that follow « échéance : », such as `demain à 10 h`. */
+export function useNextDueLabel(task: ScheduledTask): string {
+  const now = useNow();
+  const schedule = useCleaningSchedule();
+  const dueAt = findNextDueAt(task, schedule, now);
+  return dueAt ? formatDayAndTime(dueAt, now, schedule.timeZone) : 'à la réouverture';
+}
