@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { createInterface } from 'node:readline';
 import type { TestClient } from './test-client';
-import type { TestServer } from './test-server';
 
 async function* readEventNames(input: NodeJS.ReadableStream) {
   for await (const line of createInterface({ input })) {
@@ -13,7 +12,10 @@ async function* readEventNames(input: NodeJS.ReadableStream) {
 }
 
 /** Opens GET /events and consumes the first heartbeat. readEvent resolves undefined once the stream ends. */
-export async function openEventStream(server: TestServer, client: TestClient) {
+export async function openEventStream(
+  server: { url: string },
+  client: Pick<TestClient, 'session'>,
+) {
   const headers = { Authorization: `Bearer ${client.session.accessToken}` };
   const [response] = await once(get(`${server.url}/events`, { headers }), 'response');
   const eventNames = readEventNames(response);

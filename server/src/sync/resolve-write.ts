@@ -56,7 +56,7 @@ export function resolveWrite(
       ...current,
       ...decision.fields,
       ...restoredColumns,
-      updatedAt: isOlder ? current.updatedAt : writtenAt,
+      updatedAt: isOlder || decision.preservesUpdatedAt ? current.updatedAt : writtenAt,
     };
     return { action: 'transition', after, isSuperseded: isBlocked };
   }

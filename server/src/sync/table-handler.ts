@@ -31,6 +31,8 @@ export interface WriteDecision<Row> {
    * into the current row, so it applies whatever the order of the writes.
    */
   isTransition?: boolean;
+  /** For a transition that shares no field with an edit: an older edit that arrives later still applies. */
+  preservesUpdatedAt?: boolean;
   /** Lets a transition clear deletedAt. */
   restoresRow?: boolean;
   /** Keeps the current row whatever the order of the writes. */
