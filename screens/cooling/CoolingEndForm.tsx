@@ -69,7 +69,7 @@ export default function CoolingEndForm({ cycle }: { cycle: CoolingCycle }) {
       footer={
         <>
           <Keypad onKeyPress={field.pressKey} />
-          <ErrorBanner message={submission.errorMessage} />
+          {!field.error && <ErrorBanner message={submission.errorMessage} />}
           {/* One row, so the keys stay in position when the second button appears. */}
           <View className="flex-row gap-2">
             {canKeepCooling && (

@@ -1,11 +1,13 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
+import Button from '../../components/Button';
+import ErrorBanner from '../../components/ErrorBanner';
 import Keypad from '../../components/keypad/Keypad';
 import KeypadDisplay, { type KeypadFeedback } from '../../components/keypad/KeypadDisplay';
 import { useKeypadField } from '../../components/keypad/useKeypadField';
 import Screen from '../../components/Screen';
-import SubmitButton, { type Submission } from '../../components/SubmitButton';
+import type { Submission } from '../../components/SubmitButton';
 import { COOLING_START_LIMITS, COOLING_START_MIN_C } from '../../domain/cooling';
 import { formatThreshold } from '../../domain/frenchFormat';
 import { parseDecimal } from '../../utils/decimalInput';
@@ -37,7 +39,13 @@ export default function StartTemperatureStep({
       footer={
         <>
           <Keypad onKeyPress={field.pressKey} />
-          <SubmitButton label="Lancer le cycle" icon={Play} submission={submission} />
+          {!field.error && <ErrorBanner message={submission.errorMessage} />}
+          <Button
+            label="Lancer le cycle"
+            icon={Play}
+            isLoading={submission.isPending}
+            onPress={submission.submitForm}
+          />
         </>
       }
     >

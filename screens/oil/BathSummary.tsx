@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleOff from 'lucide-react-native/icons/circle-off';
+import PowerOff from 'lucide-react-native/icons/power-off';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import Moon from 'lucide-react-native/icons/moon';
@@ -19,7 +19,7 @@ import StatusLine, { type StatusLineProps } from './StatusLine';
 
 function getDailyCheckLine(state: FryerState): StatusLineProps {
   if (state.isOutOfService) {
-    return { icon: CircleOff, color: 'muted', text: 'Hors service : aucun contrôle attendu' };
+    return { icon: PowerOff, color: 'muted', text: 'Hors service : aucun contrôle attendu' };
   }
   if (state.isCheckDone) {
     return { icon: Check, color: 'success', text: 'Contrôle du jour fait' };

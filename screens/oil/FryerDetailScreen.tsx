@@ -1,25 +1,25 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import Lock from 'lucide-react-native/icons/lock';
-import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useMemo, useState } from 'react';
 import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
 import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
 import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
 import { getBusinessDayStart, getTrailingRange, type IsoDate } from '../../domain/businessDay';
-import { formatLimits } from '../../domain/frenchFormat';
 import { sortOilLogs } from '../../domain/oil';
 import { getOilStatistics } from '../../domain/oilStatistics';
+import { useEquipment } from '../../hooks/useEquipment';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useFryer, useFryerLogs, useFryerState } from '../../hooks/useFryers';
+import { useFryerLogs, useFryerState } from '../../hooks/useFryers';
 import { useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
-import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import type { OilLog } from '../../services/api/types';
+import { formatEquipmentSummary } from '../../utils/temperatureLabels';
+import EquipmentMenu from '../equipment/EquipmentMenu';
+import MissingEquipmentScreen from '../equipment/MissingEquipmentScreen';
 import CurrentBathSection from './CurrentBathSection';
 import FryerActions from './FryerActions';
 import OilBathRow from './OilBathRow';
@@ -37,12 +37,12 @@ function buildPeriod(logs: OilLog[], today: IsoDate, dayCount: number, timeZone:
   return { range, statistics, items: [...periodLogs, ...statistics.endedBaths].reverse() };
 }
 
-export default function FryerDetailScreen({ navigation, route }: ScreenProps<'FryerDetail'>) {
+export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>) {
   const { fryerId } = route.params;
   const timeZone = useTimeZone();
   const today = useToday();
-  const isManager = useIsManager();
-  const fryer = useFryer(fryerId);
+  const refresh = usePullToRefresh();
+  const fryer = useEquipment(fryerId);
   const state = useFryerState(fryerId);
   const { logs, ...loadStatus } = useFryerLogs(fryerId);
   const [dayCount, setDayCount] = useState(30);
@@ -51,26 +51,20 @@ export default function FryerDetailScreen({ navigation, route }: ScreenProps<'Fr
     [logs, today, dayCount, timeZone],
   );
 
+  if (!fryer) {
+    return <MissingEquipmentScreen />;
+  }
   return (
     <ListScreen
       header={
         <StackHeader
-          title={fryer?.name ?? 'Friteuse'}
-          subtitle={fryer && `Friteuse · ${formatLimits(fryer)}`}
-          trailing={
-            isManager &&
-            fryer?.deletedAt === null && (
-              <IconButton
-                icon={Settings2}
-                label="Modifier la friteuse"
-                onPress={() => navigation.navigate('EquipmentForm', { equipmentId: fryerId })}
-              />
-            )
-          }
+          title={fryer.name}
+          subtitle={formatEquipmentSummary(fryer)}
+          trailing={<EquipmentMenu equipment={fryer} />}
         />
       }
       footer={state && <FryerActions state={state} />}
-      refresh={usePullToRefresh()}
+      refresh={refresh}
       items={loadStatus.isLoading || loadStatus.error ? [] : items}
       getKey={item => ('checks' in item ? `bath:${item.endChange.id}` : item.id)}
       getSectionTitle={item => ('checks' in item ? 'Bains précédents' : 'Contrôles et changements')}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleOff from 'lucide-react-native/icons/circle-off';
+import PowerOff from 'lucide-react-native/icons/power-off';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -35,7 +35,7 @@ export const OIL_SHADES: Record<OilVisual, { label: string; backgroundClass: str
 /** Unfit oil keeps its badge in a fryer that is out of service. */
 export function getFryerBadge({ status, ageDays, isOutOfService }: FryerState): BadgeProps {
   if (isOutOfService && status !== 'change_required') {
-    return { label: 'Hors service', tone: 'neutral', icon: CircleOff };
+    return { label: 'Hors service', tone: 'neutral', icon: PowerOff };
   }
   if (status !== null) {
     return OIL_STATUS_BADGES[status];

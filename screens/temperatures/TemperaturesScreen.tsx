@@ -9,10 +9,11 @@ import { useStorageOverview, type StorageOverview } from '../../hooks/useStorage
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { TabScreenProps } from '../../navigation/types';
 import { formatRoundName } from '../../utils/temperatureLabels';
+import CoolingSection from '../cooling/CoolingSection';
 import ServiceSection from './ServiceSection';
 import StorageSection from './StorageSection';
 
-const SECTION_CHOICES = READING_KINDS.filter(kind => kind !== 'cooling').map(kind => ({
+const SECTION_CHOICES = READING_KINDS.map(kind => ({
   value: kind,
   label: READING_KIND_LABELS[kind],
 }));
@@ -51,6 +52,7 @@ export default function TemperaturesScreen({ navigation, route }: TabScreenProps
         onChange={selectedSection => navigation.setParams({ section: selectedSection })}
       />
       {section === 'storage' && <StorageSection overview={overview} />}
+      {section === 'cooling' && <CoolingSection />}
       {section === 'service' && <ServiceSection />}
     </Screen>
   );
