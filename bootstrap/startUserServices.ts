@@ -1,7 +1,7 @@
 import type { Device } from '../device/Device';
 import type { SessionClient } from '../services/api/SessionClient';
 import type { AppClock } from '../services/AppClock';
-import { startNotifications } from '../services/notifications/startNotifications';
+import { NotificationService } from '../services/notifications/NotificationService';
 import { startPhotos, type PhotoServices } from '../services/photos/startPhotos';
 import { RecordWriter } from '../services/sync/RecordWriter';
 import { startSync, type SyncControl } from '../services/sync/startSync';
@@ -10,6 +10,7 @@ import { createPhotoStore } from '../stores/photoStore';
 import { loadUserContext, type UserContext } from './loadUserContext';
 
 export interface UserServices extends UserContext {
+  notifications: NotificationService;
   photos: PhotoServices;
   sync: SyncControl;
   writer: RecordWriter;
@@ -24,10 +25,11 @@ export async function startUserServices(
 ): Promise<UserServices> {
   const context = await loadUserContext(device, clock, api);
   const photos = await startPhotos(context, createPhotoStore());
-  const stopNotifications = await startNotifications(context);
+  const notifications = new NotificationService(context);
   const sync = startSync(new SyncEngine(context), device, api, context.syncStore);
   return {
     ...context,
+    notifications,
     photos,
     sync,
     writer: new RecordWriter(
@@ -39,7 +41,7 @@ export async function startUserServices(
     stopServices() {
       sync.stopSync();
       photos.stopPhotos();
-      stopNotifications();
+      notifications.stopService();
     },
   };
 }

@@ -37,4 +37,6 @@ export interface Device {
   hideSplash(): Promise<void>;
   openStorage(name: string): KeyValueStorage;
   openSystemSettings(): Promise<void>;
+  /** Rejects when no app handles url. */
+  openUrl(url: string): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { getAdapter } from 'axios';
+import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { openSettings } from 'react-native-permissions';
 import type { AppConfig } from '../config';
@@ -42,5 +43,6 @@ export function createNativeDevice(config: AppConfig): Device {
     hideSplash: () => BootSplash.hide({ fade: true }),
     openStorage,
     openSystemSettings: () => openSettings('application'),
+    openUrl: url => Linking.openURL(url),
   };
 }

@@ -18,9 +18,11 @@ export function useSyncStatus(): { status: SyncStatus; pendingCount: number } {
   const { uploads } = usePhotoUploads();
   const isOnline = useSyncState(state => state.isOnline);
   const attemptCount = useSyncState(state => state.attemptCount);
+  const hasCorruptOperations = useSyncState(state => state.corruptOperationIds.length > 0);
   const pendingCount = queue.length + uploads.length;
 
   if (
+    hasCorruptOperations ||
     queue.some(operation => operation.errorCode !== null) ||
     uploads.some(upload => upload.state === 'failed') ||
     (isOnline && attemptCount >= MAX_ATTEMPT_COUNT)

@@ -13,12 +13,14 @@ import { FakeStorage } from './FakeStorage';
 /** One phone. Its storage and keychain outlive a restart of the app. It imports no React Native module. */
 export class FakeDevice implements Device {
   isOnline = true;
+  isInForeground = true;
   isDiskFull = false;
   /** The answer given to each confirmation dialog. */
   confirmationAnswer = true;
   secret: string | null = null;
   readonly confirmations: Confirmation[] = [];
   readonly hapticFeedbacks: string[] = [];
+  readonly openedUrls: string[] = [];
   readonly reportedErrors: unknown[] = [];
   readonly storages = new Map<string, FakeStorage>();
   private readonly connectivityListeners = new Set<(isOnline: boolean) => void>();
@@ -56,6 +58,7 @@ export class FakeDevice implements Device {
   };
 
   readonly lifecycle = {
+    isInForeground: () => this.isInForeground,
     addForegroundListener: (listener: () => void) => {
       this.foregroundListeners.add(listener);
       return () => this.foregroundListeners.delete(listener);
@@ -87,6 +90,10 @@ export class FakeDevice implements Device {
     this.systemSettingsOpenCount += 1;
   }
 
+  async openUrl(url: string) {
+    this.openedUrls.push(url);
+  }
+
   openStorage(name: string) {
     const storage = this.storages.get(name) ?? new FakeStorage(() => this.isDiskFull);
     this.storages.set(name, storage);
@@ -99,6 +106,7 @@ export class FakeDevice implements Device {
   }
 
   enterForeground() {
+    this.isInForeground = true;
     this.foregroundListeners.forEach(listener => listener());
   }
 }

@@ -43,6 +43,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     push: createPushService(apiUrl, notifications),
     hideSplash: async () => undefined,
     openStorage,
+    openUrl: async url => location.assign(url),
     async openSystemSettings() {
       await browserDialogs.requestConfirmation({
         title: 'Réglages du téléphone',

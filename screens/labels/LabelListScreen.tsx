@@ -1,0 +1,39 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import StackHeader from '../../components/StackHeader';
+import { useLabelSearch } from '../../hooks/useLabels';
+import type { ScreenProps } from '../../navigation/types';
+import SearchableHistory from '../records/SearchableHistory';
+import LabelRow from './LabelRow';
+
+export default function LabelListScreen({ navigation }: ScreenProps<'LabelList'>) {
+  const [query, setQuery] = useState('');
+  const history = useLabelSearch(query);
+  return (
+    <SearchableHistory
+      table="labelPhotos"
+      history={history}
+      search={{ placeholder: 'Produit, lot ou date', value: query, onChange: setQuery }}
+      renderRow={label => <LabelRow label={label} />}
+      header={<StackHeader title="Étiquettes" subtitle="Traçabilité des produits" />}
+      footer={
+        <Button
+          label="Nouvelle étiquette"
+          icon={Camera}
+          onPress={() => navigation.navigate('LabelForm')}
+        />
+      }
+      firstUseState={
+        <EmptyState
+          icon={Tag}
+          tone="success"
+          title="Ajoutez votre première étiquette"
+          message="Une photo, un produit, une DLC : en cas de rappel, vous retrouvez le lot en quelques secondes."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import AppText from '../../components/AppText';
+import ListRow from '../../components/ListRow';
+import { formatDate, NBSP } from '../../domain/frenchFormat';
+import { usePhotoUpload } from '../../hooks/usePhotoUploads';
+import type { LabelPhoto } from '../../services/api/types';
+import PhotoThumbnail from '../photos/PhotoThumbnail';
+import UploadBadge from '../photos/UploadBadge';
+import RecordMarks from '../records/RecordMarks';
+
+export default function LabelRow({ label }: { label: LabelPhoto }) {
+  const navigation = useNavigation();
+  const uploadState = usePhotoUpload(label.photoKey)?.state ?? label.uploadState;
+  return (
+    <ListRow
+      leading={<PhotoThumbnail photoKey={label.photoKey} />}
+      title={label.product}
+      subtitle={`Produit le ${formatDate(label.producedOn)}`}
+      onPress={() => navigation.navigate('LabelDetail', { labelId: label.id })}
+    >
+      <AppText variant="caption" font="medium" numberOfLines={2}>
+        {[`DLC${NBSP}${formatDate(label.useBy)}`, label.lot && `lot${NBSP}${label.lot}`]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+      {uploadState !== 'uploaded' && (
+        <UploadBadge state={uploadState} className="mt-1 self-start" />
+      )}
+      <RecordMarks table="labelPhotos" record={label} />
+    </ListRow>
+  );
+}

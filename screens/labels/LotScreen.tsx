@@ -1,0 +1,41 @@
+import Barcode from 'lucide-react-native/icons/barcode';
+import EmptyState from '../../components/EmptyState';
+import ListScreen from '../../components/ListScreen';
+import LoadBoundary from '../../components/LoadBoundary';
+import StackHeader from '../../components/StackHeader';
+import { useLotRecords } from '../../hooks/useLotRecords';
+import type { ScreenProps } from '../../navigation/types';
+import ReceptionRow from '../receptions/ReceptionRow';
+import LabelRow from './LabelRow';
+
+export default function LotScreen({ route }: ScreenProps<'Lot'>) {
+  const { lot } = route.params;
+  const { records, loadNextPage, ...status } = useLotRecords(lot);
+  return (
+    <ListScreen
+      header={<StackHeader title={`Lot ${lot}`} subtitle="Sur tout l’historique" />}
+      // A list without one of the two tables would look complete during a recall.
+      items={status.isLoading || status.error ? [] : records}
+      getKey={record => record.id}
+      getSectionTitle={record => ('items' in record ? 'Réceptions' : 'Étiquettes')}
+      renderRow={record =>
+        'items' in record ? (
+          <ReceptionRow reception={record} variant="lot" />
+        ) : (
+          <LabelRow label={record} />
+        )
+      }
+      onEndReached={loadNextPage}
+      placeholder={
+        <LoadBoundary status={status}>
+          <EmptyState
+            icon={Barcode}
+            tone="neutral"
+            title="Aucune saisie pour ce lot"
+            message="Aucune réception ni étiquette ne porte ce numéro."
+          />
+        </LoadBoundary>
+      }
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import IconSquare from '../../components/IconSquare';
+import { formatLimits, formatTemperature } from '../../domain/frenchFormat';
+import { RECEPTION_CATEGORY_LABELS, RECEPTION_DECISION_LABELS } from '../../domain/frenchLabels';
+import { isDeliveryTooWarm } from '../../domain/reception';
+import type { Reception } from '../../services/api/types';
+import RecordMarks from '../records/RecordMarks';
+import { DECISION_BADGES } from './DecisionBadge';
+
+export default function ReceptionSummaryCard({ reception }: { reception: Reception }) {
+  const { decision, category, tempC, maxC, reason } = reception;
+  const { icon, tone } = DECISION_BADGES[decision];
+  const isTooWarm = isDeliveryTooWarm(reception);
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconSquare icon={icon} tone={tone} />
+        <View className="flex-1">
+          <AppText variant="heading" color={tone}>
+            {RECEPTION_DECISION_LABELS[decision]}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {`${RECEPTION_CATEGORY_LABELS[category]} · ${formatLimits({ minC: null, maxC })}`}
+          </AppText>
+        </View>
+      </View>
+      {tempC !== null && (
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <AppText variant="figureLarge" color={isTooWarm ? 'danger' : 'ink'}>
+            {formatTemperature(tempC)}
+          </AppText>
+          {isTooWarm ? (
+            <Badge tone="danger" icon={TriangleAlert} label="Trop chaud" />
+          ) : (
+            <Badge tone="success" icon={Check} label="Température conforme" />
+          )}
+        </View>
+      )}
+      {reason ? <AppText>{`Motif : ${reason}`}</AppText> : null}
+      <RecordMarks table="receptions" record={reception} recordedAt={reception.receivedAt} />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Instant, IsoDate } from '../../domain/businessDay';
+import type { ReceptionCategory, ReceptionDecision } from '../../domain/enums';
+import type { ReceptionInput, SupplierChoice } from '../../hooks/useReceptions';
+import type { Reception } from '../../services/api/types';
+import { formatDecimalInput, parseDecimal } from '../../utils/decimalInput';
+import { trimToNull } from '../../utils/text';
+
+export interface ReceptionFormValues {
+  supplier: SupplierChoice;
+  category: ReceptionCategory;
+  tempC: string;
+  items: { productName: string; lot: string; useBy: IsoDate }[];
+  packagingOk: boolean;
+  vehicleOk: boolean;
+  /** null until the user chooses, which only a delivery with a defect requires. */
+  decision: ReceptionDecision | null;
+  reason: string;
+  notePhotoKey: string | null;
+  receivedAt: Instant | null;
+}
+
+export const NO_SUPPLIER: SupplierChoice = { id: null, name: '' };
+export const EMPTY_ITEM = { productName: '', lot: '', useBy: '' };
+
+export function getInitialValues(
+  supplier: SupplierChoice,
+  reception: Reception | undefined,
+): ReceptionFormValues {
+  return {
+    supplier,
+    category: reception?.category ?? 'chilled',
+    tempC: formatDecimalInput(reception?.tempC ?? null),
+    items: reception?.items.map(({ productName, lot, useBy }) => ({
+      productName,
+      lot: lot ?? '',
+      useBy: useBy ?? '',
+    })) ?? [EMPTY_ITEM],
+    packagingOk: reception?.packagingOk ?? true,
+    vehicleOk: reception?.vehicleOk ?? true,
+    decision: reception?.decision ?? null,
+    reason: reception?.reason ?? '',
+    notePhotoKey: reception?.notePhotoKey ?? null,
+    receivedAt: reception?.receivedAt ?? null,
+  };
+}
+
+export function toReceptionInput(
+  values: ReceptionFormValues,
+  maxC: number | null,
+  now: Instant,
+): ReceptionInput {
+  const decision = values.decision ?? 'accepted';
+  return {
+    ...values,
+    maxC,
+    tempC: parseDecimal(values.tempC),
+    items: values.items.map(({ productName, lot, useBy }) => ({
+      productName: productName.trim(),
+      lot: trimToNull(lot),
+      useBy: useBy || null,
+    })),
+    decision,
+    reason: decision === 'accepted' ? null : trimToNull(values.reason),
+    receivedAt: values.receivedAt ?? now,
+  };
+}

@@ -1,0 +1,78 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Plus from 'lucide-react-native/icons/plus';
+import Store from 'lucide-react-native/icons/store';
+import Truck from 'lucide-react-native/icons/truck';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import ListScreen from '../../components/ListScreen';
+import LoadBoundary from '../../components/LoadBoundary';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import StackHeader from '../../components/StackHeader';
+import { useSupplierReceptions } from '../../hooks/useReceptions';
+import { useSupplier } from '../../hooks/useSuppliers';
+import type { ScreenProps } from '../../navigation/types';
+import ReceptionRow from '../receptions/ReceptionRow';
+import RefusalRateCard from './RefusalRateCard';
+import SupplierActions from './SupplierActions';
+import SupplierContact from './SupplierContact';
+
+export default function SupplierDetailScreen({ navigation, route }: ScreenProps<'SupplierDetail'>) {
+  const { supplierId } = route.params;
+  const supplier = useSupplier(supplierId);
+  const history = useSupplierReceptions(supplierId);
+
+  if (!supplier) {
+    return (
+      <Screen header={<StackHeader title="Fournisseur" />}>
+        <EmptyState
+          icon={Store}
+          tone="neutral"
+          title="Fournisseur introuvable"
+          message="Sa fiche a été supprimée. Ses réceptions restent dans le registre."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      header={<StackHeader title={supplier.name} subtitle={supplier.category} />}
+      footer={
+        !supplier.archived && (
+          <Button
+            label="Nouvelle réception"
+            icon={Plus}
+            onPress={() => navigation.navigate('ReceptionForm', { supplierId })}
+          />
+        )
+      }
+      items={history.rows}
+      getKey={reception => reception.id}
+      renderRow={reception => <ReceptionRow reception={reception} variant="supplier" />}
+      onEndReached={history.loadNextPage}
+      placeholder={
+        <LoadBoundary status={history}>
+          <Banner
+            tone="neutral"
+            icon={Truck}
+            message="Ses livraisons apparaîtront ici dès la première réception."
+          />
+        </LoadBoundary>
+      }
+    >
+      {supplier.archived && (
+        <Banner
+          tone="neutral"
+          icon={Archive}
+          title="Archivé."
+          message="Ce fournisseur n’est plus proposé à la réception."
+        />
+      )}
+      <RefusalRateCard supplierId={supplierId} />
+      {supplier.contact ? <SupplierContact contact={supplier.contact} /> : null}
+      <SupplierActions supplier={supplier} />
+      <SectionHeader title="Réceptions" />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useForm } from 'react-hook-form';
+import FormTextField from '../../components/form/FormTextField';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import SuggestionChips from '../../components/SuggestionChips';
+import { showToast } from '../../components/ToastHost';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDevice } from '../../hooks/useServices';
+import { useSupplier, useSupplierCommands, useSuppliers } from '../../hooks/useSuppliers';
+import type { ScreenProps } from '../../navigation/types';
+import { findSupplierByName } from '../../services/selectors/suppliers';
+import { trimToNull } from '../../utils/text';
+import AuditHistory from '../records/AuditHistory';
+
+const COMMON_CATEGORIES = [
+  'Viandes',
+  'Marée',
+  'Fruits et légumes',
+  'Crèmerie',
+  'Surgelés',
+  'Épicerie',
+];
+
+export default function SupplierFormScreen({ navigation, route }: ScreenProps<'SupplierForm'>) {
+  const { haptics } = useDevice();
+  const supplier = useSupplier(route.params?.supplierId);
+  const otherSuppliers = useSuppliers().filter(({ id }) => id !== supplier?.id);
+  const { addSupplier, editSupplier } = useSupplierCommands();
+  const form = useForm({
+    defaultValues: {
+      name: supplier?.name ?? '',
+      category: supplier?.category ?? '',
+      contact: supplier?.contact ?? '',
+    },
+  });
+
+  const submission = useFormSubmit(form, async ({ name, category, contact }) => {
+    const input = { name: name.trim(), category: category.trim(), contact: trimToNull(contact) };
+    await (supplier ? editSupplier(supplier, input) : addSupplier(input));
+    haptics.triggerFeedback('success');
+    showToast('Fournisseur enregistré');
+    navigation.goBack();
+  });
+
+  function getNameError(name: string): string | null {
+    const duplicate = findSupplierByName(otherSuppliers, name);
+    if (!duplicate || name === supplier?.name) {
+      return null;
+    }
+    return duplicate.archived
+      ? 'Un fournisseur archivé porte déjà ce nom.'
+      : 'Un fournisseur porte déjà ce nom.';
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader isForm title={supplier ? 'Modifier le fournisseur' : 'Nouveau fournisseur'} />
+      }
+      footer={<SubmitButton label="Enregistrer" submission={submission} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Nom"
+        autoCapitalize="words"
+        autoCorrect={false}
+        requiredMessage="Indiquez le nom du fournisseur."
+        getError={getNameError}
+      />
+      <FormTextField
+        control={form.control}
+        name="category"
+        label="Catégorie"
+        requiredMessage="Indiquez ce que livre ce fournisseur."
+      />
+      {form.watch('category') === '' && (
+        <SuggestionChips
+          suggestions={COMMON_CATEGORIES}
+          onSelect={category =>
+            form.setValue('category', category, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="contact"
+        label="Contact"
+        hint="Nom, téléphone, adresse e-mail : vous pourrez appeler ou écrire d’un geste."
+        isOptional
+        multiline
+        autoCorrect={false}
+      />
+      {supplier && <AuditHistory table="suppliers" recordId={supplier.id} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { createSearchPredicate } from './traceabilitySearch';
+
+const fields = {
+  names: ['Œufs à la neige'],
+  lots: ['LT 4471-B'],
+  dates: ['2027-01-08', '2027-02-01'],
+};
+
+describe('createSearchPredicate', () => {
+  it.each([
+    '',
+    'oeuf',
+    ' NEIGE  oeufs ',
+    'lt4471b',
+    'LT-4471 b',
+    '4471',
+    'lot 4471',
+    '08/01/2027',
+    '8/1/27',
+    '8/1',
+    '8/1/',
+    '08.01.27',
+    '8 janvier',
+    '8 Janv. 2027',
+    '1er février',
+    '1 fevrier',
+  ])('matches %j', typedText => {
+    expect(createSearchPredicate(typedText)(fields)).toBe(true);
+  });
+
+  it.each(['veau', '4472', '-', '.*', '18/01/2027', '1/8/27', '8/1/26', '8/11', '8 juin', '8/13'])(
+    'does not match %j',
+    typedText => {
+      expect(createSearchPredicate(typedText)(fields)).toBe(false);
+    },
+  );
+});
