@@ -1,7 +1,9 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { colors } from '../theme/tokens';
 import AppText from './AppText';
+import Icon from './Icon';
 
 const SIZE = 76;
 const STROKE_WIDTH = 8;
@@ -14,10 +16,12 @@ interface ProgressRingProps {
   /** From 0 to 1. */
   ratio: number;
   label: string;
+  /** Replaces label. */
+  icon?: LucideIcon;
 }
 
 /** A ring for the hero card. */
-export default function ProgressRing({ ratio, label }: ProgressRingProps) {
+export default function ProgressRing({ ratio, label, icon }: ProgressRingProps) {
   return (
     <View className="items-center justify-center">
       <Svg width={SIZE} height={SIZE}>
@@ -32,9 +36,15 @@ export default function ProgressRing({ ratio, label }: ProgressRingProps) {
           />
         )}
       </Svg>
-      <AppText variant="control" font="serif" color="surface" isScaleLimited className="absolute">
-        {label}
-      </AppText>
+      <View className="absolute">
+        {icon ? (
+          <Icon icon={icon} color="accent" size={28} />
+        ) : (
+          <AppText variant="control" font="serif" color="surface" isScaleLimited>
+            {label}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

@@ -35,6 +35,11 @@ export type RootStackParamList = {
   TemperatureParamList &
   TraceabilityParamList;
 
+/** A route with its parameters, as data. */
+export type RouteTarget = {
+  [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
+}[keyof RootStackParamList];
+
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   Name

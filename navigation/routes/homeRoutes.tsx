@@ -1,4 +1,5 @@
 import NotificationSettingsScreen from '../../screens/notifications/NotificationSettingsScreen';
+import SummaryScreen from '../../screens/summary/SummaryScreen';
 import { Stack } from '../Stack';
 
 export type HomeParamList = {
@@ -8,6 +9,7 @@ export type HomeParamList = {
 
 export const homeRoutes = (
   <>
+    <Stack.Screen name="Summary" component={SummaryScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
   </>
 );

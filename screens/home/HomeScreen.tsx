@@ -1,18 +1,89 @@
+import upperFirst from 'lodash/upperFirst';
+import FolderCheck from 'lucide-react-native/icons/folder-check';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
 import TabHeader from '../../components/TabHeader';
-import { useEstablishment } from '../../hooks/useEstablishment';
+import { useHome } from '../../hooks/useHome';
+import { useToday } from '../../hooks/useNow';
+import { useOnboarding } from '../../hooks/useOnboarding';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
+import { useCurrentUser } from '../../hooks/useUsers';
+import type { TabScreenProps } from '../../navigation/types';
+import { formatLongDate } from '../../utils/dateLabels';
+import NotificationPrompt from '../notifications/NotificationPrompt';
+import DayCard from './DayCard';
+import HeroCard from './HeroCard';
+import ModuleTiles from './ModuleTiles';
+import OnboardingStepRow from './OnboardingStepRow';
 import SyncBadge from './SyncBadge';
+import TodoList from './TodoList';
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
+  const today = useToday();
+  const [firstName] = useCurrentUser().displayName.split(' ');
+  const refresh = usePullToRefresh();
+  const { overview, todoItems, openAnomalyCount, hasRecords } = useHome();
+  const { steps, finishedCount, isOnboarding, skipStep } = useOnboarding();
+  // Once the team records anything, the day's work comes before the remaining steps.
+  const isFirstUse = isOnboarding && !hasRecords;
+
+  const checklist = (
+    <RowGroup>
+      {steps.map(step => (
+        <OnboardingStepRow key={step.name} step={step} onSkip={() => skipStep(step.name)} />
+      ))}
+    </RowGroup>
+  );
+
   return (
     <Screen
-      refresh={usePullToRefresh()}
+      refresh={refresh}
       header={
-        <TabHeader overline={useEstablishment().name} title="Accueil" trailing={<SyncBadge />} />
+        <TabHeader
+          overline={upperFirst(formatLongDate(today))}
+          title={isFirstUse ? 'Bienvenue' : `Bonjour ${firstName}`}
+          trailing={<SyncBadge />}
+        />
       }
     >
-      {null}
+      {isFirstUse ? (
+        <>
+          <HeroCard
+            ratio={finishedCount / steps.length}
+            ringLabel={`${finishedCount}/${steps.length}`}
+            title="Préparez votre cuisine"
+            subtitle="Partez de nos modèles, puis ajustez ce qui diffère chez vous."
+          />
+          {checklist}
+        </>
+      ) : (
+        <DayCard overview={overview} openAnomalyCount={openAnomalyCount} />
+      )}
+      <TodoList items={todoItems} />
+      {!isFirstUse && <NotificationPrompt />}
+      {isOnboarding && !isFirstUse && (
+        <>
+          <SectionHeader
+            title="Préparez votre cuisine"
+            caption={`${finishedCount} sur ${steps.length}`}
+          />
+          {checklist}
+        </>
+      )}
+      <SectionHeader title="Registres" />
+      <ModuleTiles />
+      {!isFirstUse && (
+        <RowGroup>
+          <ListRow
+            icon={FolderCheck}
+            title="Dossier d’inspection"
+            subtitle="Tous les registres en un PDF"
+            onPress={() => navigation.navigate('InspectionFile')}
+          />
+        </RowGroup>
+      )}
     </Screen>
   );
 }

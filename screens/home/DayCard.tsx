@@ -1,0 +1,136 @@
+import Check from 'lucide-react-native/icons/check';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Moon from 'lucide-react-native/icons/moon';
+import { Pressable, View } from 'react-native';
+import AppText from '../../components/AppText';
+import { formatCount, formatPercent, formatTime, pluralizeNoun } from '../../domain/frenchFormat';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
+import type { RouteTarget } from '../../navigation/types';
+import type { DayOverview } from '../../services/selectors/dayOverview';
+import HeroCard, { type HeroCardProps } from './HeroCard';
+
+interface DayCardProps {
+  overview: DayOverview;
+  openAnomalyCount: number;
+}
+
+interface DayCount {
+  value: string;
+  label: string;
+  target: RouteTarget;
+  isHighlighted?: boolean;
+}
+
+function describeDay(
+  overview: DayOverview,
+  openAnomalyCount: number,
+  timeZone: string,
+): Pick<HeroCardProps, 'title' | 'subtitle' | 'ringIcon'> {
+  const { checkCount, doneCount, pendingCount, overdueCount, nextDeadline } = overview;
+  if (nextDeadline) {
+    const share = nextDeadline.checkCount < pendingCount ? `dont ${nextDeadline.checkCount} ` : '';
+    return {
+      title: `${formatCount(pendingCount, 'contrôle')} à faire`,
+      subtitle:
+        overdueCount > 0
+          ? `dont ${overdueCount} en retard`
+          : `${share}avant ${formatTime(nextDeadline.dueAt, timeZone)}`,
+    };
+  }
+  if (!overview.isOpenDay) {
+    return {
+      title: 'Cuisine fermée',
+      subtitle: 'Aucun contrôle n’est attendu aujourd’hui.',
+      ringIcon: Moon,
+    };
+  }
+  if (checkCount === 0) {
+    return {
+      title: 'Rien de prévu',
+      subtitle: 'Aucun contrôle n’est planifié pour aujourd’hui.',
+      ringIcon: ChefHat,
+    };
+  }
+  if (doneCount < checkCount) {
+    return {
+      title: 'Journée terminée',
+      subtitle: formatCount(checkCount - doneCount, 'contrôle manqué', 'contrôles manqués'),
+    };
+  }
+  return {
+    title: 'Tout est fait',
+    subtitle:
+      openAnomalyCount > 0 ? 'Les contrôles du jour sont à jour.' : 'Votre cuisine est impec.',
+    ringIcon: Check,
+  };
+}
+
+function listDayCounts({ overview, openAnomalyCount }: DayCardProps): DayCount[] {
+  const { receptionCount, readingCount, cleaningDoneCount, cleaningDueCount } = overview;
+  return [
+    {
+      value: String(receptionCount),
+      label: pluralizeNoun(receptionCount, 'réception'),
+      target: { name: 'ReceptionList' },
+    },
+    {
+      value: String(readingCount),
+      label: pluralizeNoun(readingCount, 'relevé'),
+      target: { name: 'TemperatureLog' },
+    },
+    {
+      value: `${cleaningDoneCount}/${cleaningDueCount}`,
+      label: pluralizeNoun(cleaningDueCount, 'nettoyage'),
+      target: { name: 'Tabs', params: { screen: 'Cleaning' } },
+    },
+    {
+      value: String(openAnomalyCount),
+      label: pluralizeNoun(openAnomalyCount, 'anomalie'),
+      target: { name: 'AnomalyList' },
+      isHighlighted: openAnomalyCount > 0,
+    },
+  ];
+}
+
+export default function DayCard({ overview, openAnomalyCount }: DayCardProps) {
+  const timeZone = useTimeZone();
+  const openTarget = useOpenTarget();
+  const ratio = overview.checkCount === 0 ? 0 : overview.doneCount / overview.checkCount;
+  return (
+    <HeroCard
+      ratio={ratio}
+      ringLabel={formatPercent(Math.floor(ratio * 100))}
+      {...describeDay(overview, openAnomalyCount, timeZone)}
+    >
+      <View className="mt-0.5 flex-row justify-between border-t border-primary-track pt-3">
+        {listDayCounts({ overview, openAnomalyCount }).map(
+          ({ value, label, target, isHighlighted }) => (
+            <Pressable
+              key={label}
+              role="button"
+              aria-label={`${value} ${label}`}
+              onPress={() => openTarget(target)}
+              className="min-h-12 min-w-12 active:opacity-60"
+            >
+              <AppText
+                variant="figureSmall"
+                color={isHighlighted ? 'accent' : 'surface'}
+                isScaleLimited
+              >
+                {value}
+              </AppText>
+              <AppText
+                variant="caption"
+                color={isHighlighted ? 'accent' : 'primary-soft'}
+                isScaleLimited
+              >
+                {label}
+              </AppText>
+            </Pressable>
+          ),
+        )}
+      </View>
+    </HeroCard>
+  );
+}
