@@ -9,7 +9,7 @@ import { useAnomalies } from './useAnomalies';
 import { useEquipment } from './useEquipment';
 import { useEstablishment } from './useEstablishment';
 import { useRows } from './useRows';
-import { useDevice, useUserServices } from './useServices';
+import { useUserServices } from './useServices';
 
 export interface ReadingInput {
   tempC: number;
@@ -62,15 +62,13 @@ export function useReadingName(reading: TempReading): string {
   return reading.product ?? equipment?.name ?? 'Équipement supprimé';
 }
 
-/** Each command resolves with the saved reading, after the haptic of its status. */
+/** Each command resolves with the saved reading. */
 export function useReadingCommands() {
   const { writer, userId } = useUserServices();
-  const { haptics } = useDevice();
   const establishment = useEstablishment();
 
   async function saveChange(change: RowChange<'tempReadings'>): Promise<TempReading> {
     await writer.saveChanges([change]);
-    haptics.triggerFeedback(change.payload.status === 'alert' ? 'alert' : 'success');
     return change.payload;
   }
 

@@ -1,14 +1,12 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { listRounds, type ScheduledRound } from '../domain/calendar';
 import { isDuringRound } from '../domain/rounds';
 import { listEquipmentOverviews, type EquipmentOverview } from '../services/selectors/temperatures';
 import { useEquipmentList } from './useEquipment';
 import { useSchedule } from './useEstablishment';
-import { useToday } from './useNow';
+import { useNow, useToday } from './useNow';
 import { useOpenAlertIds } from './useReadings';
 import { useRows } from './useRows';
-import { useAppServices } from './useServices';
 
 export interface StorageOverview {
   /** undefined on a closed day and before the first round starts. */
@@ -19,7 +17,6 @@ export interface StorageOverview {
   readCount: number;
 }
 
-/** Returns the state of the grid. A clock tick re-renders the caller only when the round changes. */
 export function useStorageOverview(): StorageOverview {
   const schedule = useSchedule();
   const today = useToday();
@@ -27,9 +24,8 @@ export function useStorageOverview(): StorageOverview {
   const readings = useRows('tempReadings');
   const openAlertIds = useOpenAlertIds();
   const rounds = useMemo(() => listRounds(schedule, today), [schedule, today]);
-  const round = useStore(useAppServices().clockStore, ({ now }) =>
-    rounds.find(candidate => isDuringRound(candidate, now)),
-  );
+  const now = useNow();
+  const round = rounds.find(candidate => isDuringRound(candidate, now));
   return useMemo(() => {
     const items = listEquipmentOverviews({
       schedule,

@@ -1,8 +1,9 @@
 import rangeOf from 'lodash/range';
 import {
+  addDaysToDate,
+  countDaysBetween,
   getBusinessDayEnd,
   getBusinessDayStart,
-  listDates,
   type DateRange,
   type Instant,
 } from '../domain/businessDay';
@@ -74,17 +75,17 @@ function listLimitValues(min: number | null, max: number | null): number[] {
 }
 
 /** Returns labels centred on their day. ratio runs from 0 to 1 along the axis. */
-function listDateLabels(range: DateRange): { label: string; ratio: number }[] {
-  const dates = listDates(range);
-  const hasWeekdays = dates.length <= MAX_WEEKDAY_TICK_COUNT;
-  const step = hasWeekdays ? 1 : Math.ceil(dates.length / DATE_TICK_COUNT);
-  return dates
-    .map((date, index) => ({ date, index }))
-    .filter(({ index }) => index % step === Math.floor(step / 2) && index + step / 3 < dates.length)
-    .map(({ date, index }) => ({
-      label: formatDatePattern(date, hasWeekdays ? 'EEE' : 'd MMM'),
-      ratio: (index + 0.5) / dates.length,
-    }));
+function listDateLabels({ from, to }: DateRange): { label: string; ratio: number }[] {
+  const dayCount = countDaysBetween(from, to) + 1;
+  const hasWeekdays = dayCount <= MAX_WEEKDAY_TICK_COUNT;
+  const tickCount = hasWeekdays ? dayCount : DATE_TICK_COUNT;
+  return rangeOf(tickCount).map(tickIndex => {
+    const dayIndex = Math.floor(((tickIndex + 0.5) * dayCount) / tickCount);
+    return {
+      label: formatDatePattern(addDaysToDate(from, dayIndex), hasWeekdays ? 'EEE' : 'd MMM'),
+      ratio: (dayIndex + 0.5) / dayCount,
+    };
+  });
 }
 
 export function formatLinePath(points: { x: number; y: number }[]): string {

@@ -23,3 +23,17 @@ export async function submitReading(phone: Phone, equipmentName: string, keys: s
   await openKeypad(phone, equipmentName);
   await submitKeypad(phone, keys);
 }
+
+/** Starts from any tab. */
+export async function openEquipmentHistory(phone: Phone, equipmentName: string) {
+  await openKeypad(phone, equipmentName);
+  await phone.pressButton('Historique');
+}
+
+/** Starts from the detail of a reading, and replaces the last character of its value with keys. */
+export async function submitCorrection(phone: Phone, keys: string) {
+  await phone.pressButton('Modifier');
+  await phone.pressButton('Erreur de saisie');
+  await phone.pressButton('Effacer');
+  await submitKeypad(phone, keys);
+}

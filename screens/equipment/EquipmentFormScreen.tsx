@@ -6,13 +6,12 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { showToast } from '../../components/ToastHost';
 import { EQUIPMENT_KINDS, type EquipmentKind } from '../../domain/enums';
 import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
 import { DEFAULT_EQUIPMENT_LIMITS } from '../../domain/temperature';
 import { useEquipment, useEquipmentCommands, useEquipmentList } from '../../hooks/useEquipment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useDevice } from '../../hooks/useServices';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDecimalInput, parseDecimal } from '../../utils/decimalInput';
 import { normalizeSearchText } from '../../utils/text';
@@ -41,7 +40,7 @@ export default function EquipmentFormScreen({ navigation, route }: ScreenProps<'
   const otherEquipment = useEquipmentList().filter(other => other.active && other !== equipment);
   const { addEquipment, editEquipment } = useEquipmentCommands();
   const openHistory = useOpenEquipmentHistory();
-  const { haptics } = useDevice();
+  const { closeWithSuccess } = useSaveFeedback();
   const initialKind = equipment?.kind ?? route.params?.kind ?? 'fridge';
   const initialLimits = equipment ?? DEFAULT_EQUIPMENT_LIMITS[initialKind];
   const form = useForm<EquipmentFormValues>({
@@ -62,10 +61,10 @@ export default function EquipmentFormScreen({ navigation, route }: ScreenProps<'
     };
     if (form.formState.isDirty) {
       await (equipment ? editEquipment(equipment, input) : addEquipment([input]));
-      haptics.triggerFeedback('success');
-      showToast('Équipement enregistré');
+      closeWithSuccess('Équipement enregistré');
+    } else {
+      navigation.goBack();
     }
-    navigation.goBack();
   });
 
   function selectKind(kind: EquipmentKind): void {

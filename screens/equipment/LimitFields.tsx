@@ -9,7 +9,7 @@ import { parseDecimal, TEMPERATURE_RANGE } from '../../utils/decimalInput';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { setFormLimits, type EquipmentFormValues } from './equipmentFormValues';
 
-const PRESET_CHOICES = FRIDGE_PRESETS.map(({ label, limits }) => ({ label, value: limits }));
+const PRESET_CHOICES = FRIDGE_PRESETS.map(({ label }) => ({ label, value: label }));
 
 function getLimitsWarning(kind: EquipmentKind, { minC, maxC }: TemperatureLimits): string | null {
   if (kind === 'freezer' && maxC !== null && maxC > 0) {
@@ -26,14 +26,22 @@ export default function LimitFields({ form }: { form: UseFormReturn<EquipmentFor
   const maxC = parseDecimal(maxText);
   const preset = FRIDGE_PRESETS.find(({ limits }) => limits.minC === minC && limits.maxC === maxC);
   const warning = getLimitsWarning(kind, { minC, maxC });
+
+  function selectPreset(label: string): void {
+    const selectedPreset = FRIDGE_PRESETS.find(candidate => candidate.label === label);
+    if (selectedPreset) {
+      setFormLimits(form, selectedPreset.limits);
+    }
+  }
+
   return (
     <>
       {kind === 'fridge' && (
         <ChoiceChips
           label="Contenu"
           choices={PRESET_CHOICES}
-          value={preset?.limits ?? null}
-          onChange={limits => setFormLimits(form, limits)}
+          value={preset?.label ?? null}
+          onChange={selectPreset}
         />
       )}
       {kind !== 'fryer' && (

@@ -10,16 +10,17 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { showToast } from '../../components/ToastHost';
 import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
 import { useEquipmentCommands, useEquipmentList } from '../../hooks/useEquipment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import { isOnTemperatureGrid } from '../../services/selectors/temperatures';
 
 export default function RoundOrderScreen({ navigation }: ScreenProps<'RoundOrder'>) {
   const equipment = useEquipmentList().filter(isOnTemperatureGrid);
   const { reorderEquipment } = useEquipmentCommands();
+  const { closeWithSuccess } = useSaveFeedback();
   const form = useForm({ defaultValues: { ids: equipment.map(({ id }) => id) } });
   const ids = form.watch('ids');
   const orderedEquipment = sortBy(equipment, ({ id }) => ids.indexOf(id));
@@ -27,9 +28,10 @@ export default function RoundOrderScreen({ navigation }: ScreenProps<'RoundOrder
   const submission = useFormSubmit(form, async () => {
     if (form.formState.isDirty) {
       await reorderEquipment(orderedEquipment);
-      showToast('Ordre enregistré');
+      closeWithSuccess('Ordre enregistré');
+    } else {
+      navigation.goBack();
     }
-    navigation.goBack();
   });
 
   function moveEquipment(movedId: string, targetIndex: number): void {

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -24,7 +26,7 @@ const BADGE_TIME_MIN_WINDOW_WIDTH = 390;
 const VALUE_COLORS: Partial<Record<EquipmentStatus, ColorName>> = { ok: 'ink', alert: 'danger' };
 const LINE_COLORS: Partial<Record<EquipmentStatus, ColorName>> = { ok: 'success', alert: 'danger' };
 
-export default function EquipmentCard({ item }: { item: EquipmentOverview }) {
+function EquipmentCard({ item }: { item: EquipmentOverview }) {
   const { equipment, status, isInRound, readings, currentReading } = item;
   const navigation = useNavigation();
   const timeZone = useTimeZone();
@@ -78,3 +80,6 @@ export default function EquipmentCard({ item }: { item: EquipmentOverview }) {
     </Pressable>
   );
 }
+
+// Each save and clock tick rebuilds every item, so the props are compared by value.
+export default memo(EquipmentCard, isEqual);

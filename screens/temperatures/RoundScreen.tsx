@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import Banner from '../../components/Banner';
 import { getAnomalyId } from '../../domain/anomaly';
 import { useReadingCommands, type ReadingInput } from '../../hooks/useReadings';
+import { useDevice } from '../../hooks/useServices';
 import { useStorageOverview } from '../../hooks/useStorageOverview';
 import { useUserNames } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
@@ -25,6 +26,7 @@ function findNextEquipment(
 export default function RoundScreen({ navigation }: ScreenProps<'Round'>) {
   const { round, roundItems } = useStorageOverview();
   const { addStorageReading } = useReadingCommands();
+  const { haptics } = useDevice();
   const getUserName = useUserNames();
   const [visitedIds, setVisitedIds] = useState<string[]>([]);
   // The position is state, so a reading that syncs does not change the equipment during input.
@@ -49,6 +51,7 @@ export default function RoundScreen({ navigation }: ScreenProps<'Round'>) {
 
   async function saveReading(input: ReadingInput): Promise<void> {
     const reading = await addStorageReading(equipment, input);
+    haptics.triggerFeedback(reading.status === 'alert' ? 'alert' : 'success');
     showNextEquipment([...visitedIds, equipment.id]);
     if (reading.status === 'alert') {
       navigation.navigate('CorrectiveAction', {

@@ -1,22 +1,16 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { showToast } from '../../components/ToastHost';
 import { getAnomalyId } from '../../domain/anomaly';
 import { formatTemperature } from '../../domain/frenchFormat';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { TempReading } from '../../services/api/types';
 
 /** Returns a function that leaves the keypad after a save. A new alert asks for its corrective action. */
-export function useCloseReadingForm(): (
-  reading: TempReading,
-  previousVersion?: TempReading,
-) => void {
-  const navigation = useNavigation();
-  return (reading, previousVersion) => {
+export function useCloseReadingForm() {
+  const { closeWithAnomaly, closeWithSuccess } = useSaveFeedback();
+  return (reading: TempReading, previousVersion?: TempReading): void => {
     if (reading.status === 'alert' && previousVersion?.status !== 'alert') {
-      const anomalyIds = [getAnomalyId('temperature', reading.id)];
-      navigation.dispatch(StackActions.replace('CorrectiveAction', { anomalyIds }));
+      closeWithAnomaly(getAnomalyId('temperature', reading.id));
     } else {
-      showToast(`Relevé enregistré : ${formatTemperature(reading.tempC)}`);
-      navigation.goBack();
+      closeWithSuccess(`Relevé enregistré : ${formatTemperature(reading.tempC)}`);
     }
   };
 }

@@ -1,4 +1,8 @@
-import { evaluateTemperature } from '../../domain/temperature';
+import {
+  DEFAULT_ESTABLISHMENT_LIMITS,
+  evaluateTemperature,
+  getServiceLimits,
+} from '../../domain/temperature';
 import type { Equipment, TempReading } from '../../services/api/types';
 import { buildRowMetadata, TEST_DAY_START, TEST_NOW } from './establishment';
 
@@ -15,6 +19,10 @@ export function buildEquipment(fields: Partial<Equipment> = {}): Equipment {
     sortOrder: 0,
     ...fields,
   };
+}
+
+export function buildFreezer(fields: Partial<Equipment> = {}): Equipment {
+  return buildEquipment({ name: 'Congélateur', kind: 'freezer', minC: null, maxC: -18, ...fields });
 }
 
 export function buildReading(equipment: Equipment, fields: Partial<TempReading> = {}): TempReading {
@@ -34,4 +42,17 @@ export function buildReading(equipment: Equipment, fields: Partial<TempReading> 
     userId: 'staff',
     ...fields,
   };
+}
+
+export function buildServiceReading(fields: Partial<TempReading> = {}): TempReading {
+  const serviceType = fields.serviceType ?? 'hot';
+  const limits = getServiceLimits(serviceType, DEFAULT_ESTABLISHMENT_LIMITS);
+  return buildReading(buildEquipment(limits), {
+    kind: 'service',
+    equipmentId: null,
+    product: 'Blanquette de veau',
+    serviceType,
+    tempC: 72,
+    ...fields,
+  });
 }

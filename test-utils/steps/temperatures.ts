@@ -23,3 +23,9 @@ export async function submitReading(equipmentName: string, keys: string) {
   await openKeypad(equipmentName);
   await submitKeypad(keys);
 }
+
+/** Starts from any tab. */
+export async function openEquipmentHistory(equipmentName: string) {
+  await openKeypad(equipmentName);
+  await pressButton('Historique');
+}
