@@ -1,4 +1,4 @@
-import { TZDateMini } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import {
   millisecondsInDay,
   millisecondsInMinute,
@@ -85,18 +85,18 @@ export function getBusinessInstant(
   return instant;
 }
 
-/** Returns the instant at which clocks in timeZone show time on calendarDate. */
+/**
+ * Returns the instant at which clocks in timeZone show time on calendarDate. Around a clock change,
+ * a repeated time is its second occurrence and a skipped time moves forward. TZDate resolves a
+ * repeated time according to the host's time zone, so a phone and the server would disagree.
+ */
 export function getZonedInstant(calendarDate: IsoDate, time: WallTime, timeZone: string): Instant {
-  const wallClock = new Date(`${calendarDate}T${time}:00Z`);
-  const zonedDate = new TZDateMini(
-    wallClock.getUTCFullYear(),
-    wallClock.getUTCMonth(),
-    wallClock.getUTCDate(),
-    wallClock.getUTCHours(),
-    wallClock.getUTCMinutes(),
-    timeZone,
-  );
-  return new Date(zonedDate.getTime()).toISOString();
+  const wallClockAsUtc = `${calendarDate}T${time}:00.000Z`;
+  function applyOffsetAt(instant: Instant): Instant {
+    return addMinutesToInstant(wallClockAsUtc, -tzOffset(timeZone, new Date(instant)));
+  }
+  const estimate = applyOffsetAt(addMinutesToInstant(wallClockAsUtc, minutesInDay));
+  return applyOffsetAt(estimate);
 }
 
 /** Returns the date of the 04:00-to-04:00 business day that contains instant. */

@@ -88,6 +88,10 @@ export function isDateInClosure(closure: Closure, date: IsoDate): boolean {
   return closure.startDate <= date && (closure.endDate === null || date <= closure.endDate);
 }
 
+export function hasClosureEnded(closure: Closure, date: IsoDate): boolean {
+  return closure.endDate !== null && closure.endDate < date;
+}
+
 function hasClosure(schedule: Schedule, equipmentId: string | null, date: IsoDate): boolean {
   return schedule.closures.some(
     closure => closure.equipmentId === equipmentId && isDateInClosure(closure, date),
@@ -99,9 +103,21 @@ export function isOutOfService(schedule: Schedule, equipmentId: string, date: Is
 }
 
 /**
- * Returns the calendar entries of date. Each entry comes from the version in force at its deadline,
- * so a change during the day neither removes nor repeats an entry whose deadline has passed.
+ * Returns the entries of a day after its calendar changes. The change affects an entry only when
+ * neither its former deadline nor its new one is past.
  */
+function mergeChangedEntries<Entry extends { id: string }>(
+  formerEntries: Entry[],
+  newEntries: Entry[],
+  isPast: (entry: Entry) => boolean,
+): Entry[] {
+  const frozenIds = [...formerEntries, ...newEntries].filter(isPast).map(entry => entry.id);
+  return [
+    ...formerEntries.filter(entry => frozenIds.includes(entry.id)),
+    ...newEntries.filter(entry => !frozenIds.includes(entry.id)),
+  ];
+}
+
 function listEntriesInForce<Entry extends { id: string; weekdays: number[] }>(
   schedule: Schedule,
   date: IsoDate,
@@ -114,22 +130,22 @@ function listEntriesInForce<Entry extends { id: string; weekdays: number[] }>(
   const weekday = getWeekday(date);
   const dayStart = getBusinessDayStart(date, schedule.timeZone);
   const dayEnd = getBusinessDayEnd(date, schedule.timeZone);
-  const versions = listCalendarVersions(schedule);
-  const entriesById = new Map<string, Entry>();
-  versions.forEach((calendar, index) => {
-    const effectiveUntil = versions[index + 1]?.effectiveFrom ?? dayEnd;
-    if (effectiveUntil <= dayStart || calendar.effectiveFrom >= dayEnd) {
-      return;
+  let entries: Entry[] = [];
+  for (const calendar of listCalendarVersions(schedule)) {
+    const { effectiveFrom } = calendar;
+    const newEntries = getEntries(calendar).filter(entry => entry.weekdays.includes(weekday));
+    if (effectiveFrom <= dayStart) {
+      entries = newEntries;
+    } else if (effectiveFrom < dayEnd) {
+      entries = mergeChangedEntries(
+        entries,
+        newEntries,
+        entry =>
+          getBusinessInstant(date, getDeadlineTime(entry), schedule.timeZone) < effectiveFrom,
+      );
     }
-    for (const entry of getEntries(calendar)) {
-      const deadline = getBusinessInstant(date, getDeadlineTime(entry), schedule.timeZone);
-      const isInForce = calendar.effectiveFrom <= deadline && deadline < effectiveUntil;
-      if (isInForce && entry.weekdays.includes(weekday) && !entriesById.has(entry.id)) {
-        entriesById.set(entry.id, entry);
-      }
-    }
-  });
-  return [...entriesById.values()];
+  }
+  return entries;
 }
 
 /** Returns the meal services of date in chronological order; none on a closed day. */

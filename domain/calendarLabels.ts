@@ -1,5 +1,6 @@
 import { WEEKDAYS } from './businessDay';
 import type { Calendar } from './calendar';
+import { listOpenWeekdays } from './calendarRules';
 
 const WEEKDAY_NAMES = ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'];
 const MIN_RANGE_DAY_COUNT = 3;
@@ -30,9 +31,7 @@ function formatWeekdays(weekdays: number[]): string {
 /** Formats the open days and the meal services in use: `Du mardi au dimanche, midi et soir`. */
 export function formatCalendarSummary(calendar: Pick<Calendar, 'mealServices'>): string {
   const mealServices = calendar.mealServices.filter(({ weekdays }) => weekdays.length > 0);
-  const openWeekdays = WEEKDAYS.filter(weekday =>
-    mealServices.some(({ weekdays }) => weekdays.includes(weekday)),
-  );
+  const openWeekdays = listOpenWeekdays(mealServices);
   if (openWeekdays.length === 0) {
     return 'Aucun jour d’ouverture';
   }

@@ -1,10 +1,16 @@
-import { getBusinessMinute } from './businessDay';
-import type { MealService, Round } from './calendar';
+import { getBusinessMinute, WEEKDAYS } from './businessDay';
+import type { Calendar, MealService, Round } from './calendar';
 
 export type RoundViolation = 'due_before_start' | 'overlaps_other_round';
 
+export function listOpenWeekdays(mealServices: MealService[]): number[] {
+  return WEEKDAYS.filter(weekday =>
+    mealServices.some(({ weekdays }) => weekdays.includes(weekday)),
+  );
+}
+
 export function hasOpenWeekday(mealServices: MealService[]): boolean {
-  return mealServices.some(mealService => mealService.weekdays.length > 0);
+  return listOpenWeekdays(mealServices).length > 0;
 }
 
 /**
@@ -24,4 +30,40 @@ export function getRoundViolation(round: Round, rounds: Round[]): RoundViolation
     .map(other => getBusinessMinute(other.startTime))
     .some(otherStartMinute => startMinute <= otherStartMinute && otherStartMinute < dueMinute);
   return hasOverlap ? 'overlaps_other_round' : null;
+}
+
+export function isValidCalendar({ mealServices, rounds }: Calendar): boolean {
+  return (
+    hasOpenWeekday(mealServices) && rounds.every(round => getRoundViolation(round, rounds) === null)
+  );
+}
+
+export function updateMealService(
+  calendar: Calendar,
+  id: string,
+  fields: Partial<MealService>,
+): Calendar {
+  const mealServices = calendar.mealServices.map(mealService =>
+    mealService.id === id ? { ...mealService, ...fields } : mealService,
+  );
+  return { ...calendar, mealServices };
+}
+
+export function updateRound(calendar: Calendar, id: string, fields: Partial<Round>): Calendar {
+  const rounds = calendar.rounds.map(round => (round.id === id ? { ...round, ...fields } : round));
+  return { ...calendar, rounds };
+}
+
+/** Adds or removes weekday for mealService and for the round that shares its id. */
+export function toggleMealService(
+  calendar: Calendar,
+  mealService: MealService,
+  weekday: number,
+): Calendar {
+  const weekdays = mealService.weekdays.includes(weekday)
+    ? mealService.weekdays.filter(day => day !== weekday)
+    : WEEKDAYS.filter(day => day === weekday || mealService.weekdays.includes(day));
+  return updateRound(updateMealService(calendar, mealService.id, { weekdays }), mealService.id, {
+    weekdays,
+  });
 }
