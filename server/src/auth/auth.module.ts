@@ -2,19 +2,22 @@ import { createSecretKey } from 'node:crypto';
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
-import { TypeOrmModule } from '@nestjs/typeorm';
 import { Environment } from '../config/environment';
 import { EstablishmentsModule } from '../establishments/establishments.module';
+import { MailModule } from '../mail/mail.module';
 import { SyncModule } from '../sync/sync.module';
+import { AccountController } from './account.controller';
+import { AccountService } from './account.service';
 import { AuthController } from './auth.controller';
 import { AuthGuard } from './auth.guard';
 import { AuthService } from './auth.service';
-import { RefreshToken } from './entities/refresh-token.entity';
+import { PasswordResetController } from './password-reset.controller';
+import { PasswordResetService } from './password-reset.service';
+import { ResetCodesService } from './reset-codes.service';
 import { TokensService } from './tokens.service';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([RefreshToken]),
     JwtModule.registerAsync({
       inject: [Environment],
       useFactory: (environment: Environment) => ({
@@ -25,9 +28,17 @@ import { TokensService } from './tokens.service';
       }),
     }),
     EstablishmentsModule,
+    MailModule,
     SyncModule,
   ],
-  controllers: [AuthController],
-  providers: [AuthService, TokensService, { provide: APP_GUARD, useClass: AuthGuard }],
+  controllers: [AccountController, AuthController, PasswordResetController],
+  providers: [
+    AccountService,
+    AuthService,
+    PasswordResetService,
+    ResetCodesService,
+    TokensService,
+    { provide: APP_GUARD, useClass: AuthGuard },
+  ],
 })
 export class AuthModule {}

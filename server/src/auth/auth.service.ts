@@ -6,7 +6,6 @@ import { ApiError } from '../common/api-error';
 import { EstablishmentsService } from '../establishments/establishments.service';
 import { InviteCodesService } from '../establishments/invite-codes.service';
 import { TransactionsService } from '../sync/transactions.service';
-import { getActiveUser } from '../users/active-user';
 import { User, USER_EMAIL_CONSTRAINT } from '../users/entities/user.entity';
 import type { SignInDto, SignUpDto } from './dto/credentials.dto';
 import type { SessionDto } from './dto/session.dto';
@@ -29,7 +28,7 @@ export class AuthService {
       const user = await this.manager.transaction(manager =>
         this.createAccount(manager, dto, passwordHash),
       );
-      return await this.tokens.startSession(user);
+      return await this.tokens.startSession({ userId: user.id, passwordHash });
     } catch (error) {
       if (
         error instanceof QueryFailedError &&
@@ -47,7 +46,7 @@ export class AuthService {
     if (!credential || !(await verify(credential.passwordHash, password))) {
       throw new ApiError('INVALID_CREDENTIALS', 'email and password match no account');
     }
-    return this.tokens.startSession(await getActiveUser(this.manager, credential.userId));
+    return this.tokens.startSession(credential);
   }
 
   private async createAccount(

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
+import { CleaningModule } from '../cleaning/cleaning.module';
 import { CalendarsService } from './calendars.service';
 import { ClosuresService } from './closures.service';
 
-@Module({ providers: [CalendarsService, ClosuresService] })
+@Module({ imports: [CleaningModule], providers: [CalendarsService, ClosuresService] })
 export class CalendarsModule {}

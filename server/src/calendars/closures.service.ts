@@ -1,9 +1,11 @@
 import { getBusinessDate, type IsoDate } from '@domain/businessDay';
 import { Injectable } from '@nestjs/common';
+import { MissWithdrawalService } from '../cleaning/miss-withdrawal.service';
 import { ApiError } from '../common/api-error';
 import { Equipment } from '../equipment/entities/equipment.entity';
 import {
   HandlesTable,
+  type RowChange,
   type RowFields,
   type RowWrite,
   type TableHandler,
@@ -71,6 +73,8 @@ export class ClosuresService implements TableHandler<Closure, ClosurePayloadDto>
   readonly entity = Closure;
   readonly payloadClass = ClosurePayloadDto;
 
+  constructor(private readonly missWithdrawal: MissWithdrawalService) {}
+
   async createEvaluator(
     transaction: WriteTransaction,
     payloads: ClosurePayloadDto[],
@@ -94,5 +98,20 @@ export class ClosuresService implements TableHandler<Closure, ClosurePayloadDto>
       }
       return decision;
     };
+  }
+
+  async applySideEffects(
+    transaction: WriteTransaction,
+    changes: RowChange<Closure>[],
+  ): Promise<void> {
+    const today = getBusinessDate(transaction.now, transaction.establishment.timezone);
+    for (const { after: closure } of changes) {
+      if (closure.equipmentId === null && closure.deletedAt === null) {
+        await this.missWithdrawal.withdrawMisses(transaction, {
+          from: closure.startDate,
+          to: closure.endDate ?? today,
+        });
+      }
+    }
   }
 }

@@ -1,0 +1,67 @@
+import { join } from 'node:path';
+import { formatResetCode } from '@domain/credentials';
+import { Injectable } from '@nestjs/common';
+import { hash } from 'argon2';
+import { EntityManager } from 'typeorm';
+import { ApiError } from '../common/api-error';
+import { MailService } from '../mail/mail.service';
+import { TransactionsService } from '../sync/transactions.service';
+import { User } from '../users/entities/user.entity';
+import { auditAccountEvent } from './account-audit';
+import type { PasswordResetDto, ResetMailDto } from './dto/password.dto';
+import type { SessionDto } from './dto/session.dto';
+import { Credential } from './entities/credential.entity';
+import { ResetCode } from './entities/reset-code.entity';
+import { RESET_CODE_LIFETIME_MINUTES, ResetCodesService } from './reset-codes.service';
+import { revokeAccess } from './revoke-access';
+import { TokensService } from './tokens.service';
+
+@Injectable()
+export class PasswordResetService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly transactions: TransactionsService,
+    private readonly resetCodes: ResetCodesService,
+    private readonly tokens: TokensService,
+    private readonly mail: MailService,
+  ) {}
+
+  async sendResetMail(email: string): Promise<ResetMailDto> {
+    if (!this.mail.isEnabled) {
+      return { isMailEnabled: false };
+    }
+    const user = await this.manager.findOneBy(User, { email, active: true });
+    const resetCode = user && (await this.resetCodes.issueForMail(user));
+    if (resetCode) {
+      await this.mail.sendTemplate({
+        to: email,
+        subject: 'Votre code Impec',
+        templatePath: join(__dirname, 'templates/reset-code.hbs'),
+        context: {
+          code: formatResetCode(resetCode.code),
+          lifetimeMinutes: RESET_CODE_LIFETIME_MINUTES,
+        },
+      });
+    }
+    return { isMailEnabled: true };
+  }
+
+  async resetPassword({ email, code, newPassword }: PasswordResetDto): Promise<SessionDto> {
+    const user = await this.manager.findOneBy(User, { email, active: true });
+    const resetCode = user && (await this.resetCodes.findValidCode(user, code));
+    if (!user || !resetCode) {
+      throw new ApiError('INVALID_RESET_CODE', 'email and code match no unexpired reset code');
+    }
+    const credential = { userId: user.id, passwordHash: await hash(newPassword) };
+    await this.transactions.runTransaction(user.establishmentId, async transaction => {
+      const { manager } = transaction;
+      if (!(await manager.existsBy(ResetCode, { userId: user.id, codeHash: resetCode.codeHash }))) {
+        throw new ApiError('INVALID_RESET_CODE', 'code was used by a concurrent request');
+      }
+      await manager.save(Credential, credential);
+      await revokeAccess(transaction, user.id);
+      auditAccountEvent(transaction, user, 'Mot de passe réinitialisé', user.id);
+    });
+    return this.tokens.startSession(credential);
+  }
+}

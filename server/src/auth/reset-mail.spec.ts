@@ -1,0 +1,60 @@
+import { requestReset } from '../../test/account-requests';
+import type { TestClient } from '../../test/test-client';
+import { TestMailbox } from '../../test/test-mailbox';
+import { TestServer } from '../../test/test-server';
+
+const mailbox = new TestMailbox();
+const server = new TestServer();
+
+beforeAll(async () => {
+  await mailbox.startListening();
+  await server.startInstance({ SMTP_URL: mailbox.url });
+});
+
+afterAll(async () => {
+  await server.app.close();
+  await mailbox.stopListening();
+});
+
+function requestMail(email: string | null) {
+  return server.http.post('/auth/reset-mail').send({ email }).expect(200);
+}
+
+function getMailedCode({ user }: TestClient) {
+  return mailbox.listMessages(user.email)[0].match(/[A-Z2-9]{4}-[A-Z2-9]{4}/)?.[0] ?? '';
+}
+
+describe('POST /auth/reset-mail with SMTP_URL', () => {
+  it('sends a code that resets the password', async () => {
+    const { manager } = await server.createTeam();
+
+    await requestMail(manager.user.email);
+
+    expect((await requestReset(server, manager, getMailedCode(manager))).status).toBe(200);
+  });
+
+  it('sends one message for two requests within a minute', async () => {
+    const { manager } = await server.createTeam();
+
+    await requestMail(manager.user.email);
+    await requestMail(manager.user.email);
+
+    expect(mailbox.listMessages(manager.user.email)).toHaveLength(1);
+  });
+
+  it('leaves a manager’s code valid', async () => {
+    const { manager, staff } = await server.createTeam();
+    const { body } = await manager.http.post('/auth/reset-codes').send({ userId: staff.user.id });
+
+    await requestMail(staff.user.email);
+
+    expect((await requestReset(server, staff, body.code)).status).toBe(200);
+  });
+
+  it('sends nothing to an unknown address and does not say so', async () => {
+    const response = await requestMail('unknown@example.com');
+
+    expect(response.body).toEqual({ isMailEnabled: true });
+    expect(mailbox.listMessages('unknown@example.com')).toEqual([]);
+  });
+});
