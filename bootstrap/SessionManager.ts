@@ -3,9 +3,11 @@ import type { HttpClient } from '../services/api/HttpClient';
 import { SessionClient } from '../services/api/SessionClient';
 import type { ErrorCode, Schemas, Session } from '../services/api/types';
 import type { AppClock } from '../services/AppClock';
+import { isPhotoUnsent } from '../services/photos/photoRetention';
 import type { JsonStorage } from '../services/storage/JsonStorage';
 import { createSessionStore, type UnsentQueue } from '../stores/sessionStore';
-import { startUserServices } from './startUserServices';
+import { eraseUserData } from './eraseUserData';
+import { startUserServices, type UserServices } from './startUserServices';
 
 const UNSENT_QUEUES_KEY = 'unsentQueues';
 
@@ -49,29 +51,20 @@ export class SessionManager {
     return this.requestSession('/auth/signup', account);
   }
 
+  resetPassword(reset: Schemas['PasswordResetDto']): Promise<void> {
+    return this.requestSession('/auth/reset-password', reset);
+  }
+
   /** Ends the session and keeps its queue. revocationCode is set when the server ended it. */
   async signOut(revocationCode: ErrorCode | null = null): Promise<void> {
     const state = this.store.getState();
     if (state.status !== 'signedIn') {
       return;
     }
-    const { api, userId, queue, stopServices } = state.userServices;
-    api.closeSession();
-    stopServices();
-    const unsentQueue = {
-      userId,
-      displayName: api.session.user.displayName,
-      operationCount: queue.operations.length,
-    };
-    this.unsentQueues = [
-      ...this.unsentQueues.filter(unsent => unsent.userId !== userId),
-      unsentQueue,
-    ].filter(unsent => unsent.operationCount > 0);
-    this.device.crashReports.setUser(null);
-    await Promise.all([
-      this.device.keychain.deleteSecret(),
-      this.appStorage.writeValues({ [UNSENT_QUEUES_KEY]: this.unsentQueues }),
-    ]).catch(this.device.crashReports.reportError);
+    const { api, queue, photos } = state.userServices;
+    const unsentCount =
+      queue.operations.length + photos.captured.photos.filter(isPhotoUnsent).length;
+    await this.closeSession(state.userServices, unsentCount);
     this.showSignIn(revocationCode);
     // Signing out works offline: the phone has deleted the only copy of the token either way.
     await Promise.allSettled([
@@ -81,6 +74,31 @@ export class SessionManager {
         data: { refreshToken: api.session.refreshToken },
       }),
     ]);
+  }
+
+  /** Signs out of an account that the server has deleted, and removes its data from the phone. */
+  async eraseAccount(userServices: UserServices): Promise<void> {
+    await this.closeSession(userServices, 0);
+    await eraseUserData(userServices).catch(this.device.crashReports.reportError);
+    this.showSignIn(null);
+  }
+
+  /** operationCount is the number of unsent records and photos that the sign-in screen mentions. */
+  private async closeSession(
+    { api, userId, stopServices }: UserServices,
+    operationCount: number,
+  ): Promise<void> {
+    api.closeSession();
+    stopServices();
+    this.unsentQueues = [
+      ...this.unsentQueues.filter(unsent => unsent.userId !== userId),
+      { userId, displayName: api.session.user.displayName, operationCount },
+    ].filter(unsent => unsent.operationCount > 0);
+    this.device.crashReports.setUser(null);
+    await Promise.all([
+      this.device.keychain.deleteSecret(),
+      this.appStorage.writeValues({ [UNSENT_QUEUES_KEY]: this.unsentQueues }),
+    ]).catch(this.device.crashReports.reportError);
   }
 
   private async requestSession(url: string, data: object): Promise<void> {

@@ -1,3 +1,4 @@
+import { addMinutesToInstant } from '../../domain/businessDay';
 import { DEFAULT_TIME_ZONE } from '../../domain/calendar';
 import { normalizeCode, normalizeEmail } from '../../domain/credentials';
 import { DEFAULT_ESTABLISHMENT_LIMITS } from '../../domain/temperature';
@@ -6,6 +7,8 @@ import { TEST_PASSWORD } from '../testLogins';
 import { RouteError, type Routes } from './routes';
 
 export const FIXED_INVITE_CODE = 'K7M2QX';
+const RENEWED_INVITE_CODE = 'P4TW9B';
+const FIXED_RESET_CODE = 'H6RD3ZNA';
 
 export function getFixedToken(user: User): string {
   return `token-${user.id}`;
@@ -13,6 +16,12 @@ export function getFixedToken(user: User): string {
 
 export function createFixedSession(user: User): Session {
   return { accessToken: getFixedToken(user), refreshToken: getFixedToken(user), user };
+}
+
+function assertPassword({ currentPassword }: Schemas['CurrentPasswordDto']): void {
+  if (currentPassword !== TEST_PASSWORD) {
+    throw new RouteError(403, 'WRONG_PASSWORD');
+  }
 }
 
 export const authRoutes: Routes = {
@@ -55,9 +64,41 @@ export const authRoutes: Routes = {
     if (!user || password !== TEST_PASSWORD) {
       throw new RouteError(401, 'INVALID_CREDENTIALS');
     }
+    if (!user.active) {
+      throw new RouteError(401, 'ACCOUNT_DEACTIVATED');
+    }
     return createFixedSession(user);
   },
   'POST /auth/refresh': ({ server, getBody }) =>
     createFixedSession(server.getUserByToken(getBody<Schemas['SessionTokenDto']>().refreshToken)),
   'POST /auth/logout': () => null,
+  'POST /auth/reset-codes': ({ server }) => ({
+    code: FIXED_RESET_CODE,
+    expiresAt: addMinutesToInstant(server.getNow(), 60),
+  }),
+  'POST /auth/reset-mail': () => ({ isMailEnabled: true }),
+  'POST /auth/reset-password': ({ server, getBody }) => {
+    const { email, code } = getBody<Schemas['PasswordResetDto']>();
+    const user = server.rows.users.find(candidate => candidate.email === normalizeEmail(email));
+    if (!user || normalizeCode(code) !== FIXED_RESET_CODE) {
+      throw new RouteError(400, 'INVALID_RESET_CODE');
+    }
+    return createFixedSession(user);
+  },
+  'POST /account/password': ({ getBody }) => assertPassword(getBody()),
+  'POST /account/deletion': ({ server, getUser, getBody }) => {
+    assertPassword(getBody());
+    server.putRow('users', { ...getUser(), email: null, active: false });
+  },
+  'POST /establishment/invite-code': ({ server }) => {
+    server.putRows({
+      establishments: server.rows.establishments.map(row => ({
+        ...row,
+        inviteCode: RENEWED_INVITE_CODE,
+      })),
+    });
+    return { inviteCode: RENEWED_INVITE_CODE };
+  },
+  'GET /users/sync-times': ({ server }) =>
+    server.rows.users.map(({ id }) => ({ userId: id, lastSyncAt: server.getNow() })),
 };

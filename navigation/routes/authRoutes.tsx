@@ -1,3 +1,4 @@
+import PasswordResetScreen from '../../screens/auth/PasswordResetScreen';
 import SignInScreen from '../../screens/auth/SignInScreen';
 import SignUpScreen from '../../screens/auth/SignUpScreen';
 import { Stack } from '../Stack';
@@ -5,11 +6,13 @@ import { Stack } from '../Stack';
 export type AuthParamList = {
   SignIn: undefined;
   SignUp: undefined;
+  PasswordReset: { email: string };
 };
 
 export const authRoutes = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="SignUp" component={SignUpScreen} />
+    <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
   </>
 );

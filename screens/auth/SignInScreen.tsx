@@ -22,7 +22,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const signedOutState = useStore(session.store, state =>
     state.status === 'signedOut' ? state : null,
   );
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: { email: '', password: '' },
   });
   const { runCommand, isPending, errorMessage } = useCommand(() =>
@@ -80,6 +80,13 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         label="Mot de passe"
         enterKeyHint="done"
         onSubmitEditing={() => runCommand()}
+      />
+      <Button
+        label="Mot de passe oublié"
+        variant="text"
+        isCompact
+        className="-my-2 self-end"
+        onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
       />
     </Screen>
   );

@@ -7,21 +7,15 @@ import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { normalizeCode } from '../../domain/credentials';
 import { INVITE_CODE_LENGTH } from '../../domain/limits';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useAppServices } from '../../hooks/useServices';
+import { getCodeError } from './codeInput';
 
 const MODE_CHOICES = [
   { value: false, label: 'Créer ma cuisine' },
   { value: true, label: 'J’ai un code' },
 ];
-
-function getInviteCodeError(text: string): string | null {
-  return normalizeCode(text).length === INVITE_CODE_LENGTH
-    ? null
-    : `Le code comporte ${INVITE_CODE_LENGTH} caractères.`;
-}
 
 export default function SignUpScreen() {
   const { session } = useAppServices();
@@ -69,7 +63,7 @@ export default function SignUpScreen() {
           label="Code d’invitation"
           hint="Votre responsable le trouve dans Réglages, puis Équipe."
           requiredMessage="Saisissez le code d’invitation."
-          getError={getInviteCodeError}
+          getError={text => getCodeError(text, INVITE_CODE_LENGTH)}
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="next"

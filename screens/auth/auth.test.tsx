@@ -2,12 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { fillField, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
-
-async function submitSignIn(email: string, password: string) {
-  await fillField('Adresse e-mail', email);
-  await fillField('Mot de passe', password);
-  await pressButton('Se connecter');
-}
+import { submitSignIn } from '../../test-utils/steps/settings';
 
 async function submitJoinForm({ inviteCode = 'K7M2QX', email = 'lea@example.com' }) {
   await pressButton('Créer un compte');
@@ -85,4 +80,50 @@ describe('sign-up', () => {
 
     expect(screen.getByLabelText('Votre nom')).toHaveDisplayValue('Léa');
   });
+});
+
+describe('password reset', () => {
+  async function openResetForm() {
+    const app = await renderApp({ role: null });
+    await fillField('Adresse e-mail', 'yanis@impec.test');
+    await pressButton('Mot de passe oublié');
+    return app;
+  }
+
+  async function submitReset(code: string) {
+    await fillField('Code à usage unique', code);
+    await fillField('Nouveau mot de passe', 'new-password');
+    await pressButton('Changer le mot de passe');
+  }
+
+  it('signs in with a code typed in lower case', async () => {
+    await openResetForm();
+
+    await submitReset('h6rd-3zna');
+
+    expect(screen.getByRole('tab', { name: 'Accueil' })).toBeSelected();
+  });
+
+  it('names a wrong code', async () => {
+    await openResetForm();
+
+    await submitReset('ZZZZ-ZZZZ');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/code est incorrect ou a expiré/);
+  });
+
+  it.each([
+    [true, /un code vient d’y être envoyé/],
+    [false, 'Ce serveur n’envoie pas d’e-mails.'],
+  ])(
+    'answers a request for a code by e-mail when isMailEnabled is %s',
+    async (isMailEnabled, expected) => {
+      const { server } = await openResetForm();
+      server.routes['POST /auth/reset-mail'] = () => ({ isMailEnabled });
+
+      await pressButton('Recevoir un code par e-mail');
+
+      expect(screen.getByText(expected)).toBeOnTheScreen();
+    },
+  );
 });

@@ -1,0 +1,45 @@
+import { useForm } from 'react-hook-form';
+import AppText from '../../components/AppText';
+import FormPasswordField from '../../components/form/FormPasswordField';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import { useAccountCommands } from '../../hooks/useAccount';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import type { ScreenProps } from '../../navigation/types';
+
+export default function PasswordFormScreen({ navigation }: ScreenProps<'PasswordForm'>) {
+  const { changePassword } = useAccountCommands();
+  const showSuccess = useSuccessFeedback();
+  const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
+  const submission = useFormSubmit(form, async values => {
+    await changePassword(values);
+    showSuccess('Mot de passe modifié');
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      header={<StackHeader isForm title="Changer de mot de passe" />}
+      footer={<SubmitButton label="Enregistrer" submission={submission} />}
+    >
+      <AppText color="muted">Vos autres appareils seront déconnectés.</AppText>
+      <FormPasswordField
+        control={form.control}
+        name="currentPassword"
+        label="Mot de passe actuel"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <FormPasswordField
+        control={form.control}
+        name="newPassword"
+        label="Nouveau mot de passe"
+        isNewPassword
+        enterKeyHint="done"
+        onSubmitEditing={submission.submitForm}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useController, useForm } from 'react-hook-form';
+import AppText from '../../components/AppText';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import { formatCalendarSummary } from '../../domain/calendarLabels';
+import { hasOpenWeekday, isValidCalendar } from '../../domain/calendarRules';
+import { useCalendarCommands, useCurrentCalendar } from '../../hooks/useCalendarSettings';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useRows } from '../../hooks/useRows';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { useIsManager } from '../../hooks/useUsers';
+import type { ScreenProps } from '../../navigation/types';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import ReadOnlyBanner from '../settings/ReadOnlyBanner';
+import MealServiceGrid from './MealServiceGrid';
+import MealServiceTimes from './MealServiceTimes';
+
+export default function CalendarSettingsScreen({ navigation }: ScreenProps<'CalendarSettings'>) {
+  const isManager = useIsManager();
+  const currentCalendar = useCurrentCalendar();
+  const hasSavedCalendar = useRows('calendars').length > 0;
+  const { addCalendar } = useCalendarCommands();
+  const showSuccess = useSuccessFeedback();
+  const form = useForm({ defaultValues: { calendar: currentCalendar } });
+  const { field } = useController({
+    control: form.control,
+    name: 'calendar',
+    rules: { validate: isValidCalendar },
+  });
+  const calendar = isManager ? field.value : currentCalendar;
+
+  const submission = useFormSubmit(form, async values => {
+    // The first row also records that the manager has confirmed the defaults.
+    if (form.formState.isDirty || !hasSavedCalendar) {
+      await addCalendar(values.calendar);
+    }
+    showSuccess('Jours et services enregistrés');
+    navigation.goBack();
+  });
+  const errorMessage = hasOpenWeekday(calendar.mealServices)
+    ? submission.errorMessage
+    : ERROR_MESSAGES.WEEKDAY_REQUIRED;
+  const editorProps = { calendar, onChange: field.onChange, isReadOnly: !isManager };
+
+  return (
+    <Screen
+      header={<StackHeader title="Jours et services" subtitle={formatCalendarSummary(calendar)} />}
+      footer={
+        isManager && (
+          <SubmitButton label="Enregistrer" submission={{ ...submission, errorMessage }} />
+        )
+      }
+    >
+      {isManager ? (
+        <AppText color="muted">
+          Cochez vos services. Un jour sans service est fermé : aucun contrôle n’y est attendu.
+        </AppText>
+      ) : (
+        <ReadOnlyBanner />
+      )}
+      <MealServiceGrid {...editorProps} />
+      {calendar.mealServices.map(mealService => (
+        <MealServiceTimes key={mealService.id} mealService={mealService} {...editorProps} />
+      ))}
+      <AppText variant="caption" color="muted">
+        Une journée va de 4 h à 4 h le lendemain. Un changement s’applique dès son enregistrement et
+        ne modifie pas les jours passés.
+      </AppText>
+    </Screen>
+  );
+}

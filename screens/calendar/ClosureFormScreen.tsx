@@ -1,0 +1,152 @@
+import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
+import upperFirst from 'lodash/upperFirst';
+import { useController, useForm } from 'react-hook-form';
+import Banner from '../../components/Banner';
+import DateTimeField from '../../components/DateTimeField';
+import ErrorBanner from '../../components/ErrorBanner';
+import FormTextField from '../../components/form/FormTextField';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import StackHeader from '../../components/StackHeader';
+import SubmitButton from '../../components/SubmitButton';
+import SuggestionChips from '../../components/SuggestionChips';
+import type { IsoDate } from '../../domain/businessDay';
+import { useCalendarCommands, useEstablishmentClosures } from '../../hooks/useCalendarSettings';
+import { useCommand } from '../../hooks/useCommand';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToday } from '../../hooks/useNow';
+import { useDevice } from '../../hooks/useServices';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import type { ScreenProps } from '../../navigation/types';
+import type { Closure } from '../../services/api/types';
+import { formatLongDate } from '../../utils/dateLabels';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import { listSuggestions } from '../../utils/suggestions';
+import { trimToNull } from '../../utils/text';
+import { formatClosureDuration } from './closureLabels';
+
+const COMMON_REASONS = ['Congés', 'Jour férié', 'Travaux'];
+
+const DELETION_CONFIRMATION = {
+  title: 'Supprimer cette fermeture ?',
+  message:
+    'Les contrôles seront de nouveau attendus à ces dates, même passées. Pour rouvrir plus tôt, avancez plutôt le dernier jour.',
+  confirmLabel: 'Supprimer',
+  isDestructive: true,
+};
+
+export default function ClosureFormScreen({ navigation, route }: ScreenProps<'ClosureForm'>) {
+  const closureId = route.params?.closureId;
+  const closure = useEstablishmentClosures().find(({ id }) => id === closureId);
+  const today = useToday();
+  const { dialogs } = useDevice();
+  const { addClosure, editClosure, deleteClosure } = useCalendarCommands();
+  const showSuccess = useSuccessFeedback();
+  const form = useForm({
+    defaultValues: {
+      startDate: closure?.startDate ?? today,
+      endDate: closure?.endDate ?? today,
+      reason: closure?.reason ?? '',
+    },
+  });
+  const { startDate, endDate, reason } = form.watch();
+  const endDateController = useController({
+    control: form.control,
+    name: 'endDate',
+    rules: {
+      validate: (date, values) => date >= values.startDate || ERROR_MESSAGES.END_BEFORE_START,
+    },
+  });
+
+  const submission = useFormSubmit(form, async values => {
+    const input = { ...values, reason: trimToNull(values.reason) };
+    if (!closure) {
+      await addClosure(input);
+    } else if (form.formState.isDirty) {
+      await editClosure(closure, input);
+    }
+    showSuccess('Fermeture enregistrée');
+    navigation.goBack();
+  });
+
+  const deletion = useCommand(async (target: Closure) => {
+    if (await dialogs.requestConfirmation(DELETION_CONFIRMATION)) {
+      await deleteClosure(target);
+      showSuccess('Fermeture supprimée');
+      await submission.runUnguarded(navigation.goBack);
+    }
+  });
+  const isDeletedElsewhere = closureId !== undefined && !closure && !deletion.isPending;
+
+  function selectStartDate(date: IsoDate): void {
+    form.setValue('startDate', date, { shouldDirty: true });
+    endDateController.field.onChange(date > endDate ? date : endDate);
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          isForm
+          title={closureId ? 'Modifier la fermeture' : 'Nouvelle fermeture'}
+          subtitle={
+            endDate >= startDate ? formatClosureDuration({ startDate, endDate }) : undefined
+          }
+          trailing={
+            closure && (
+              <IconButton
+                icon={Trash}
+                label="Supprimer la fermeture"
+                onPress={() => deletion.runCommand(closure)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <>
+          <ErrorBanner message={deletion.errorMessage} />
+          <SubmitButton label="Enregistrer" submission={submission} />
+        </>
+      }
+    >
+      {isDeletedElsewhere && (
+        <Banner
+          tone="warning"
+          icon={Info}
+          title="Cette fermeture a été supprimée."
+          message="Enregistrez pour la déclarer de nouveau."
+        />
+      )}
+      <DateTimeField
+        mode="date"
+        label="Premier jour fermé"
+        hint={upperFirst(formatLongDate(startDate, today))}
+        value={startDate}
+        onChange={selectStartDate}
+      />
+      <DateTimeField
+        mode="date"
+        label="Dernier jour fermé"
+        hint={upperFirst(formatLongDate(endDate, today))}
+        value={endDate}
+        onChange={endDateController.field.onChange}
+        error={endDateController.fieldState.error?.message}
+      />
+      <FormTextField control={form.control} name="reason" label="Motif" isOptional />
+      <SuggestionChips
+        suggestions={listSuggestions(COMMON_REASONS, reason)}
+        onSelect={text => form.setValue('reason', text, { shouldDirty: true })}
+      />
+      {startDate < today && (
+        <Banner
+          tone="info"
+          icon={Info}
+          title="Dates passées."
+          message="Les nettoyages manqués et non traités sont annulés. Les rapports indiquent la date de la déclaration."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import { formatCount } from '../../domain/frenchFormat';
+import { useQueueCommands } from '../../hooks/useSyncQueue';
+import { useSyncState } from '../../hooks/useSyncStatus';
+import type { Discardable } from './QueueRow';
+
+export default function CorruptOperationsBanner({
+  onDiscard,
+}: {
+  onDiscard: (item: Discardable) => void;
+}) {
+  const corruptCount = useSyncState(state => state.corruptOperationIds.length);
+  const { discardCorruptOperations } = useQueueCommands();
+  if (corruptCount === 0) {
+    return null;
+  }
+  const corruptOperations: Discardable = {
+    getDiscardWarning: () => 'Les données illisibles seront effacées de ce téléphone.',
+    discardItem: discardCorruptOperations,
+  };
+  return (
+    <Banner
+      tone="danger"
+      icon={FileX}
+      title={`${formatCount(corruptCount, 'saisie illisible', 'saisies illisibles')} sur ce téléphone.`}
+      message="L’envoi est impossible. Vérifiez vos derniers enregistrements."
+    >
+      <Button
+        label="Abandonner"
+        variant="secondary"
+        isCompact
+        onPress={() => onDiscard(corruptOperations)}
+      />
+    </Banner>
+  );
+}

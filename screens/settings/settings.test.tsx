@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton, selectRadio } from '../../test-utils/interactions';
+import { renderApp } from '../../test-utils/renderApp';
+import { openSettings } from '../../test-utils/steps/settings';
+
+describe('establishment', () => {
+  it('saves the details as people type them', async () => {
+    const { server } = await renderApp();
+    await openSettings(/^Établissement/);
+
+    await fillField('Nom', ' Chez Camille ');
+    await fillField('SIRET', '732 829 320 00074');
+    await selectRadio('La Réunion');
+    await pressButton('Enregistrer');
+
+    expect(server.rows.establishments).toMatchObject([
+      { name: 'Chez Camille', address: null, siret: '73282932000074', timezone: 'Indian/Reunion' },
+    ]);
+  });
+
+  it('names an incomplete SIRET', async () => {
+    await renderApp();
+    await openSettings(/^Établissement/);
+
+    await fillField('SIRET', '732 829 320');
+    await pressButton('Enregistrer');
+
+    expect(screen.getByText('Un SIRET comporte 14 chiffres.')).toBeOnTheScreen();
+  });
+});
+
+it('saves one limit and keeps the others, negative ones included', async () => {
+  const { server } = await renderApp();
+  await openSettings(/^Limites/);
+
+  await fillField('Réfrigéré, maximum', '3,5');
+  await pressButton('Enregistrer');
+
+  expect(server.rows.establishments).toMatchObject([
+    { chilledMaxC: 3.5, frozenMaxC: -18, hotServiceMinC: 63 },
+  ]);
+});
+
+it.each([/^Établissement/, /^Limites/, /^Fermetures/])(
+  'shows %s to staff as read-only',
+  async rowName => {
+    await renderApp({ role: 'staff' });
+
+    await openSettings(rowName);
+
+    expect(screen.getByText('Lecture seule.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Enregistrer|Ajouter/ })).toBeNull();
+  },
+);
