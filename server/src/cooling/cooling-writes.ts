@@ -47,6 +47,7 @@ function evaluateEnd(
   return {
     fields: { ...cycle, status: evaluateCoolingCycle(cycle, now).status },
     isTransition: true,
+    preservesUpdatedAt: true,
     isSuperseded: current.endEnteredAt !== null && current.endEnteredAt <= write.writtenAt,
   };
 }

@@ -1,0 +1,60 @@
+import { buildCoolingCycle, buildEndedCoolingCycle } from '../test-utils/factories/cooling';
+import { TEST_NOW } from '../test-utils/factories/establishment';
+import { addMinutesToInstant } from './businessDay';
+import { evaluateCoolingCycle, listCoolingReadings } from './cooling';
+import { getCoolingAnomaly } from './coolingAnomaly';
+
+describe('evaluateCoolingCycle', () => {
+  it.each([
+    [63, 10, 120, 'ok', []],
+    [63, 10, 120.5, 'ok', []],
+    [63, 10, 121, 'failed', ['deadline_exceeded']],
+    [62.9, 5, 60, 'failed', ['start_too_cold']],
+    [70, 10.1, 95, 'failed', ['end_too_warm']],
+    [50, 20, 180, 'failed', ['start_too_cold', 'end_too_warm', 'deadline_exceeded']],
+  ])(
+    'evaluates %s to %s in %s minutes as %s',
+    (startTempC, endTempC, minuteCount, status, causes) => {
+      const endAt = addMinutesToInstant(TEST_NOW, minuteCount);
+
+      expect(
+        evaluateCoolingCycle({ startTempC, startAt: TEST_NOW, endTempC, endAt }, endAt),
+      ).toMatchObject({ status, causes });
+    },
+  );
+
+  it.each([
+    [120, 'running'],
+    [121, 'failed'],
+  ])('evaluates a cycle with no end after %s minutes as %s', (minuteCount, expected) => {
+    const now = addMinutesToInstant(TEST_NOW, minuteCount);
+
+    expect(evaluateCoolingCycle(buildCoolingCycle(), now).status).toBe(expected);
+  });
+});
+
+describe('getCoolingAnomaly', () => {
+  it('dates an expiry at the deadline, whenever it is detected', () => {
+    const anomaly = getCoolingAnomaly(buildCoolingCycle(), '2027-01-09T08:00:00.000Z');
+
+    expect(anomaly?.openedAt).toBe('2027-01-08T10:00:00.000Z');
+  });
+});
+
+describe('listCoolingReadings', () => {
+  it('returns only the start reading of a running cycle', () => {
+    expect(listCoolingReadings(buildCoolingCycle())).toMatchObject([{ tempC: 70, status: 'ok' }]);
+  });
+
+  it('attributes each reading to the user who took it', () => {
+    const cycle = buildEndedCoolingCycle({ userId: 'staff', endedBy: 'manager' });
+
+    expect(listCoolingReadings(cycle).map(reading => reading.userId)).toEqual(['staff', 'manager']);
+  });
+
+  it('marks a cold but late end reading as an alert', () => {
+    const cycle = buildEndedCoolingCycle({ endAt: addMinutesToInstant(TEST_NOW, 130) });
+
+    expect(listCoolingReadings(cycle)[1]).toMatchObject({ tempC: 8, status: 'alert' });
+  });
+});

@@ -1,0 +1,72 @@
+import { addMinutesToInstant } from '../../domain/businessDay';
+import { buildCoolingCycle, buildEndedCoolingCycle } from '../../test-utils/factories/cooling';
+import { TEST_NOW } from '../../test-utils/factories/establishment';
+import { openCoolingSection } from '../steps/cooling';
+import { typeOnKeypad } from '../steps/temperatures';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { pushRows } from '../support/TestEnvironment';
+
+const LONG_NAME = 'Joue de bœuf braisée au vin rouge et ses légumes de saison 2';
+
+function getPastTime(minuteCount: number) {
+  return addMinutesToInstant(TEST_NOW, -minuteCount);
+}
+
+const ENDED_CYCLES = [
+  buildEndedCoolingCycle({ product: 'Ratatouille', startAt: getPastTime(1100) }),
+  buildEndedCoolingCycle({ product: 'Fond de veau', startAt: getPastTime(1300), endTempC: 14 }),
+  buildEndedCoolingCycle({ product: 'Crème pâtissière', startAt: getPastTime(2700) }),
+];
+
+const RUNNING_CYCLES = [
+  buildCoolingCycle({ startAt: getPastTime(95) }),
+  buildCoolingCycle({ product: LONG_NAME, startAt: getPastTime(35), startTempC: 82.5 }),
+  buildCoolingCycle({ product: 'Riz pilaf', startAt: getPastTime(140) }),
+];
+
+test('rapid cooling', async ({ environment }) => {
+  const { staff } = await environment.createTeam();
+  const phone = await environment.openPhone(staff);
+  await openCoolingSection(phone);
+  await captureScreen(phone, 'cooling-empty');
+
+  const starts = ENDED_CYCLES.map(cycle => ({ ...cycle, endAt: null, endTempC: null }));
+  await pushRows(staff, 'coolingCycles', [...starts, ...RUNNING_CYCLES]);
+  await pushRows(
+    staff,
+    'coolingCycles',
+    ENDED_CYCLES.map(cycle => ({ ...cycle, createdAt: cycle.endAt ?? TEST_NOW })),
+  );
+  await phone
+    .getText(/^Conforme$/)
+    .first()
+    .waitFor();
+  await captureScreen(phone, 'cooling-list');
+  await phone.getButton('Voir tous les refroidissements').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'cooling-list-end');
+  await phone.pressButton('Voir tous les refroidissements');
+  await captureScreen(phone, 'cooling-history');
+  await phone.pressButton(/^Riz pilaf/);
+  await captureScreen(phone, 'cooling-expired');
+  await phone.pressButton('Retour');
+  await phone.pressButton('Retour');
+
+  await phone.pressButton('Relever la fin, Blanquette de veau');
+  await typeOnKeypad(phone, '12');
+  await captureScreen(phone, 'cooling-end-too-warm');
+  await phone.pressButton('Terminer le cycle');
+  await phone.pressButton('Plus tard');
+  await captureScreen(phone, 'cooling-result');
+  await phone.pressButton('Modifier');
+  await phone.pressButton('Erreur de saisie');
+  await captureScreen(phone, 'cooling-edit');
+  await phone.pressButton('Fermer');
+  await phone.pressButton('Retour');
+
+  await phone.pressButton('Lancer un refroidissement');
+  await captureScreen(phone, 'cooling-start-product');
+  await phone.pressButton('Ratatouille');
+  await typeOnKeypad(phone, '58');
+  await captureScreen(phone, 'cooling-start-too-cold');
+});
