@@ -5,6 +5,7 @@ export interface CrashReports {
   reportError(error: unknown): void;
 }
 
+/** isEnabled must match the native start, which sets every other option (CrashReports.kt and .swift). */
 export function startCrashReports(isEnabled: boolean): CrashReports {
   if (!isEnabled) {
     return { setUser: () => undefined, reportError: error => console.error(error) };
@@ -13,7 +14,7 @@ export function startCrashReports(isEnabled: boolean): CrashReports {
   return {
     setUser(user) {
       Bugsnag.setUser(user?.id);
-      Bugsnag.addMetadata('user', { role: user?.role ?? null });
+      Bugsnag.addMetadata('account', { role: user?.role ?? null });
     },
     reportError: error => Bugsnag.notify(error instanceof Error ? error : new Error(String(error))),
   };

@@ -4,24 +4,30 @@ import { generatePDF } from 'react-native-html-to-pdf';
 /** Each method writes to the cache directory and returns the file's URL. */
 export interface Documents {
   writeTextFile(fileName: string, content: string): Promise<string>;
+  /** iOS ignores `@page` and applies a 12 mm margin, so html must declare the same one for Android. */
   writePdfFile(fileName: string, html: string): Promise<string>;
 }
 
-const A4_POINTS = { width: 595, height: 842 };
+const A4_POINTS = { width: 595, height: 842, padding: 34 };
+
+function getCachePath(fileName: string): string {
+  return `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
+}
 
 export const documents: Documents = {
   async writeTextFile(fileName, content) {
-    const path = `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
+    const path = getCachePath(fileName);
     await BlobUtil.fs.writeFile(path, content, 'utf8');
     return `file://${path}`;
   },
   async writePdfFile(fileName, html) {
-    const { filePath } = await generatePDF({
-      html,
-      fileName: fileName.replace(/\.pdf$/, ''),
-      bgColor: '#FFFFFF',
-      ...A4_POINTS,
-    });
-    return `file://${filePath}`;
+    const { filePath } = await generatePDF({ html, bgColor: '#FFFFFF', ...A4_POINTS });
+    // On Android the library appends random digits to any name, so the file is renamed here.
+    const path = getCachePath(fileName);
+    if (await BlobUtil.fs.exists(path)) {
+      await BlobUtil.fs.unlink(path);
+    }
+    await BlobUtil.fs.mv(filePath, path);
+    return `file://${path}`;
   },
 };

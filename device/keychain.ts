@@ -20,10 +20,13 @@ export const keychain: Keychain = {
     return credentials ? credentials.password : null;
   },
   async writeSecret(secret) {
-    await setGenericPassword('session', secret, {
+    const result = await setGenericPassword('session', secret, {
       service,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
+    if (!result) {
+      throw new Error(`The keystore did not store the secret of service ${service}`);
+    }
   },
   async deleteSecret() {
     await resetGenericPassword({ service });

@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useCommand } from './useCommand';
-import { useDevice } from './useServices';
+import { useDevice, useUserServices } from './useServices';
 
 /** Reads the phone's permissions, again on each foreground. Both are undefined while they load. */
 export function useNotificationPermissions() {
   const { notifications, lifecycle } = useDevice();
+  const notificationService = useUserServices().notifications;
   const { data, refetch } = useQuery({
     queryKey: ['notificationPermissions'],
     queryFn: async () => ({
@@ -16,7 +17,7 @@ export function useNotificationPermissions() {
   });
   const request = useCommand(async () => {
     await notifications.requestPermission();
-    await refetch();
+    await Promise.all([refetch(), notificationService.flushUpdates()]);
   });
 
   useEffect(() => lifecycle.addForegroundListener(refetch), [lifecycle, refetch]);

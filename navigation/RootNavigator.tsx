@@ -12,11 +12,13 @@ import { temperatureRoutes } from './routes/temperatureRoutes';
 import { traceabilityRoutes } from './routes/traceabilityRoutes';
 import { Stack } from './Stack';
 import TabNavigator from './TabNavigator';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 const SCREEN_OPTIONS = { headerShown: false };
 
 function SignedInNavigator() {
   const hasSynced = useSyncState(state => state.lastSyncAt !== null);
+  useNotificationNavigation(hasSynced);
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {hasSynced ? (

@@ -8,6 +8,7 @@ import SwitchRow from '../../components/SwitchRow';
 import { useNotificationKinds } from '../../hooks/useNotificationKinds';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ReminderKind } from '../../services/notifications/Reminder';
+import EmailAlertsRow from './EmailAlertsRow';
 import PermissionStatus from './PermissionStatus';
 
 const REMINDER_OPTIONS: { kind: ReminderKind; label: string; description: string }[] = [
@@ -28,7 +29,7 @@ export default function NotificationSettingsScreen() {
 
   return (
     <Screen
-      header={<StackHeader title="Notifications" subtitle="Vos choix sur ce téléphone" />}
+      header={<StackHeader title="Notifications" subtitle="Alertes et rappels" />}
       footer={errorMessage && <ErrorBanner message={errorMessage} />}
     >
       <PermissionStatus />
@@ -42,6 +43,7 @@ export default function NotificationSettingsScreen() {
               value={isKindEnabled('anomaly')}
               onChange={() => toggleKind('anomaly')}
             />
+            <EmailAlertsRow />
           </RowGroup>
           <AppText variant="caption" color="muted" className="px-1">
             Quand Impec est fermé, une alerte peut arriver avec 15 minutes de retard ou plus, car le

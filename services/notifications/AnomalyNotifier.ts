@@ -1,6 +1,7 @@
 import xor from 'lodash/xor';
 import type { UserContext } from '../../bootstrap/loadUserContext';
 import { listAnomalyAlerts } from './anomalyAlerts';
+import { getNotificationPreferences } from './notificationPreferences';
 
 const KNOWN_IDS_KEY = 'knownAnomalyIds';
 
@@ -31,21 +32,13 @@ export class AnomalyNotifier {
     const alerts = listAnomalyAlerts(
       openAnomalies.filter(anomaly => !knownIds.has(anomaly.id) && anomaly.userId !== userId),
     );
-    if (alerts.length > 0 && this.isSubscribed()) {
+    const { isManager, mutedKinds } = getNotificationPreferences(this.context);
+    if (alerts.length > 0 && isManager && !mutedKinds.includes('anomaly')) {
       await Promise.all(alerts.map(alert => device.push.showLocal(alert)));
       device.haptics.triggerFeedback('alert');
     }
     // Recorded after the display, so a failed display is retried at the next sync.
     this.knownIds = openIds;
     await userStorage.writeValues({ [KNOWN_IDS_KEY]: openIds });
-  }
-
-  private isSubscribed(): boolean {
-    const { userId, recordsStore, preferencesStore } = this.context;
-    const { users } = recordsStore.getState().rows;
-    return (
-      users.some(user => user.id === userId && user.role === 'manager') &&
-      !preferencesStore.getState().preferences.mutedNotificationKinds.includes('anomaly')
-    );
   }
 }

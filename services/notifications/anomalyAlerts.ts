@@ -3,13 +3,13 @@ import type { LocalNotification } from '../../device/notifications';
 import type { Anomaly } from '../api/types';
 import { summarizeItems } from './notificationText';
 
-const GROUP_LABELS: Record<AnomalySourceType, string> = {
-  temperature: 'températures hors limites',
-  cooling: 'refroidissements non conformes',
-  oil: 'contrôles d’huile non conformes',
-  cleaning: 'nettoyages manqués',
-  reception: 'réceptions non conformes',
-  manual: 'anomalies signalées',
+const TITLES: Record<AnomalySourceType, { single: string; plural: string }> = {
+  temperature: { single: 'Température hors limites', plural: 'températures hors limites' },
+  cooling: { single: 'Refroidissement non conforme', plural: 'refroidissements non conformes' },
+  oil: { single: 'Huile à changer', plural: 'contrôles d’huile non conformes' },
+  cleaning: { single: 'Nettoyage manqué', plural: 'nettoyages manqués' },
+  reception: { single: 'Réception non conforme', plural: 'réceptions non conformes' },
+  manual: { single: 'Anomalie signalée', plural: 'anomalies signalées' },
 };
 
 /** Returns one alert per source type, so a power cut or a missed evening gives a single notification. */
@@ -23,14 +23,18 @@ export function listAnomalyAlerts(anomalies: Anomaly[]): LocalNotification[] {
     if (group.length === 1) {
       return {
         id: first.id,
-        title: first.title,
+        // A generated description repeats its title; that of a manual report does not.
+        title:
+          sourceType === 'manual'
+            ? `${TITLES.manual.single} : ${first.title}`
+            : TITLES[sourceType].single,
         body: first.description,
         target: { name: 'AnomalyDetail', params: { anomalyId: first.id } },
       };
     }
     return {
       id: first.id,
-      title: `${group.length} ${GROUP_LABELS[sourceType]}`,
+      title: `${group.length} ${TITLES[sourceType].plural}`,
       body: summarizeItems(group.map(anomaly => anomaly.title)),
       target: { name: 'AnomalyList', params: { sourceType } },
     };

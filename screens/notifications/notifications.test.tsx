@@ -1,0 +1,221 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildAnomaly } from '../../test-utils/factories/anomalies';
+import { buildCleaningTask } from '../../test-utils/factories/cleaning';
+import { flushUpdates, openTab, pressButton, toggleSwitch } from '../../test-utils/interactions';
+import { renderApp } from '../../test-utils/renderApp';
+
+const EMAIL_LABEL = 'Anomalies par e-mail';
+
+function renderPhone({ notifications = {}, isEmailAvailable = true, ...options } = {}) {
+  const settings = { isEmailAvailable, isEmailEnabled: true };
+  return renderApp({
+    ...options,
+    configureDevice(device, server) {
+      Object.assign(device.notifications, notifications);
+      server.routes['GET /notification-settings'] = () => settings;
+      server.routes['PUT /notification-settings'] = ({ getBody }) =>
+        Object.assign(settings, getBody());
+    },
+  });
+}
+
+async function openSettings() {
+  await openTab('Plus');
+  await pressButton(/^Réglages/);
+  await pressButton(/^Notifications/);
+}
+
+async function pressNotification(device, notification) {
+  await act(async () => device.notifications.pressNotification(notification));
+  await flushUpdates();
+}
+
+describe('prompt on Home', () => {
+  const notifications = { permission: 'requestable' };
+
+  it('disappears once the permission is granted', async () => {
+    await renderPhone({ notifications });
+
+    await pressButton('Activer les notifications');
+
+    expect(screen.queryByText('Ne manquez aucune alerte')).toBeNull();
+  });
+
+  it('stays dismissed after a restart', async () => {
+    const { restartApp } = await renderPhone({ notifications });
+
+    await pressButton('Masquer ce conseil');
+    await restartApp();
+
+    expect(screen.queryByText('Ne manquez aucune alerte')).toBeNull();
+  });
+
+  it('schedules the reminders as soon as the permission is granted', async () => {
+    const cleaningTasks = [buildCleaningTask()];
+    const { device } = await renderPhone({ role: 'staff', notifications, cleaningTasks });
+
+    await pressButton('Activer les notifications');
+
+    expect(device.notifications.schedule).toHaveLength(2);
+  });
+});
+
+describe('settings', () => {
+  it('links to the system settings after a refusal', async () => {
+    const { device } = await renderPhone({
+      notifications: { permission: 'requestable', permissionAnswer: 'blocked' },
+    });
+    await openSettings();
+
+    await pressButton('Activer les notifications');
+    await pressButton('Ouvrir les réglages du téléphone');
+
+    expect(device.systemSettingsOpenCount).toBe(1);
+  });
+
+  it('shows a permission granted in the system settings', async () => {
+    const { device } = await renderPhone({ notifications: { permission: 'blocked' } });
+    await openSettings();
+
+    device.notifications.permission = 'granted';
+    await act(async () => device.enterForeground());
+
+    expect(await screen.findByText('Notifications autorisées')).toBeOnTheScreen();
+  });
+
+  it('links to the alarm settings when exact alarms are denied', async () => {
+    const { device } = await renderPhone({ notifications: { hasExactAlarms: false } });
+    await openSettings();
+
+    await pressButton('Autoriser les alarmes');
+
+    expect(device.notifications.alarmSettingsOpenCount).toBe(1);
+  });
+
+  it('shows no alert once anomalies are turned off', async () => {
+    const { device, receiveRows } = await renderPhone();
+    await openSettings();
+
+    await toggleSwitch('Nouvelles anomalies');
+    await receiveRows({ anomalies: [buildAnomaly()] });
+
+    expect(device.push.shownAlerts).toEqual([]);
+  });
+
+  it('cancels the reminders of a kind that is turned off', async () => {
+    const { device, advanceMinutes } = await renderPhone({ cleaningTasks: [buildCleaningTask()] });
+    await advanceMinutes(1);
+    await openSettings();
+
+    await toggleSwitch('Nettoyage');
+    await advanceMinutes(1);
+
+    expect(device.notifications.schedule).toEqual([]);
+  });
+
+  it('offers staff the five reminders and no alert', async () => {
+    await renderPhone({ role: 'staff' });
+
+    await openSettings();
+
+    expect(screen.getAllByRole('switch')).toHaveLength(5);
+  });
+
+  it('turns e-mail off on the server', async () => {
+    const { restartApp } = await renderPhone();
+    await openSettings();
+
+    await toggleSwitch(EMAIL_LABEL);
+    await restartApp();
+    await openSettings();
+
+    expect(screen.getByRole('switch', { name: EMAIL_LABEL })).not.toBeChecked();
+  });
+
+  it('explains an e-mail change that fails offline', async () => {
+    const { setOnline } = await renderPhone();
+    await openSettings();
+    await setOnline(false);
+
+    await toggleSwitch(EMAIL_LABEL);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/serveur est injoignable/);
+  });
+
+  it('loads the e-mail setting on a retry', async () => {
+    const { setOnline } = await renderPhone();
+    await setOnline(false);
+    await openSettings();
+    await setOnline(true);
+
+    await pressButton('Réessayer');
+
+    expect(screen.getByRole('switch', { name: EMAIL_LABEL })).toBeChecked();
+  });
+
+  it('disables e-mail when the server cannot send any', async () => {
+    await renderPhone({ isEmailAvailable: false });
+
+    await openSettings();
+
+    expect(screen.getByRole('switch', { name: EMAIL_LABEL })).toBeDisabled();
+  });
+});
+
+describe('a press', () => {
+  const anomaly = buildAnomaly();
+
+  it('opens the anomaly of an alert', async () => {
+    const { device, receiveRows } = await renderPhone();
+    await receiveRows({ anomalies: [anomaly] });
+
+    await pressNotification(device, device.push.shownAlerts[0]);
+
+    expect(screen.getByRole('heading', { name: 'Anomalie' })).toBeOnTheScreen();
+  });
+
+  it('opens its target when it started the app', async () => {
+    const target = { name: 'AnomalyDetail', params: { anomalyId: anomaly.id } };
+
+    await renderApp({
+      anomalies: [anomaly],
+      configureDevice: device => device.notifications.pressNotification({ target }),
+    });
+
+    expect(screen.getByRole('heading', { name: 'Anomalie' })).toBeOnTheScreen();
+  });
+
+  it('does not stack a screen that is already open', async () => {
+    const { device, receiveRows } = await renderPhone();
+    await receiveRows({ anomalies: [anomaly] });
+    await pressNotification(device, device.push.shownAlerts[0]);
+
+    await pressNotification(device, device.push.shownAlerts[0]);
+    await pressButton('Retour');
+
+    expect(screen.getByRole('tab', { name: 'Accueil' })).toBeSelected();
+  });
+
+  it('returns from a nested screen to the tab of a reminder', async () => {
+    const { device, advanceMinutes } = await renderPhone({ cleaningTasks: [buildCleaningTask()] });
+    await advanceMinutes(1);
+    await openSettings();
+
+    await pressNotification(device, device.notifications.schedule[0]);
+
+    expect(screen.getByRole('tab', { name: 'Nettoyage' })).toBeSelected();
+  });
+
+  it('opens the tab of a reminder that restarts the app', async () => {
+    const { device, advanceMinutes, restartApp } = await renderPhone({
+      cleaningTasks: [buildCleaningTask()],
+    });
+    await advanceMinutes(1);
+
+    const restart = restartApp();
+    device.notifications.pressNotification(device.notifications.schedule[0]);
+    await restart;
+
+    expect(screen.getByRole('tab', { name: 'Nettoyage' })).toBeSelected();
+  });
+});
