@@ -13,7 +13,7 @@ test('the demo kitchen', async ({ environment }) => {
   });
   const phone = await environment.openPhone(manager);
   await captureScreen(phone, 'home-manager');
-  await phone.getButton(/^Dossier d’inspection/).scrollIntoViewIfNeeded();
+  await phone.getButton(/^Dossier d’inspection/).evaluate(element => element.scrollIntoView());
   await captureScreen(phone, 'home-manager-scrolled');
   for (const [tab, name] of Object.entries({
     Températures: 'temperatures',

@@ -6,8 +6,8 @@ type Name = string | RegExp;
 
 const PREVIEW_DIRECTORY = 'dev/dist';
 
-/** The browser logs each refused or interrupted request, which tests cause on purpose. */
-const NETWORK_LOG_PATTERN = /^Failed to load resource/;
+/** Tests interrupt requests on purpose, and a sheet route listens to Android's back button. */
+const EXPECTED_LOG_PATTERN = /^(Failed to load resource|BackHandler is not supported on web)/;
 
 /** The app in one browser context. */
 export class Phone {
@@ -18,7 +18,7 @@ export class Phone {
     page.on('console', message => {
       if (
         ['error', 'warning'].includes(message.type()) &&
-        !NETWORK_LOG_PATTERN.test(message.text())
+        !EXPECTED_LOG_PATTERN.test(message.text())
       ) {
         this.consoleErrors.push(message.text());
       }

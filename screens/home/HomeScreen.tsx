@@ -54,7 +54,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
             ratio={finishedCount / steps.length}
             ringLabel={`${finishedCount}/${steps.length}`}
             title="Préparez votre cuisine"
-            subtitle="Partez de nos modèles, puis ajustez ce qui diffère chez vous."
+            subtitle="Partez de nos modèles, puis adaptez-les à votre cuisine."
           />
           {checklist}
         </>

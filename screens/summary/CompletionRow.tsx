@@ -27,7 +27,7 @@ export default function CompletionRow({
       {...rowProps}
       subtitle={`${doneCount} sur ${expectedCount}`}
       trailing={
-        <AppText variant="figureSmall" isScaleLimited className="min-w-16 text-right">
+        <AppText variant="figureSmall" isScaleLimited className="min-w-20 text-right">
           {formatPercent(percent)}
         </AppText>
       }

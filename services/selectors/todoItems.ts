@@ -83,8 +83,8 @@ function listAlertItems({ openAnomalies, now }: TodoSource): TodoItem[] {
 
 function listRecheckItems(source: TodoSource): TodoItem[] {
   return source.openAnomalies.flatMap(
-    ({ anomaly: { id, equipmentId, title }, recheckDueAt }): TodoItem[] => {
-      if (!recheckDueAt || !equipmentId) {
+    ({ anomaly: { id, equipmentId, title }, awaitedStep, recheckDueAt }): TodoItem[] => {
+      if (awaitedStep !== 'recheck' || !recheckDueAt || !equipmentId) {
         return [];
       }
       const isOverdue = recheckDueAt <= source.now;
