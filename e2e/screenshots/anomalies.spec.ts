@@ -29,7 +29,7 @@ async function createTeamWithAnomalies(environment: TestEnvironment) {
   await pushRows(manager, 'equipment', [fridge, fryer]);
   await pushRows(manager, 'suppliers', [supplier]);
   await pushRows(manager, 'cleaningTasks', [missedTask, doneTask]);
-  await environment.server.setNow(environment.getNow());
+  await environment.server.runJobs();
   await pushRows(staff, 'cleaningRecords', [buildCleaningRecord(doneTask)]);
   await pushRows(staff, 'tempReadings', [
     buildReading(fridge, { tempC: 6.5, takenAt: '2027-01-08T07:42:00.000Z' }),

@@ -29,7 +29,7 @@ test('corrections and the audit log', async ({ environment }) => {
     },
     {
       table: 'correctiveActions',
-      payload: { ...action, description: 'Sonde vérifiée, frigo à 3,5 °C', editReason },
+      payload: { ...action, description: 'Sonde vérifiée, relevé corrigé', editReason },
       createdAt: '2027-01-08T07:20:00.000Z',
     },
   ]);

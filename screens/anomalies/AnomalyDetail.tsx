@@ -12,6 +12,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { Anomaly } from '../../services/api/types';
 import { formatRelativeTime } from '../../utils/dateLabels';
+import MissedTaskActions from '../cleaning/MissedTaskActions';
 import AuditHistory from '../records/AuditHistory';
 import RecordActions from '../records/RecordActions';
 import RefusedOperationBanner from '../records/RefusedOperationBanner';
@@ -57,6 +58,7 @@ export default function AnomalyDetail({ anomaly }: { anomaly: Anomaly }) {
         {equipmentId !== null && isOpen && hasFailedRecheck && (
           <FailedRecheckBanner equipmentId={equipmentId} />
         )}
+        {anomaly.sourceType === 'cleaning' && <MissedTaskActions anomaly={anomaly} />}
         <SectionHeader title="Suivi" />
         <AnomalyTimeline
           anomaly={anomaly}

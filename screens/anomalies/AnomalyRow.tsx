@@ -1,9 +1,8 @@
+import clsx from 'clsx';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Pressable } from 'react-native';
+import Check from 'lucide-react-native/icons/check';
+import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import { getElapsedMinutes, type Instant } from '../../domain/businessDay';
@@ -12,9 +11,10 @@ import { ANOMALY_SOURCE_LABELS, ANOMALY_STATUS_LABELS } from '../../domain/frenc
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
 import type { Anomaly } from '../../services/api/types';
-import type { OpenAnomaly } from '../../services/selectors/anomalies';
+import { isUnsentAnomaly, type OpenAnomaly } from '../../services/selectors/anomalies';
 import { formatRelativeTime } from '../../utils/dateLabels';
 import RecordMarks from '../records/RecordMarks';
+import UnsentBadge from '../records/UnsentBadge';
 import {
   ANOMALY_SOURCE_ICONS,
   ANOMALY_STATUS_STYLES,
@@ -48,7 +48,8 @@ export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProp
   const { anomaly, awaitedStep, recheckDueAt } = item;
   const now = useNow();
   const timeZone = useTimeZone();
-  const isDerived = anomaly.revision === 0 && anomaly.updatedAt === null;
+  // A derived anomaly has no operation of its own for RecordMarks to report.
+  const hasUnsentSource = isUnsentAnomaly(anomaly) && anomaly.updatedAt === null;
   const rowProps = {
     icon: ANOMALY_SOURCE_ICONS[anomaly.sourceType],
     tone: awaitedStep
@@ -65,8 +66,10 @@ export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProp
             {`Recontrôle ${formatRelativeTime(recheckDueAt, now, timeZone)}`}
           </AppText>
         ) : null}
-        {isDerived ? (
-          <Badge tone="info" label="En attente d’envoi" className="mt-1 self-start" />
+        {hasUnsentSource ? (
+          <View className="mt-1">
+            <UnsentBadge />
+          </View>
         ) : (
           <RecordMarks table="anomalies" record={anomaly} />
         )}
@@ -87,11 +90,14 @@ export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProp
       <ListRow
         {...rowProps}
         trailing={
-          <Icon
-            icon={isSelected ? CircleCheck : Circle}
-            color={isSelected ? 'primary' : 'outline'}
-            size={28}
-          />
+          <View
+            className={clsx(
+              'h-7 w-7 items-center justify-center rounded-full',
+              isSelected ? 'bg-primary' : 'border-2 border-outline',
+            )}
+          >
+            {isSelected && <Icon icon={Check} color="surface" size={18} strokeWidth={3} />}
+          </View>
         }
       />
     </Pressable>

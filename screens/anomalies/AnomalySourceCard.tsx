@@ -1,7 +1,10 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
+import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import { ANOMALY_SOURCE_LABELS } from '../../domain/frenchLabels';
@@ -39,13 +42,16 @@ export default function AnomalySourceCard({ anomaly, source }: AnomalySourceCard
           subtitle={[origin, ...(summary?.details ?? [])].join(' · ')}
           trailing={
             measurement && (
-              <AppText
-                variant="figureSmall"
-                color={measurement.isWithinLimits ? 'ink' : 'danger'}
-                isScaleLimited
-              >
-                {measurement.text}
-              </AppText>
+              <View className="flex-row items-center">
+                <AppText
+                  variant="figureSmall"
+                  color={measurement.isWithinLimits ? 'ink' : 'danger'}
+                  isScaleLimited
+                >
+                  {measurement.figure}
+                </AppText>
+                <Icon icon={ChevronRight} color="muted" />
+              </View>
             )
           }
           onPress={source && (() => openRecord(source.table, source.record.id))}

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import Chip from '../../components/Chip';
 import { ANOMALY_SOURCE_TYPES, type AnomalySourceType } from '../../domain/enums';
 import { ANOMALY_SOURCE_LABELS } from '../../domain/frenchLabels';
+import { ANOMALY_SOURCE_ICONS } from './anomalyAppearance';
 
 interface AnomalySourceFilterProps {
   /** undefined selects every module. */
@@ -21,6 +22,7 @@ export default function AnomalySourceFilter({ value, onChange }: AnomalySourceFi
           <Chip
             key={sourceType ?? 'all'}
             label={sourceType ? ANOMALY_SOURCE_LABELS[sourceType] : 'Toutes'}
+            icon={sourceType && ANOMALY_SOURCE_ICONS[sourceType]}
             isSelected={sourceType === value}
             onPress={() => onChange(sourceType)}
           />

@@ -13,6 +13,7 @@ import { useUserNames } from '../../hooks/useUsers';
 import type { Anomaly, CorrectiveAction, TempReading } from '../../services/api/types';
 import type { AwaitedStep } from '../../services/selectors/anomalies';
 import { formatRelativeTime } from '../../utils/dateLabels';
+import PhotoThumbnail from '../photos/PhotoThumbnail';
 import RecordMarks from '../records/RecordMarks';
 import { ANOMALY_STATUS_STYLES, AWAITED_STEP_STYLES } from './anomalyAppearance';
 import { CORRECTIVE_ACTION_ICONS } from './correctiveActionChoices';
@@ -36,7 +37,7 @@ function buildOpeningEvent({ title, description, openedAt, userId }: Anomaly): T
 }
 
 function buildActionEvent(action: CorrectiveAction, onPress: () => void): TimelineEvent {
-  const { id, at, userId, type, description } = action;
+  const { id, at, userId, type, description, photoKey } = action;
   return {
     id,
     at,
@@ -45,7 +46,16 @@ function buildActionEvent(action: CorrectiveAction, onPress: () => void): Timeli
     tone: 'primary',
     title: type === 'other' ? 'Autre action' : CORRECTIVE_ACTION_LABELS[type],
     description,
-    children: <RecordMarks table="correctiveActions" record={action} recordedAt={at} />,
+    children: (
+      <>
+        {photoKey !== null && (
+          <View className="mt-2">
+            <PhotoThumbnail photoKey={photoKey} />
+          </View>
+        )}
+        <RecordMarks table="correctiveActions" record={action} recordedAt={at} />
+      </>
+    ),
     onPress,
   };
 }

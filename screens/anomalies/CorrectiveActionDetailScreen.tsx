@@ -7,6 +7,7 @@ import { CORRECTIVE_ACTION_LABELS } from '../../domain/frenchLabels';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useUserNames } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
+import PhotoPreview from '../photos/PhotoPreview';
 import RecordDetail from '../records/RecordDetail';
 import RecordLoader from '../records/RecordLoader';
 import RecordMarks from '../records/RecordMarks';
@@ -42,6 +43,9 @@ export default function CorrectiveActionDetailScreen({
             <DetailRow label="Faite par" value={getUserName(action.userId)} />
             <DetailRow label="Date" value={formatDateTime(action.at, timeZone)} />
           </RowGroup>
+          {action.photoKey !== null && (
+            <PhotoPreview photoKey={action.photoKey} label="Photo de l’action" />
+          )}
           <AnomalyLink anomalyId={action.anomalyId} />
         </RecordDetail>
       )}

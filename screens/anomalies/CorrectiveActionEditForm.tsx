@@ -38,7 +38,11 @@ export default function CorrectiveActionEditForm({
       header={<StackHeader isForm title="Modifier l’action" subtitle={`Motif : ${editReason}`} />}
       footer={<SubmitButton label="Enregistrer" submission={submission} />}
     >
-      <CorrectiveActionFields form={form} sourceType={getAnomalySourceType(action.anomalyId)} />
+      <CorrectiveActionFields
+        form={form}
+        sourceType={getAnomalySourceType(action.anomalyId)}
+        draftKey={`correctiveAction/${action.id}`}
+      />
     </Screen>
   );
 }

@@ -5,6 +5,8 @@ import FormTextField from '../../components/form/FormTextField';
 import SuggestionChips from '../../components/SuggestionChips';
 import type { AnomalySourceType } from '../../domain/enums';
 import type { CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import PhotoField from '../photos/PhotoField';
 import { appendPhrase, listActionChoices, listActionPhrases } from './correctiveActionChoices';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -12,13 +14,21 @@ const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 interface CorrectiveActionFieldsProps {
   form: UseFormReturn<CorrectiveActionInput>;
   sourceType: AnomalySourceType;
+  /** Identifies the form's content when it is restored after a photo capture. */
+  draftKey: string;
 }
 
 export default function CorrectiveActionFields({
-  form: { control, setValue },
+  form,
   sourceType,
+  draftKey,
 }: CorrectiveActionFieldsProps) {
-  const [type, description] = useWatch({ control, name: ['type', 'description'] });
+  const { control, setValue } = form;
+  const [type, description, photoKey] = useWatch({
+    control,
+    name: ['type', 'description', 'photoKey'],
+  });
+  const draft = useFormDraft(draftKey, form);
   return (
     <>
       <ChoiceChips
@@ -42,6 +52,11 @@ export default function CorrectiveActionFields({
         onSelect={phrase =>
           setValue('description', appendPhrase(description, phrase), CHANGE_OPTIONS)
         }
+      />
+      <PhotoField
+        photoKey={photoKey}
+        draft={draft}
+        onChange={value => setValue('photoKey', value, CHANGE_OPTIONS)}
       />
     </>
   );

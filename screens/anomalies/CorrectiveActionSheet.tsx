@@ -73,7 +73,11 @@ export default function CorrectiveActionSheet({
       }
     >
       {firstItem && <UnsentAlertBanner anomaly={firstItem.anomaly} />}
-      <CorrectiveActionFields form={form} sourceType={sourceType} />
+      <CorrectiveActionFields
+        form={form}
+        sourceType={sourceType}
+        draftKey={`correctiveAction/${anomalyIds.join()}`}
+      />
       {firstItem?.recheckDueAt ? (
         <View className="flex-row items-center gap-2">
           <Icon icon={Bell} color="muted" size={16} />

@@ -5,6 +5,7 @@ import { useDevice } from '../../hooks/useServices';
 import { useSyncState } from '../../hooks/useSyncStatus';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Anomaly } from '../../services/api/types';
+import { isUnsentAnomaly } from '../../services/selectors/anomalies';
 
 /** A working connection sends the alert sooner, so the banner does not flash after each save. */
 const DISPLAY_DELAY_MS = 3000;
@@ -17,7 +18,7 @@ export default function UnsentAlertBanner({ anomaly }: { anomaly: Anomaly }) {
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   useEffect(() => clock.startTimer(() => setHasDelayElapsed(true), DISPLAY_DELAY_MS), [clock]);
 
-  if (isManager || anomaly.revision > 0 || (isOnline && !hasDelayElapsed)) {
+  if (isManager || !isUnsentAnomaly(anomaly) || (isOnline && !hasDelayElapsed)) {
     return null;
   }
   return (

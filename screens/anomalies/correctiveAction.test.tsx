@@ -31,6 +31,15 @@ it('builds the description from one-tap phrases', async () => {
   ]);
 });
 
+it('attaches a photo', async () => {
+  const { server } = await renderSheet();
+
+  await pressButton('Ajouter une photo');
+  await submitAction('Porte refermée');
+
+  expect(server.rows.correctiveActions).toMatchObject([{ photoKey: expect.any(String) }]);
+});
+
 it('requires a description', async () => {
   const { server } = await renderSheet();
 

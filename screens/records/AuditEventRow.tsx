@@ -11,6 +11,7 @@ import type { AuditEvent } from '../../services/selectors/audit';
 import { formatRelativeTime } from '../../utils/dateLabels';
 import { listFieldChanges } from '../../utils/recordFields';
 import { formatRecordTitle } from '../../utils/recordTitles';
+import UnsentBadge from './UnsentBadge';
 
 const ACTION_LABELS: Record<AuditAction, string> = {
   create: 'Création',
@@ -29,6 +30,8 @@ export default function AuditEventRow({ event, hasRecordTitle }: AuditEventRowPr
   const tables = useNameTables();
   const getUserName = useUserNames();
   const time = formatRelativeTime(event.at, useNow(), useTimeZone());
+  const deletedFields =
+    event.action === 'delete' ? listFieldChanges(event.recordType, event.after, {}, tables) : [];
   return (
     <View className="gap-1.5 py-3.5">
       <View>
@@ -52,6 +55,9 @@ export default function AuditEventRow({ event, hasRecordTitle }: AuditEventRowPr
           </AppText>
         ),
       )}
+      {deletedFields.map(({ label, before }) => (
+        <AppText key={label} color="muted">{`${label} : ${before}`}</AppText>
+      ))}
       {event.isSuperseded && (
         <Badge
           tone="warning"
@@ -59,9 +65,7 @@ export default function AuditEventRow({ event, hasRecordTitle }: AuditEventRowPr
           className="self-start"
         />
       )}
-      {event.receivedAt === null && (
-        <Badge tone="info" label="En attente d’envoi" className="self-start" />
-      )}
+      {event.receivedAt === null && <UnsentBadge isRefused={event.isRefused} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { isLateEntry } from '../../domain/recordRules';
 import type { WritableTable } from '../../domain/tables';
 import { useRowOperation } from '../../hooks/useRows';
 import type { Row } from '../../services/api/types';
+import UnsentBadge from './UnsentBadge';
 
 interface RecordMarksProps {
   table: WritableTable;
@@ -24,12 +25,7 @@ export default function RecordMarks({ table, record, recordedAt }: RecordMarksPr
     <View className="mt-1 flex-row flex-wrap gap-1">
       {record.editedAt !== null && <Badge tone="neutral" label="Modifié" />}
       {isLate && <Badge tone="neutral" label="Saisie différée" />}
-      {operation &&
-        (operation.errorCode ? (
-          <Badge tone="danger" label="Envoi refusé" />
-        ) : (
-          <Badge tone="info" label="En attente d’envoi" />
-        ))}
+      {operation && <UnsentBadge isRefused={operation.errorCode !== null} />}
     </View>
   );
 }

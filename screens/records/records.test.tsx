@@ -128,6 +128,18 @@ describe('the audit log', () => {
     expect(screen.getByRole('heading', { name: 'Détail de l’action' })).toBeOnTheScreen();
   });
 
+  it('shows the values of a deleted record', async () => {
+    await renderLogWithEdit();
+    await pressButton(/Modification par Camille/);
+
+    await pressButton('Supprimer');
+    await pressButton('Erreur de saisie');
+
+    expect(screen.getByRole('button', { name: /Suppression par Camille/ })).toHaveTextContent(
+      /Description : Joint changé/,
+    );
+  });
+
   it('can be limited to deletions', async () => {
     await renderLogWithEdit();
 

@@ -115,6 +115,11 @@ export function selectAnomalies(
   return orderBy(anomalies, ['openedAt', 'title'], ['desc', 'asc']);
 }
 
+/** Returns true for an anomaly that the server can only learn of from this phone, unlike a deadline. */
+export function isUnsentAnomaly({ revision, userId }: Anomaly): boolean {
+  return revision === 0 && userId !== null;
+}
+
 /** Returns false when the equipment is inactive or was marked out of service after alert. */
 function isEquipmentInUse(alert: TempReading, rows: ProgressTables): boolean {
   return (

@@ -4,6 +4,8 @@ import type { PendingOp } from '../sync/pendingOp';
 /** An audit entry, or its preview for an unsent operation, in which case receivedAt is null. */
 export type AuditEvent = Omit<AuditEntry, 'establishmentId' | 'revision' | 'receivedAt'> & {
   receivedAt: string | null;
+  /** True on the preview of an operation that the server refused. */
+  isRefused?: boolean;
 };
 
 /** Returns the edits and deletions of queue that entries does not contain yet. */
@@ -17,7 +19,7 @@ export function listUnsentAuditEvents(
       ({ id, action }) =>
         (action === 'edit' || action === 'delete') && !entries.some(entry => entry.id === id),
     )
-    .map(({ id, table, action, payload, before, editReason, createdAt }) => ({
+    .map(({ id, table, action, payload, before, editReason, createdAt, errorCode }) => ({
       id,
       recordType: table,
       recordId: payload.id,
@@ -26,6 +28,7 @@ export function listUnsentAuditEvents(
       userId,
       at: createdAt,
       receivedAt: null,
+      isRefused: errorCode !== null,
       reason: editReason,
       before,
       after: payload,
