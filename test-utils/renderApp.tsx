@@ -6,6 +6,7 @@ import { createFixedSession } from '../dev/stand-ins/authRoutes';
 import { InMemoryServer } from '../dev/stand-ins/InMemoryServer';
 import { removeTemporaryDirectories } from '../dev/stand-ins/TemporaryDirectory';
 import type { DateTimePickerProps } from '../device/DateTimePicker';
+import type { Role } from '../domain/enums';
 import type { RowLists } from '../services/api/types';
 import { buildEstablishment, buildUser, TEST_NOW } from './factories/establishment';
 import { FakeClock } from './FakeClock';
@@ -16,7 +17,7 @@ afterAll(removeTemporaryDirectories);
 
 interface RenderOptions extends Partial<RowLists> {
   /** null starts signed out. */
-  role?: 'manager' | 'staff' | null;
+  role?: Role | null;
   now?: string;
   /** Runs before the app starts. */
   configureDevice?: (device: FakeDevice, server: InMemoryServer) => void;
@@ -24,6 +25,13 @@ interface RenderOptions extends Partial<RowLists> {
 
 function FakeDateTimePicker({ value, onConfirm }: DateTimePickerProps) {
   return <TextInput aria-label="Sélecteur" value={value} onChangeText={onConfirm} />;
+}
+
+function createDevice(clock: FakeClock, server: InMemoryServer, role: Role | null) {
+  const device = new FakeDevice(clock, server.httpAdapter);
+  device.DateTimePicker = FakeDateTimePicker;
+  device.secret = role && JSON.stringify(createFixedSession(buildUser(role)));
+  return device;
 }
 
 async function startApp(device: FakeDevice) {
@@ -52,11 +60,18 @@ export async function renderApp({
     users: [buildUser('manager'), buildUser('staff'), buildUser('secondStaff')],
     ...rows,
   });
-  const device = new FakeDevice(clock, server.httpAdapter);
-  device.DateTimePicker = FakeDateTimePicker;
-  device.secret = role && JSON.stringify(createFixedSession(buildUser(role)));
+  const device = createDevice(clock, server, role);
   configureDevice?.(device, server);
   let services = await startApp(device);
+
+  async function replaceApp(nextDevice: FakeDevice) {
+    screen.unmount();
+    const session = services.session.store.getState();
+    if (session.status === 'signedIn') {
+      session.userServices.stopServices();
+    }
+    services = await startApp(nextDevice);
+  }
 
   return {
     device,
@@ -70,13 +85,8 @@ export async function renderApp({
         server.putRows(remoteRows);
         device.push.fireMessage('changed');
       }),
-    async restartApp() {
-      screen.unmount();
-      const session = services.session.store.getState();
-      if (session.status === 'signedIn') {
-        session.userServices.stopServices();
-      }
-      services = await startApp(device);
-    },
+    restartApp: () => replaceApp(device),
+    /** Closes the app and opens it on a new phone of the same server. */
+    switchPhone: (otherRole: Role) => replaceApp(createDevice(clock, server, otherRole)),
   };
 }

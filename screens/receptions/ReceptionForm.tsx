@@ -16,6 +16,7 @@ import { getReceptionAnomaly } from '../../domain/receptionAnomaly';
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useReceptionCommands } from '../../hooks/useReceptions';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useSeriesSubmit } from '../../hooks/useSeriesSubmit';
 import { useAppServices } from '../../hooks/useServices';
 import { useSupplierName } from '../../hooks/useSuppliers';
@@ -30,6 +31,7 @@ import ItemFields from './ItemFields';
 import { getInitialValues, NO_SUPPLIER, toReceptionInput } from './receptionFormValues';
 import SupplierField from './SupplierField';
 
+const SAVED_MESSAGE = 'Réception enregistrée';
 const CATEGORY_CHOICES = RECEPTION_CATEGORIES.map(category => ({
   value: category,
   label: RECEPTION_CATEGORY_LABELS[category],
@@ -44,6 +46,7 @@ export default function ReceptionForm({
   const { clock, device } = useAppServices();
   const establishment = useEstablishment();
   const { addReception, editReception } = useReceptionCommands();
+  const { closeWithSuccess, closeWithAnomaly } = useSaveFeedback();
   const supplierId = reception?.supplierId ?? route.params?.supplierId;
   const supplierName = useSupplierName(supplierId);
   const initialSupplier = supplierId ? { id: supplierId, name: supplierName } : NO_SUPPLIER;
@@ -64,22 +67,29 @@ export default function ReceptionForm({
       ? reception.maxC
       : getReceptionMaxC(category.value, establishment);
 
+  function continueWithSupplier(savedSupplierId: string, anomalyId: string | undefined): void {
+    device.haptics.triggerFeedback(anomalyId ? 'alert' : 'success');
+    navigation.replace('ReceptionForm', { supplierId: savedSupplierId });
+    if (anomalyId) {
+      navigation.navigate('CorrectiveAction', { anomalyIds: [anomalyId] });
+    } else {
+      showToast(SAVED_MESSAGE);
+    }
+  }
+
   const submission = useSeriesSubmit(form, async (values, hasNext) => {
     const input = toReceptionInput(values, maxC, clock.getNow());
     const saved = await (reception
       ? editReception(reception, input, route.params?.editReason)
       : addReception(input));
     const wasCompliant = !reception || !getReceptionAnomaly(reception, supplierName);
-    const newAnomaly = wasCompliant && getReceptionAnomaly(saved, values.supplier.name);
-    device.haptics.triggerFeedback(newAnomaly ? 'alert' : 'success');
-    showToast('Réception enregistrée');
+    const newAnomaly = wasCompliant ? getReceptionAnomaly(saved, values.supplier.name) : null;
     if (hasNext) {
-      navigation.replace('ReceptionForm', { supplierId: saved.supplierId });
+      continueWithSupplier(saved.supplierId, newAnomaly?.id);
+    } else if (newAnomaly) {
+      closeWithAnomaly(newAnomaly.id);
     } else {
-      navigation.goBack();
-    }
-    if (newAnomaly) {
-      navigation.navigate('CorrectiveAction', { anomalyIds: [newAnomaly.id] });
+      closeWithSuccess(SAVED_MESSAGE);
     }
   });
 

@@ -4,9 +4,8 @@ import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import SuggestionChips from '../../components/SuggestionChips';
-import { showToast } from '../../components/ToastHost';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useDevice } from '../../hooks/useServices';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useSupplier, useSupplierCommands, useSuppliers } from '../../hooks/useSuppliers';
 import type { ScreenProps } from '../../navigation/types';
 import { findSupplierByName } from '../../services/selectors/suppliers';
@@ -23,7 +22,7 @@ const COMMON_CATEGORIES = [
 ];
 
 export default function SupplierFormScreen({ navigation, route }: ScreenProps<'SupplierForm'>) {
-  const { haptics } = useDevice();
+  const { closeWithSuccess } = useSaveFeedback();
   const supplier = useSupplier(route.params?.supplierId);
   const otherSuppliers = useSuppliers().filter(({ id }) => id !== supplier?.id);
   const { addSupplier, editSupplier } = useSupplierCommands();
@@ -38,9 +37,7 @@ export default function SupplierFormScreen({ navigation, route }: ScreenProps<'S
   const submission = useFormSubmit(form, async ({ name, category, contact }) => {
     const input = { name: name.trim(), category: category.trim(), contact: trimToNull(contact) };
     await (supplier ? editSupplier(supplier, input) : addSupplier(input));
-    haptics.triggerFeedback('success');
-    showToast('Fournisseur enregistré');
-    navigation.goBack();
+    closeWithSuccess('Fournisseur enregistré');
   });
 
   function getNameError(name: string): string | null {

@@ -29,8 +29,15 @@ export class CapturedPhotos {
   }
 
   async loadPhotos(): Promise<void> {
-    const stored = await this.storage.readValues<CapturedPhoto>(await this.storage.listKeys());
-    this.store.setState({ photos: sortBy([...stored.values()], photo => photo.capturedAt) });
+    const { values, corruptKeys } = await this.storage.readValidValues<CapturedPhoto>(
+      await this.storage.listKeys(),
+    );
+    // A photo whose state is unreadable is uploaded, since a repeated upload changes nothing.
+    const capturedAt = this.context.clock.getNow();
+    corruptKeys.forEach(photoKey =>
+      values.set(photoKey, { photoKey, capturedAt, state: 'pending' }),
+    );
+    this.store.setState({ photos: sortBy([...values.values()], 'capturedAt') });
   }
 
   /** Opens the camera or the gallery, and keeps the chosen image as a draft. */

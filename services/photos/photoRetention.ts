@@ -1,9 +1,7 @@
-import { minutesInDay } from 'date-fns/constants';
-import { getElapsedMinutes, type Instant } from '../../domain/businessDay';
+import type { Instant } from '../../domain/businessDay';
 import type { CapturedPhoto } from '../../stores/photoStore';
 import type { RowLists } from '../api/types';
-
-const RETENTION_MINUTES = 7 * minutesInDay;
+import { isWithinResendPeriod } from '../sync/resendPeriod';
 
 function isPhotoReferenced(photoKey: string, rows: RowLists): boolean {
   return (
@@ -32,5 +30,5 @@ export function isPhotoUnsent(photo: CapturedPhoto): boolean {
 /** Uploaded photos and abandoned drafts are kept for 7 days. An unsent photo never expires. */
 export function isPhotoExpired(photo: CapturedPhoto, now: Instant): boolean {
   const retainedSince = photo.state === 'uploaded' ? photo.uploadedAt : photo.capturedAt;
-  return !isPhotoUnsent(photo) && getElapsedMinutes(retainedSince, now) > RETENTION_MINUTES;
+  return !isPhotoUnsent(photo) && !isWithinResendPeriod(retainedSince, now);
 }

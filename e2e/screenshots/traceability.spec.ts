@@ -1,0 +1,187 @@
+import type { Browser } from '@playwright/test';
+import type { ApiClient } from '../../dev/ApiClient';
+import { formatDate } from '../../domain/frenchFormat';
+import { buildLabel, buildReception, buildSupplier } from '../../test-utils/factories/traceability';
+import { drawLabelJpeg, openModule, takePhoto } from '../steps/traceability';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+import { pushRows } from '../support/TestEnvironment';
+
+const LONG_NAME = 'Coopérative des maraîchers et fruitiers de la vallée du Rhône';
+
+async function pushRecords(browser: Browser, client: ApiClient) {
+  const butcher = buildSupplier({ contact: 'Luc Morel, 06 39 98 12 34, commandes@morel.example' });
+  const fishmonger = buildSupplier({ name: 'Marée du Nord', category: 'Marée' });
+  const grower = buildSupplier({ name: LONG_NAME, category: 'Fruits et légumes' });
+  await pushRows(client, 'suppliers', [
+    butcher,
+    fishmonger,
+    grower,
+    buildSupplier({ name: 'Givre & Cie', category: 'Surgelés', archived: true }),
+  ]);
+  const veal = { productName: 'Épaule de veau', lot: 'LT-4471', useBy: '2027-01-12' };
+  const cod = { productName: 'Dos de cabillaud', lot: 'CB 2701', useBy: '2027-01-07' };
+  await pushRows(client, 'receptions', [
+    buildReception(butcher, {
+      receivedAt: '2027-01-08T06:40:00.000Z',
+      tempC: 2.4,
+      items: [veal, { productName: 'Bavette d’aloyau' }],
+    }),
+    buildReception(butcher, { receivedAt: '2027-01-05T06:55:00.000Z' }),
+    buildReception(butcher, {
+      receivedAt: '2026-12-18T07:10:00.000Z',
+      tempC: 8.2,
+      decision: 'refused',
+    }),
+    buildReception(fishmonger, {
+      receivedAt: '2027-01-08T06:05:00.000Z',
+      category: 'highly_perishable',
+      tempC: 5.5,
+      decision: 'refused',
+      reason: 'Glace fondue dans les caisses',
+      items: [cod],
+      notePhotoKey: 'note',
+    }),
+    buildReception(grower, {
+      receivedAt: '2027-01-07T07:20:00.000Z',
+      category: 'produce',
+      tempC: 6,
+      maxC: 8,
+      packagingOk: false,
+      decision: 'reserve',
+      reason: 'Emballage abîmé',
+      items: [{ productName: 'Poireaux' }],
+    }),
+  ]);
+  const labels = [
+    buildLabel({ lot: 'LT4471', createdAt: '2027-01-08T07:45:00.000Z' }),
+    buildLabel({
+      product: 'Velouté de potimarron, châtaignes et crème de lard paysan fumé',
+      createdAt: '2027-01-07T15:00:00.000Z',
+      producedOn: '2027-01-07',
+      useBy: '2027-01-10',
+    }),
+  ];
+  await pushRows(client, 'labelPhotos', [
+    ...labels,
+    buildLabel({ product: 'Fond brun', createdAt: '2027-01-08T07:10:00.000Z' }),
+  ]);
+  for (const { photoKey, product, useBy } of labels) {
+    await uploadPhoto(
+      client,
+      photoKey,
+      await drawLabelJpeg(browser, product, [`À consommer jusqu’au ${formatDate(useBy)}`]),
+    );
+  }
+  await uploadPhoto(
+    client,
+    'note',
+    await drawLabelJpeg(browser, 'Bon de livraison', ['Marée du Nord', 'Dos de cabillaud, 6 kg']),
+  );
+}
+
+function uploadPhoto(client: ApiClient, photoKey: string, jpeg: Buffer) {
+  const data = new FormData();
+  data.append('photoKey', photoKey);
+  data.append('file', new Blob([jpeg]));
+  return client.sendRequest({ method: 'POST', url: '/media', data });
+}
+
+function scrollToText(phone: Phone, text: string) {
+  return phone
+    .getText(text)
+    .first()
+    .evaluate(element => element.scrollIntoView());
+}
+
+test('first use of receptions, suppliers and labels', async ({ environment }) => {
+  const phone = await environment.openPhone((await environment.createTeam()).staff);
+  await openModule(phone, 'Réceptions');
+  await captureScreen(phone, 'receptions-empty');
+  await phone.pressButton('Nouvelle réception');
+  await phone.pressButton('Enregistrer');
+  await phone.fillField('Fournisseur', 'Laiterie des Monts');
+  await captureScreen(phone, 'receptions-form-errors');
+  await phone.pressButton('Fermer');
+  await phone.pressButton('Fournisseurs');
+  await captureScreen(phone, 'suppliers-empty');
+  await phone.pressButton('Ajouter un fournisseur');
+  await captureScreen(phone, 'suppliers-form');
+  await phone.page.evaluate(() => localStorage.setItem('cameraPermission', 'denied'));
+  await phone.restartApp();
+  await openModule(phone, 'Étiquettes');
+  await captureScreen(phone, 'labels-empty');
+  await phone.pressButton('Nouvelle étiquette');
+  await captureScreen(phone, 'labels-camera-denied');
+});
+
+test('receptions and suppliers', async ({ browser, environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRecords(browser, staff);
+  const phone = await environment.openPhone(manager);
+  await openModule(phone, 'Réceptions');
+  await captureScreen(phone, 'receptions-list');
+  await phone.pressButton(/Marée du Nord/);
+  await captureScreen(phone, 'receptions-detail');
+  await scrollToText(phone, 'Produits');
+  await captureScreen(phone, 'receptions-detail-products');
+  await phone.pressButton('Retour');
+  await phone.pressButton('Nouvelle réception');
+  await captureScreen(phone, 'receptions-form');
+  await phone.pressButton(LONG_NAME);
+  await phone.fillField('Température', '6,5');
+  await captureScreen(phone, 'receptions-form-too-warm');
+  await phone.pressButton('Poireaux');
+  await phone.pickDateTime('DLC', '2027-01-07');
+  await phone.pressButton('Ajouter un produit');
+  await scrollToText(phone, 'Produits reçus');
+  await captureScreen(phone, 'receptions-form-products');
+  await phone.selectRadio('Refusée');
+  await scrollToText(phone, 'Bon de livraison');
+  await captureScreen(phone, 'receptions-form-decision');
+
+  await phone.restartApp();
+  await openModule(phone, 'Fournisseurs');
+  await captureScreen(phone, 'suppliers-list');
+  await phone.pressButton(/Boucherie Morel/);
+  await captureScreen(phone, 'suppliers-detail');
+  await phone.pressButton('Retour');
+  await phone.pressButton(/Givre/);
+  await captureScreen(phone, 'suppliers-archived');
+});
+
+test('labels and photos', async ({ browser, environment }) => {
+  const { staff } = await environment.createTeam();
+  await pushRecords(browser, staff);
+  const phone = await environment.openPhone(staff);
+  await phone.page.route('**/media', route => route.fulfill({ status: 413 }));
+  await openModule(phone, 'Étiquettes');
+  await takePhoto(phone, 'Nouvelle étiquette', await drawLabelJpeg(browser, 'Crème pâtissière'));
+  await phone.getText('Photo ajoutée').waitFor();
+  await phone.fillField('Produit', 'Crème pâtissière');
+  await phone.selectRadio('J+2');
+  await captureScreen(phone, 'labels-form');
+  await phone.pressButton('Enregistrer');
+  await phone.getText('Photo non envoyée').waitFor();
+  await phone.getText('Étiquette enregistrée').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'labels-list');
+  await phone.pressButton(/Crème pâtissière/);
+  await captureScreen(phone, 'labels-upload-failed');
+  await phone.pressButton('Retour');
+  await phone.pressButton(/Fond brun/);
+  await captureScreen(phone, 'labels-photo-not-uploaded');
+  await phone.pressButton('Retour');
+  await phone.fillField('Rechercher', 'homard');
+  await captureScreen(phone, 'labels-no-result');
+  await phone.fillField('Rechercher', 'lt 4471');
+  await phone.pressButton(/Blanquette de veau/);
+  await captureScreen(phone, 'labels-detail');
+  await phone.pressButton(/Photo de l’étiquette/);
+  await captureScreen(phone, 'labels-viewer');
+  await phone.page.mouse.dblclick(140, 400, { delay: 50 });
+  await captureScreen(phone, 'labels-viewer-zoomed');
+  await phone.pressButton('Fermer la photo');
+  await phone.pressButton(/^Lot LT4471/);
+  await captureScreen(phone, 'labels-lot');
+});

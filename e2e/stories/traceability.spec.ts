@@ -1,0 +1,67 @@
+import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
+import { drawLabelJpeg, openModule, takePhoto } from '../steps/traceability';
+import { expect, test } from '../support/fixtures';
+import { pushRows } from '../support/TestEnvironment';
+
+test('a refused delivery asks for a corrective action and raises the refusal rate', async ({
+  environment,
+}) => {
+  const { staff } = await environment.createTeam();
+  const supplier = buildSupplier({ name: 'Boucherie Morel' });
+  await pushRows(staff, 'suppliers', [supplier]);
+  await pushRows(staff, 'receptions', [buildReception(supplier)]);
+  const phone = await environment.openPhone(staff);
+  await openModule(phone, 'Fournisseurs');
+  await phone.pressButton(/Boucherie Morel/);
+  await expect(phone.getText('0 refus sur 1 réception')).toBeVisible();
+
+  await phone.pressButton('Nouvelle réception');
+  await phone.fillField('Température', '3');
+  await phone.pressButton('Épaule de veau');
+  await phone.selectRadio('Refusée');
+  await phone.pressButton('Enregistrer');
+
+  await expect(phone.getHeading('Action corrective')).toBeVisible();
+  await phone.pressButton('Repris par le livreur');
+  await phone.pressButton('Enregistrer l’action');
+  await expect(phone.getText('1 refus sur 2 réceptions')).toBeVisible();
+  await expect(phone.getText('50 %')).toBeVisible();
+  await expect
+    .poll(() => staff.pullRows('anomalies'))
+    .toMatchObject([{ title: 'Livraison Boucherie Morel refusée' }]);
+});
+
+test('a label photographed offline survives a restart and opens on another phone', async ({
+  browser,
+  environment,
+}) => {
+  const { manager, staff } = await environment.createTeam();
+  const phone = await environment.openPhone(staff);
+  await phone.setOnline(false);
+  await openModule(phone, 'Étiquettes');
+  await takePhoto(phone, 'Nouvelle étiquette', await drawLabelJpeg(browser, 'Crème pâtissière'));
+  await expect(phone.getText('Photo ajoutée')).toBeVisible();
+  await phone.fillField('Produit', 'Crème pâtissière');
+  await phone.selectRadio('J+2');
+  await phone.pressButton('Enregistrer');
+  await expect(phone.getText('Photo en attente')).toBeVisible();
+
+  await phone.restartApp();
+  await openModule(phone, 'Étiquettes');
+  await phone.pressButton(/Crème pâtissière/);
+  await expect(phone.getButton(/Photo de l’étiquette.*Photo en attente/)).toBeVisible();
+  await phone.setOnline(true);
+  await expect(phone.getText('Photo envoyée')).toBeVisible();
+  await expect
+    .poll(() => manager.pullRows('labelPhotos'))
+    .toMatchObject([{ uploadState: 'uploaded' }]);
+
+  const otherPhone = await environment.openPhone(manager);
+  await openModule(otherPhone, 'Étiquettes');
+  await otherPhone.pressButton(/Crème pâtissière/);
+  await otherPhone.pressButton(/Photo de l’étiquette/);
+  await expect(otherPhone.page.getByAltText('Photo en plein écran')).toHaveJSProperty(
+    'naturalWidth',
+    1600,
+  );
+});
