@@ -18,8 +18,8 @@ export const DEFAULT_EQUIPMENT_LIMITS: Record<EquipmentKind, TemperatureLimits> 
 
 export const FRIDGE_PRESETS: { label: string; limits: TemperatureLimits }[] = [
   { label: 'Standard', limits: DEFAULT_EQUIPMENT_LIMITS.fridge },
-  { label: 'Plats préparés', limits: { minC: 0, maxC: 3 } },
   { label: 'Poissons et viandes hachées', limits: { minC: 0, maxC: 2 } },
+  { label: 'Plats préparés', limits: { minC: 0, maxC: 3 } },
   { label: 'Fruits et légumes', limits: { minC: null, maxC: 8 } },
 ];
 

@@ -15,6 +15,7 @@ interface SparklineProps {
   color: ColorName;
 }
 
+/** In a narrow container, the oldest values are cropped. */
 export default function Sparkline({ values, color }: SparklineProps) {
   if (values.length < 2) {
     return null;
@@ -29,7 +30,12 @@ export default function Sparkline({ values, color }: SparklineProps) {
   }));
   return (
     <View aria-hidden className="w-11 shrink">
-      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg
+        preserveAspectRatio="xMaxYMid slice"
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      >
         <Path
           d={formatLinePath(points)}
           fill="none"

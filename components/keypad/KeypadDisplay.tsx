@@ -58,7 +58,8 @@ export default function KeypadDisplay(props: KeypadDisplayProps) {
   const { field, limits, caption = `Limites : ${formatLimits(limits)}` } = props;
   const { tone, message } = getFeedback(props);
   const { color, backgroundClass } = tones[tone];
-  const fontSize = typeScale.keypad[0] * Math.min(1, FULL_SIZE_CHARACTER_COUNT / field.text.length);
+  const [fullFontSize, lineHeight] = typeScale.keypad;
+  const fontSize = fullFontSize * Math.min(1, FULL_SIZE_CHARACTER_COUNT / field.text.length);
   return (
     <View
       className={clsx(
@@ -72,15 +73,20 @@ export default function KeypadDisplay(props: KeypadDisplayProps) {
         <View
           accessible
           aria-label={`Valeur saisie : ${field.text || 'aucune'}`}
-          className="grow flex-row items-center justify-center gap-1.5"
+          className="grow flex-row items-baseline justify-center gap-1.5 px-2"
         >
-          <AppText variant="keypad" color={color} allowFontScaling={false} style={{ fontSize }}>
+          <AppText
+            variant="keypad"
+            color={color}
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight }}
+          >
             {field.text || ' '}
           </AppText>
           {parseDecimal(field.text) === null && (
             <View className="h-14 w-1 rounded-full bg-primary" />
           )}
-          <AppText variant="figure" color={color} isScaleLimited className="pt-9">
+          <AppText variant="figure" color={color} isScaleLimited>
             °C
           </AppText>
         </View>

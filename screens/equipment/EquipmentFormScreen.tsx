@@ -19,6 +19,7 @@ import { setFormLimits, type EquipmentFormValues } from './equipmentFormValues';
 import { EQUIPMENT_ICONS } from './equipmentKinds';
 import EquipmentStateSection from './EquipmentStateSection';
 import LimitFields from './LimitFields';
+import MissingEquipmentScreen from './MissingEquipmentScreen';
 import { useOpenEquipmentHistory } from './useOpenEquipmentHistory';
 
 const KIND_CHOICES = EQUIPMENT_KINDS.map(kind => ({
@@ -79,6 +80,9 @@ export default function EquipmentFormScreen({ navigation, route }: ScreenProps<'
     return isTaken && name !== equipment?.name ? 'Un autre équipement porte déjà ce nom.' : null;
   }
 
+  if (route.params?.equipmentId && !equipment) {
+    return <MissingEquipmentScreen />;
+  }
   return (
     <Screen
       header={

@@ -1,9 +1,8 @@
-import Flame from 'lucide-react-native/icons/flame';
-import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useForm } from 'react-hook-form';
 import Button from '../../components/Button';
-import ChoiceChips from '../../components/ChoiceChips';
+import Field from '../../components/Field';
 import FormTextField from '../../components/form/FormTextField';
+import SegmentedControl from '../../components/SegmentedControl';
 import Sheet from '../../components/Sheet';
 import SuggestionChips from '../../components/SuggestionChips';
 import { SERVICE_TYPES } from '../../domain/enums';
@@ -15,7 +14,7 @@ import { useEstablishment } from '../../hooks/useEstablishment';
 import { useServiceReadings, type Dish } from '../../hooks/useReadings';
 import { listSuggestions } from '../../utils/suggestions';
 
-const SERVICE_TYPE_ICONS = { hot: Flame, cold: Snowflake };
+const TYPE_CHOICES = SERVICE_TYPES.map(type => ({ value: type, label: SERVICE_TYPE_LABELS[type] }));
 
 interface DishSheetProps {
   initialDish?: Dish;
@@ -36,6 +35,7 @@ export default function DishSheet({
   const recentReadings = useServiceReadings();
   const confirmDiscard = useDiscardConfirmation();
   const form = useForm({ defaultValues: initialDish });
+  const limits = getServiceLimits(form.watch('serviceType'), establishment);
 
   function selectSuggestion(product: string): void {
     const lastType = recentReadings.find(reading => reading.product === product)?.serviceType;
@@ -71,16 +71,14 @@ export default function DishSheet({
         onSelect={selectSuggestion}
       />
       {!isTypeFixed && (
-        <ChoiceChips
-          label="Servi"
-          choices={SERVICE_TYPES.map(type => ({
-            value: type,
-            label: `${SERVICE_TYPE_LABELS[type]} · ${formatLimits(getServiceLimits(type, establishment))}`,
-            icon: SERVICE_TYPE_ICONS[type],
-          }))}
-          value={form.watch('serviceType')}
-          onChange={type => form.setValue('serviceType', type)}
-        />
+        <Field label="Servi" hint={`Limite : ${formatLimits(limits)}`}>
+          <SegmentedControl
+            label="Servi"
+            choices={TYPE_CHOICES}
+            value={form.watch('serviceType')}
+            onChange={type => form.setValue('serviceType', type)}
+          />
+        </Field>
       )}
     </Sheet>
   );

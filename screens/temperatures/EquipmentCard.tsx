@@ -60,7 +60,7 @@ function EquipmentCard({ item }: { item: EquipmentOverview }) {
           {formatLimits(equipment)}
         </AppText>
       </View>
-      <View className="mb-1 mt-0.5 flex-row items-center justify-between gap-1">
+      <View className="mb-1 mt-auto flex-row items-center justify-between gap-1 pt-0.5">
         <AppText variant="figure" color={valueColor} isScaleLimited>
           {lastReading ? formatDecimal(lastReading.tempC) : '—'}
           <AppText font="serif" color={valueColor} isScaleLimited>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -31,16 +32,21 @@ export default function ReadingDetail({ reading }: { reading: TempReading }) {
         navigation.navigate('ReadingEdit', { readingId: reading.id, editReason })
       }
     >
-      <Card className="items-center">
-        <AppText
-          variant="figureExtraLarge"
-          color={reading.status === 'alert' ? 'danger' : 'ink'}
-          isScaleLimited
-        >
-          {formatTemperature(reading.tempC)}
-        </AppText>
-        <Badge {...STATUS_BADGES[reading.status]} label={formatDeviation(reading.tempC, reading)} />
-        <RecordMarks table="tempReadings" record={reading} recordedAt={reading.takenAt} />
+      <Card>
+        <View className="items-center gap-1">
+          <AppText
+            variant="figureExtraLarge"
+            color={reading.status === 'alert' ? 'danger' : 'ink'}
+            isScaleLimited
+          >
+            {formatTemperature(reading.tempC)}
+          </AppText>
+          <Badge
+            {...STATUS_BADGES[reading.status]}
+            label={formatDeviation(reading.tempC, reading)}
+          />
+          <RecordMarks table="tempReadings" record={reading} recordedAt={reading.takenAt} />
+        </View>
       </Card>
       <AnomalyLink anomalyId={getAnomalyId('temperature', reading.id)} />
       <RowGroup>

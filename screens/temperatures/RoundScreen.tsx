@@ -64,7 +64,7 @@ export default function RoundScreen({ navigation }: ScreenProps<'Round'>) {
     <ReadingForm
       key={equipment.id}
       title={equipment.name}
-      subtitle={`${roundTitle} · ${currentIndex + 1} sur ${roundItems.length}`}
+      subtitle={`${roundTitle} · ${currentIndex + 1} sur ${roundItems.length}`}
       limits={equipment}
       startsNegative={equipment.kind === 'freezer'}
       progress={<RoundProgressBar items={roundItems} currentIndex={currentIndex} />}

@@ -38,20 +38,23 @@ export default function TemperatureDayScreen({ route }: ScreenProps<'Temperature
       }
     >
       <LoadBoundary status={status}>
-        {outOfServiceEquipment.length > 0 && (
-          <RowGroup>
-            {outOfServiceEquipment.map(({ id, name }) => (
-              <ListRow
-                key={id}
-                title={name}
-                trailing={<Badge {...STATUS_BADGES.out_of_service} />}
-              />
-            ))}
-          </RowGroup>
-        )}
         {entries.map(entry => (
           <LogEntrySection key={entry.id} entry={entry} />
         ))}
+        {outOfServiceEquipment.length > 0 && (
+          <>
+            <SectionHeader title="Équipements à l’arrêt" />{' '}
+            <RowGroup>
+              {outOfServiceEquipment.map(({ id, name }) => (
+                <ListRow
+                  key={id}
+                  title={name}
+                  trailing={<Badge {...STATUS_BADGES.out_of_service} />}
+                />
+              ))}
+            </RowGroup>
+          </>
+        )}
         {entries.length === 0 && (
           <EmptyState
             icon={Thermometer}
