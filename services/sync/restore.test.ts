@@ -47,6 +47,25 @@ it.each([
   expect(server.rows.tempReadings.map(reading => reading.tempC)).toEqual(expected);
 });
 
+it.each([0, 1, 2, 3, 4])(
+  'loses nothing when it restarts after %d writes of the recovery',
+  async writeCount => {
+    const { app, device, server, restoreServer } = await startWithAcknowledgedReading();
+    server.putRow('tempReadings', buildReading(fridge, { tempC: 2 }));
+    await app.runSync();
+    restoreServer();
+    let remainingWriteCount = writeCount;
+    Object.defineProperty(device, 'isDiskFull', { get: () => remainingWriteCount-- <= 0 });
+    await app.runSync();
+    expect(app.syncState.lastError).not.toBeNull();
+    remainingWriteCount = Infinity;
+
+    await app.startApp();
+
+    expect(app.records.serverRows.tempReadings).toMatchObject([{ tempC: 1 }]);
+  },
+);
+
 it('drops its copy of a row that the server no longer has', async () => {
   const { app, server, restoreServer } = await startWithAcknowledgedReading();
   server.putRow('tempReadings', buildReading(fridge, { tempC: 2 }));

@@ -10,7 +10,7 @@ async function renderWithFailedAttempts(attemptCount: number) {
   const pullRoute = jest.spyOn(app.server.routes, 'GET /sync');
   await app.receiveRows({});
   while (pullRoute.mock.calls.length < attemptCount) {
-    await app.advanceMinutes(1 / 60);
+    await app.advanceMinutes(1);
   }
   return { ...app, repairRoute };
 }
