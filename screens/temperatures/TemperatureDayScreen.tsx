@@ -6,6 +6,7 @@ import ListRow from '../../components/ListRow';
 import LoadBoundary from '../../components/LoadBoundary';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import { isActiveAt } from '../../domain/activePeriods';
 import { getBusinessDayEnd } from '../../domain/businessDay';
