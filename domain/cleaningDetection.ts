@@ -16,7 +16,7 @@ import { getCleaningDeadline, MISSED_DELAY_MINUTES } from './cleaningStatus';
 /** Bounds the memory and the lock time of one step of a catch-up. */
 const MAX_STEP_DAY_COUNT = 31;
 
-export interface DetectionStep {
+interface DetectionStep {
   /** The occurrences whose deadline is at or after checkFrom and before both now and nextCheckAt. */
   expiredOccurrences: CleaningOccurrence[];
   /** The checkFrom of the next step. When it precedes now, that step is already due. */

@@ -31,7 +31,7 @@ export interface ScheduledTask {
   deletedAt: Instant | null;
 }
 
-export interface OccurrenceKey {
+interface OccurrenceKey {
   taskId: string;
   /** A business date. */
   dueDate: IsoDate;
@@ -55,6 +55,18 @@ export interface CleaningOccurrence extends OccurrenceSnapshot {
   mealServiceName: string | null;
 }
 
+/** What all tasks share on one date. */
+interface DayContext {
+  date: IsoDate;
+  timeZone: string;
+  mealServices: ScheduledMealService[];
+  /**
+   * Ignores the calendars that take effect after dueAt, so they neither add nor remove an occurrence,
+   * and the closures declared after declaredBy.
+   */
+  isOpen: (dueDate: IsoDate, dueAt: Instant, declaredBy?: Instant) => boolean;
+}
+
 interface DueSlot {
   dueAt: Instant;
   mealService?: ScheduledMealService;
@@ -73,30 +85,19 @@ export function getOccurrenceSnapshot(source: OccurrenceSnapshot): OccurrenceSna
   return { taskId, dueDate, mealServiceId, taskName, zone, dueAt };
 }
 
-/** Ignores the calendars that take effect after dueAt, so they neither add nor remove an occurrence. */
-function isOpenAt(schedule: Schedule, date: IsoDate, dueAt: Instant): boolean {
-  const calendars = schedule.calendars.filter(calendar => calendar.effectiveFrom <= dueAt);
-  return isOpenDay({ ...schedule, calendars }, date);
-}
-
 /**
  * Returns true when version fell on one of the closed days that directly precede date. A closure
  * declared after dueAt moves nothing, because nobody could have done the moved occurrence.
  */
 function hasMovedOccurrence(
   version: ScheduleVersion,
-  schedule: CleaningSchedule,
-  date: IsoDate,
+  { date, timeZone, isOpen }: DayContext,
   dueAt: Instant,
 ): boolean {
-  const closures = schedule.closures.filter(closure => closure.createdAt <= dueAt);
   for (let dayCount = 1; dayCount <= MAX_DAY_OF_MONTH; dayCount++) {
     const earlierDate = addDaysToDate(date, -dayCount);
-    const earlierDueAt = getBusinessInstant(earlierDate, version.dueTime, schedule.timeZone);
-    if (
-      earlierDueAt < version.from ||
-      isOpenAt({ ...schedule, closures }, earlierDate, earlierDueAt)
-    ) {
+    const earlierDueAt = getBusinessInstant(earlierDate, version.dueTime, timeZone);
+    if (earlierDueAt < version.from || isOpen(earlierDate, earlierDueAt, dueAt)) {
       return false;
     }
     if (isRecurrenceDate(version, earlierDate)) {
@@ -106,54 +107,70 @@ function hasMovedOccurrence(
   return false;
 }
 
-function listDueSlots(
-  version: ScheduleVersion,
-  schedule: CleaningSchedule,
-  date: IsoDate,
-  mealServices: ScheduledMealService[],
-): DueSlot[] {
+function listDueSlots(version: ScheduleVersion, day: DayContext): DueSlot[] {
   if (version.frequency === 'per_service') {
-    return mealServices
+    return day.mealServices
       .filter(mealService => isActiveAt([version], mealService.endAt))
       .map(mealService => ({ dueAt: mealService.endAt, mealService }));
   }
-  const dueAt = getBusinessInstant(date, version.dueTime, schedule.timeZone);
+  const dueAt = getBusinessInstant(day.date, version.dueTime, day.timeZone);
   const isDue =
     isActiveAt([version], dueAt) &&
-    (isRecurrenceDate(version, date) || hasMovedOccurrence(version, schedule, date, dueAt)) &&
-    isOpenAt(schedule, date, dueAt);
+    day.isOpen(day.date, dueAt) &&
+    (isRecurrenceDate(version, day.date) || hasMovedOccurrence(version, day, dueAt));
   return isDue ? [{ dueAt }] : [];
 }
 
-function listTaskOccurrences(
-  task: ScheduledTask,
-  schedule: CleaningSchedule,
-  dueDate: IsoDate,
-  mealServices: ScheduledMealService[],
-): CleaningOccurrence[] {
+function listTaskOccurrences(task: ScheduledTask, day: DayContext): CleaningOccurrence[] {
+  const { id: taskId, name: taskName, zone } = task;
+  const dueDate = day.date;
   const occurrences: CleaningOccurrence[] = [];
   for (const version of task.scheduleVersions) {
-    for (const { dueAt, mealService } of listDueSlots(version, schedule, dueDate, mealServices)) {
-      const key = { taskId: task.id, dueDate, mealServiceId: mealService?.id ?? null };
-      const id = getCleaningRecordId(key);
+    for (const { dueAt, mealService } of listDueSlots(version, day)) {
+      const mealServiceId = mealService?.id ?? null;
+      const id = getCleaningRecordId({ taskId, dueDate, mealServiceId });
       const deadline = getCleaningDeadline(dueAt);
       const isDeleted = task.deletedAt !== null && task.deletedAt <= deadline;
       // When a task is postponed after its due time, the occurrence of the earlier version remains.
       if (!isDeleted && !occurrences.some(occurrence => occurrence.id === id)) {
         occurrences.push({
-          ...key,
           id,
-          taskName: task.name,
-          zone: task.zone,
+          taskId,
+          taskName,
+          zone,
+          dueDate,
           dueAt,
           deadline,
-          availableAt: getAvailableAt(version.frequency, { dueDate, dueAt }, schedule.timeZone),
+          availableAt: getAvailableAt(version.frequency, { dueDate, dueAt }, day.timeZone),
+          mealServiceId,
           mealServiceName: mealService?.name ?? null,
         });
       }
     }
   }
   return occurrences;
+}
+
+function createDayContext(schedule: CleaningSchedule, date: IsoDate): DayContext {
+  const { timeZone } = schedule;
+  // Most tasks share a due time, and isOpenDay dominates the cost of a plan.
+  const memoizedResults = new Map<string, boolean>();
+
+  function isOpen(dueDate: IsoDate, dueAt: Instant, declaredBy?: Instant): boolean {
+    const key = `${dueAt} ${declaredBy}`;
+    let result = memoizedResults.get(key);
+    if (result === undefined) {
+      const calendars = schedule.calendars.filter(({ effectiveFrom }) => effectiveFrom <= dueAt);
+      const closures = schedule.closures.filter(
+        ({ createdAt }) => !declaredBy || createdAt <= declaredBy,
+      );
+      result = isOpenDay({ timeZone, calendars, closures }, dueDate);
+      memoizedResults.set(key, result);
+    }
+    return result;
+  }
+
+  return { date, timeZone, mealServices: listMealServices(schedule, date), isOpen };
 }
 
 /** Returns each occurrence whose business date is in range exactly once, ordered by dueAt. */
@@ -163,9 +180,11 @@ export function listCleaningOccurrences(
   range: DateRange,
 ): CleaningOccurrence[] {
   return listDates(range).flatMap(date => {
-    const mealServices = listMealServices(schedule, date);
+    const day = createDayContext(schedule, date);
     return tasks
-      .flatMap(task => listTaskOccurrences(task, schedule, date, mealServices))
-      .sort((first, second) => Date.parse(first.dueAt) - Date.parse(second.dueAt));
+      .flatMap(task => listTaskOccurrences(task, day))
+      .sort(
+        (first, second) => Number(first.dueAt > second.dueAt) - Number(first.dueAt < second.dueAt),
+      );
   });
 }

@@ -26,7 +26,7 @@ export interface PlanItem<Row> extends CleaningOccurrence {
 }
 
 /** Only a « Non faite » whose reason does not settle the occurrence leaves its outcome open. */
-function isFinalRecord(record: StoredRecord): boolean {
+export function isFinalRecord(record: StoredRecord): boolean {
   return record.status !== 'not_done' || isSettlingReason(record.reason);
 }
 

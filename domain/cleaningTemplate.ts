@@ -3,7 +3,7 @@ import { DEFAULT_CALENDAR, type Calendar, type MealService } from './calendar';
 import { normalizeRecurrence, type Recurrence } from './cleaningSchedule';
 import type { CleaningFrequency } from './enums';
 
-export interface TemplateTask {
+interface TemplateTask {
   zone: string;
   name: string;
   frequency: CleaningFrequency;

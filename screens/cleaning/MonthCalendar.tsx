@@ -24,7 +24,7 @@ export default function MonthCalendar({ month, items, onSelect }: MonthCalendarP
   const legend = uniq(days.flatMap(day => day.appearance ?? []));
   return (
     <>
-      <View className="-mx-2 flex-row flex-wrap">
+      <View className="-mx-2 flex-row flex-wrap min-[375px]:-mx-0.5">
         {WEEKDAYS.map(weekday => (
           <AppText
             key={`heading-${weekday}`}

@@ -4,7 +4,7 @@ import { formatTime } from '../../domain/frenchFormat';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
 import { useUserNames } from '../../hooks/useUsers';
-import type { DisplayedItem } from '../../services/selectors/cleaningResults';
+import { isUndoneMiss, type DisplayedItem } from '../../services/selectors/cleaningResults';
 import { getItemAppearance } from './cleaningAppearance';
 import { formatDayAndTime } from './itemLabels';
 
@@ -17,7 +17,7 @@ function formatNextStep(item: DisplayedItem, now: Instant, timeZone: string): st
       ? `Vous pourrez la valider dès ${formatDayAndTime(item.availableAt, now, timeZone)}.`
       : `Elle sera manquée après ${formatTime(item.deadline, timeZone)}.`;
   }
-  return item.status === 'missed' && !item.record?.doneAt
+  return isUndoneMiss(item)
     ? 'Vous pouvez encore la faire : elle sera notée « Faite en retard ».'
     : null;
 }

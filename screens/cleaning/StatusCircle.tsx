@@ -1,23 +1,29 @@
 import clsx from 'clsx';
+import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 import Icon from '../../components/Icon';
-import type { DisplayedItem } from '../../services/selectors/cleaningResults';
+import type { Instant } from '../../domain/businessDay';
+import { canTickItem, type DisplayedItem } from '../../services/selectors/cleaningResults';
 import { tones } from '../../theme/tones';
 import CheckCircle from './CheckCircle';
 import { getItemAppearance } from './cleaningAppearance';
 
-export default function StatusCircle({ item }: { item: DisplayedItem }) {
-  if (item.isPending || item.status === 'done') {
+const CIRCLE_CLASS = 'h-11 w-11 items-center justify-center rounded-full';
+
+export default function StatusCircle({ item, now }: { item: DisplayedItem; now: Instant }) {
+  if (canTickItem(item, now) || item.status === 'done') {
     return <CheckCircle isChecked={item.status === 'done'} />;
+  }
+  if (item.isPending) {
+    return (
+      <View className={clsx(CIRCLE_CLASS, 'border-2 border-border')}>
+        <Icon icon={Clock} color="outline" size={18} />
+      </View>
+    );
   }
   const { tone, icon } = getItemAppearance(item);
   return (
-    <View
-      className={clsx(
-        'h-11 w-11 items-center justify-center rounded-full',
-        tones[tone].backgroundClass,
-      )}
-    >
+    <View className={clsx(CIRCLE_CLASS, tones[tone].backgroundClass)}>
       <Icon icon={icon} color={tones[tone].color} size={22} strokeWidth={2.5} />
     </View>
   );

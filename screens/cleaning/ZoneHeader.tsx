@@ -1,7 +1,8 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import AppText from '../../components/AppText';
 import ErrorBanner from '../../components/ErrorBanner';
-import IconButton from '../../components/IconButton';
+import Icon from '../../components/Icon';
 import SectionHeader from '../../components/SectionHeader';
 import { useCleaningCommands } from '../../hooks/useCleaningCommands';
 import { useCommand } from '../../hooks/useCommand';
@@ -45,9 +46,19 @@ export default function ZoneHeader({ zone, items }: ZoneHeaderProps) {
         trailing={
           dueItems.length > 1 && (
             // The negative margin keeps the rows in place when the button disappears.
-            <View className="-my-3">
-              <IconButton icon={CheckCheck} label={`Tout valider, ${zone}`} onPress={runCommand} />
-            </View>
+            <Pressable
+              role="button"
+              aria-label={`Tout valider, ${zone}`}
+              onPress={() => runCommand()}
+              className="-my-3 min-h-12 justify-center active:opacity-60"
+            >
+              <View className="flex-row items-center gap-1 rounded-full bg-primary px-3 py-1.5">
+                <Icon icon={CheckCheck} color="surface" size={16} />
+                <AppText variant="label" color="surface" isScaleLimited>
+                  Tout
+                </AppText>
+              </View>
+            </Pressable>
           )
         }
       />

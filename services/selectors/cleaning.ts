@@ -17,7 +17,7 @@ type ScheduleRows = RowLists<'establishments' | 'calendars' | 'closures'>;
 export type CleaningRows = ScheduleRows & RowLists<'cleaningTasks' | 'cleaningRecords'>;
 export type CleaningItem = PlanItem<CleaningRecord>;
 
-export function selectCleaningSchedule(rows: ScheduleRows): CleaningSchedule {
+function selectCleaningSchedule(rows: ScheduleRows): CleaningSchedule {
   return { ...selectSchedule(rows), closures: rows.closures };
 }
 

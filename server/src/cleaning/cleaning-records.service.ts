@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getAnomalyId } from '@domain/anomaly';
+import { getBusinessDayStart } from '@domain/businessDay';
 import { getCleaningAnomaly, getLateCleaningAction } from '@domain/cleaningAnomaly';
-import { getCleaningDeadline } from '@domain/cleaningStatus';
+import { isFinalRecord } from '@domain/cleaningPlan';
 import { isLateEntry } from '@domain/recordRules';
 import { Injectable } from '@nestjs/common';
 import { AnomalyLifecycleService } from '../anomalies/anomaly-lifecycle.service';
@@ -12,7 +13,7 @@ import {
   type TableHandler,
   type WriteEvaluator,
 } from '../sync/table-handler';
-import { capInstant, getReferencedRow } from '../sync/write-rules';
+import { getReferencedRow } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { rewindCheckpoint } from './checkpoints';
 import { decideRecordWrite } from './decide-record-write';
@@ -84,12 +85,15 @@ export class CleaningRecordsService implements TableHandler<
     );
     await this.addMissingLateActions(transaction, keptRecords);
 
-    const reopenedDeadlines = records
-      .filter(record => record.deletedAt !== null)
-      .map(record => getCleaningDeadline(record.dueAt));
-    if (reopenedDeadlines.length > 0) {
+    // These occurrences can still become missed, even if the job has already examined them.
+    const [firstUndecidedDate] = records
+      .filter(record => record.deletedAt !== null || !isFinalRecord(record))
+      .map(record => record.dueDate)
+      .sort();
+    if (firstUndecidedDate) {
       const schedule = await loadSchedule(transaction);
-      await rewindCheckpoint(transaction, schedule, reopenedDeadlines.reduce(capInstant));
+      const dayStart = getBusinessDayStart(firstUndecidedDate, schedule.timeZone);
+      await rewindCheckpoint(transaction, schedule, dayStart);
     }
   }
 

@@ -20,6 +20,7 @@ import type { WriteTransaction } from '../sync/write-transaction';
 import { rewindCheckpoint } from './checkpoints';
 import { CleaningTaskPayloadDto } from './dto/cleaning-task-payload.dto';
 import { CleaningTask } from './entities/cleaning-task.entity';
+import { MissWithdrawalService } from './miss-withdrawal.service';
 import { loadSchedule } from './stored-schedule';
 
 function getRecurrence(
@@ -42,6 +43,8 @@ export class CleaningTasksService implements TableHandler<CleaningTask, Cleaning
   readonly table = 'cleaningTasks';
   readonly entity = CleaningTask;
   readonly payloadClass = CleaningTaskPayloadDto;
+
+  constructor(private readonly withdrawals: MissWithdrawalService) {}
 
   createEvaluator(
     transaction: WriteTransaction,
@@ -75,9 +78,12 @@ export class CleaningTasksService implements TableHandler<CleaningTask, Cleaning
     if (changes.length === 0) {
       return;
     }
-    const tasks = changes.map(change => change.after);
-    const changedAt = tasks.map(task => task.updatedAt ?? task.createdAt).reduce(capInstant);
+    const tasks = [...new Map(changes.map(({ after }) => [after.id, after])).values()];
+    const changedAt = changes
+      .map(({ after }) => after.updatedAt ?? after.createdAt)
+      .reduce(capInstant);
     const schedule = await loadSchedule(transaction);
+    await this.withdrawals.withdrawCancelledMisses(transaction, tasks, schedule, changedAt);
     const { nextCheckAt } = getDetectionStep(tasks, schedule, changedAt, changedAt);
     await rewindCheckpoint(transaction, schedule, nextCheckAt);
   }

@@ -1,0 +1,140 @@
+import { buildCleaningTask } from '../test-utils/factories/cleaning';
+import { buildCalendar, buildClosure } from '../test-utils/factories/establishment';
+import { DEFAULT_CALENDAR } from './calendar';
+import {
+  listCleaningOccurrences,
+  type CleaningSchedule,
+  type ScheduledTask,
+} from './cleaningOccurrences';
+import { getScheduleVersions } from './cleaningSchedule';
+
+function listOccurrences(
+  task: ScheduledTask,
+  from: string,
+  to: string,
+  schedule: Partial<CleaningSchedule> = {},
+) {
+  const defaults = { timeZone: 'Europe/Paris', calendars: [], closures: [] };
+  return listCleaningOccurrences([task], { ...defaults, ...schedule }, { from, to });
+}
+
+function listDueDates(...parameters: Parameters<typeof listOccurrences>) {
+  return listOccurrences(...parameters).map(occurrence => occurrence.dueDate);
+}
+
+function buildOpeningCalendar(weekdays: number[], effectiveFrom = '2026-01-01T00:00:00.000Z') {
+  const mealServices = DEFAULT_CALENDAR.mealServices.map(service => ({ ...service, weekdays }));
+  return buildCalendar({ mealServices, effectiveFrom });
+}
+
+describe('frequencies', () => {
+  it('lists a per-service task at the end of each meal service', () => {
+    const task = buildCleaningTask({ id: 'task', frequency: 'per_service' });
+
+    expect(listOccurrences(task, '2027-01-08', '2027-01-08')).toMatchObject([
+      { id: 'task:2027-01-08:lunch', dueAt: '2027-01-08T14:00:00.000Z' },
+      { id: 'task:2027-01-08:dinner', dueAt: '2027-01-08T22:00:00.000Z' },
+    ]);
+  });
+
+  it('clamps day 31 to the end of February', () => {
+    const task = buildCleaningTask({ frequency: 'monthly', dayOfMonth: 31 });
+
+    expect(listDueDates(task, '2027-02-01', '2027-03-31')).toEqual(['2027-02-28', '2027-03-31']);
+  });
+
+  it('puts the deadline of 00:30 at 03:30 on the night when clocks go forward', () => {
+    const task = buildCleaningTask({ dueTime: '00:30' });
+
+    const [occurrence] = listOccurrences(task, '2027-03-27', '2027-03-27');
+
+    expect(occurrence?.deadline).toBe(new Date('2027-03-28T03:30+02:00').toISOString());
+  });
+
+  it.each([
+    ['daily', '2027-01-15T03:00:00.000Z'],
+    ['per_service', '2027-01-15T11:00:00.000Z'],
+    ['weekly', '2027-01-12T03:00:00.000Z'],
+    ['monthly', '2027-01-12T03:00:00.000Z'],
+  ] as const)('makes a %s task available at %s', (frequency, availableAt) => {
+    const task = buildCleaningTask({ frequency, weekdays: [5], dayOfMonth: 15 });
+
+    expect(listOccurrences(task, '2027-01-15', '2027-01-15')[0]).toMatchObject({ availableAt });
+  });
+});
+
+describe('changes to a task', () => {
+  it('starts tomorrow when it is created at 15:00 and due at 10:00', () => {
+    const task = buildCleaningTask({ createdAt: '2027-01-08T14:00:00.000Z' });
+
+    expect(listDueDates(task, '2027-01-07', '2027-01-09')).toEqual(['2027-01-09']);
+  });
+
+  it('keeps an overdue occurrence when the task is postponed', () => {
+    const task = buildCleaningTask();
+    const scheduleVersions = getScheduleVersions(
+      task.scheduleVersions,
+      { ...task, dueTime: '16:00' },
+      '2027-01-08T10:00:00.000Z',
+    );
+
+    expect(
+      listOccurrences({ ...task, scheduleVersions }, '2027-01-08', '2027-01-09'),
+    ).toMatchObject([{ dueAt: '2027-01-08T09:00:00.000Z' }, { dueAt: '2027-01-09T15:00:00.000Z' }]);
+  });
+
+  it('keeps only the occurrences that expired before the task was deleted', () => {
+    const task = buildCleaningTask({ deletedAt: '2027-01-09T10:00:00.000Z' });
+
+    expect(listDueDates(task, '2027-01-08', '2027-01-10')).toEqual(['2027-01-08']);
+  });
+});
+
+describe('closed days', () => {
+  const mondayTask = buildCleaningTask({ frequency: 'weekly', weekdays: [1] });
+  const closedOnMonday = { calendars: [buildOpeningCalendar([2, 3, 4, 5, 6, 7])] };
+
+  it('skips a daily task', () => {
+    expect(listDueDates(buildCleaningTask(), '2027-01-10', '2027-01-12', closedOnMonday)).toEqual([
+      '2027-01-10',
+      '2027-01-12',
+    ]);
+  });
+
+  it('moves a weekly task to the next open day', () => {
+    expect(listDueDates(mondayTask, '2027-01-08', '2027-01-17', closedOnMonday)).toEqual([
+      '2027-01-12',
+    ]);
+  });
+
+  it('lists a weekly task once on reopening after 21 days', () => {
+    const closures = [buildClosure({ startDate: '2027-01-08', endDate: '2027-01-28' })];
+
+    expect(listDueDates(mondayTask, '2027-01-08', '2027-01-31', { closures })).toEqual([
+      '2027-01-29',
+    ]);
+  });
+
+  it('moves nothing to a day that precedes the declaration of the closure', () => {
+    const closures = [
+      buildClosure({
+        startDate: '2027-01-11',
+        endDate: '2027-01-11',
+        createdAt: '2027-01-14T08:00:00.000Z',
+      }),
+    ];
+
+    expect(listDueDates(mondayTask, '2027-01-08', '2027-01-17', { closures })).toEqual([]);
+  });
+
+  it('adds no past occurrence when the day is opened after the due time', () => {
+    const calendars = [
+      ...closedOnMonday.calendars,
+      buildOpeningCalendar([1], '2027-01-11T12:00:00.000Z'),
+    ];
+
+    expect(listDueDates(buildCleaningTask(), '2027-01-11', '2027-01-11', { calendars })).toEqual(
+      [],
+    );
+  });
+});

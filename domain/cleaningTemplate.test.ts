@@ -1,0 +1,22 @@
+import { buildCalendar } from '../test-utils/factories/establishment';
+import { buildTemplateTasks, CLEANING_TEMPLATE } from './cleaningTemplate';
+
+const calendar = buildCalendar({
+  mealServices: [
+    { id: 'lunch', name: 'midi', endTime: '15:00', weekdays: [2, 3, 4, 5] },
+    { id: 'dinner', name: 'soir', endTime: '00:30', weekdays: [5] },
+    { id: 'night', name: 'nuit', endTime: '03:00', weekdays: [] },
+  ],
+});
+
+it('makes tasks due at the end of the last meal service in use', () => {
+  const dueTimes = buildTemplateTasks(CLEANING_TEMPLATE, calendar).map(task => task.dueTime);
+
+  expect(new Set(dueTimes)).toEqual(new Set(['00:30']));
+});
+
+it('spreads weekly tasks over the open weekdays', () => {
+  const weekdays = buildTemplateTasks(CLEANING_TEMPLATE, calendar).flatMap(task => task.weekdays);
+
+  expect(weekdays).toEqual([2, 3, 4, 5, 2, 3]);
+});

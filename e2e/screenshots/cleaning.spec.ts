@@ -1,0 +1,182 @@
+import { addMinutesToInstant } from '../../domain/businessDay';
+import { listCleaningOccurrences } from '../../domain/cleaningOccurrences';
+import { buildCleaningTask } from '../../test-utils/factories/cleaning';
+import { buildClosure } from '../../test-utils/factories/establishment';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+import { pushRows, type TestEnvironment } from '../support/TestEnvironment';
+
+const PLAN_CREATED_AT = '2026-12-01T03:00:00.000Z';
+/** Friday 10:40 in Paris. */
+const NOW = '2027-01-08T09:40:00.000Z';
+const LONG_NAME = 'Joints et clayettes de la grande chambre froide des poissons';
+
+const TASKS = (
+  [
+    { id: 'basin', name: 'Lave-mains', dueTime: '08:00' },
+    {
+      id: 'slicer',
+      product: 'Détergent désinfectant',
+      dose: '20 mL par litre',
+      contactTime: '5 min',
+      method: 'Débrancher, démonter la lame, laver, laisser agir, rincer et sécher.',
+    },
+    { id: 'boards', name: 'Planches à découper', frequency: 'per_service' },
+    { id: 'worktops', name: 'Plans de travail', dueTime: '10:05' },
+    { id: 'filters', zone: 'Plonge', name: 'Filtres du lave-vaisselle', dueTime: '15:30' },
+    { id: 'floor', zone: 'Plonge', name: 'Sols et siphons', dueTime: '23:00' },
+    {
+      id: 'seals',
+      zone: 'Chambres froides',
+      name: LONG_NAME,
+      frequency: 'weekly',
+      weekdays: [2, 5],
+      dueTime: '16:00',
+    },
+    {
+      id: 'hood',
+      zone: 'Cuisine chaude',
+      name: 'Filtres de hotte',
+      frequency: 'weekly',
+      weekdays: [7],
+    },
+    { id: 'oven', zone: 'Cuisine chaude', name: 'Four à pizza', active: false },
+  ] satisfies Parameters<typeof buildCleaningTask>[0][]
+).map(fields => buildCleaningTask({ ...fields, createdAt: PLAN_CREATED_AT }));
+
+const CLOSURES = [
+  buildClosure({ startDate: '2026-12-24', endDate: '2026-12-27', createdAt: PLAN_CREATED_AT }),
+  buildClosure({ startDate: '2027-01-04', endDate: '2027-01-04', createdAt: PLAN_CREATED_AT }),
+];
+
+const UNDONE_IDS = [
+  'floor:2026-12-05',
+  'floor:2026-12-12',
+  'seals:2026-12-18',
+  'floor:2027-01-07',
+  'basin:2027-01-08',
+  'slicer:2027-01-08',
+];
+
+/** Opens the tab at now, with each task done an hour before its due time except those of undoneIds. */
+async function openKitchen(environment: TestEnvironment, now = NOW, undoneIds = UNDONE_IDS) {
+  await environment.setNow(now);
+  const { manager, staff } = await environment.createTeam();
+  const schedule = { timeZone: 'Europe/Paris', calendars: [], closures: CLOSURES };
+  const records = listCleaningOccurrences(TASKS, schedule, { from: '2026-12-01', to: '2027-01-08' })
+    .map(occurrence => ({
+      ...occurrence,
+      status: 'done',
+      createdAt: addMinutesToInstant(occurrence.dueAt, -60),
+    }))
+    .filter(record => record.createdAt < now && !undoneIds.includes(record.id));
+  await pushRows(manager, 'closures', CLOSURES);
+  await pushRows(manager, 'cleaningTasks', TASKS);
+  await pushRows(staff, 'cleaningRecords', records);
+  await environment.server.runJobs();
+  const phone = await environment.openPhone(manager);
+  await phone.openTab('Nettoyage');
+  return { phone, staff };
+}
+
+function pressCheckbox(phone: Phone, name: string) {
+  return phone.page.getByRole('checkbox', { name }).first().click();
+}
+
+test('first use and the template', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  const staffPhone = await environment.openPhone(staff);
+  await staffPhone.openTab('Nettoyage');
+  await captureScreen(staffPhone, 'cleaning-first-use-staff');
+  const phone = await environment.openPhone(manager);
+  await phone.openTab('Nettoyage');
+  await captureScreen(phone, 'cleaning-first-use');
+  await phone.pressButton('Partir du modèle');
+  await phone.page.getByRole('switch', { name: 'Cuisine chaude' }).click();
+  await pressCheckbox(phone, 'Trancheuse');
+  await captureScreen(phone, 'cleaning-template');
+  await phone.pressButton('Ajouter 16 tâches');
+  await staffPhone.enterForeground();
+  await staffPhone.pressButton('Plan de nettoyage');
+  await captureScreen(staffPhone, 'cleaning-plan-staff');
+});
+
+test('today and the task sheet', async ({ environment }) => {
+  const { phone } = await openKitchen(environment);
+  await captureScreen(phone, 'cleaning-today');
+  await pressCheckbox(phone, 'Planches');
+  await captureScreen(phone, 'cleaning-sheet-unavailable');
+  await phone.pressButton('Fermer le panneau');
+  await phone.pressButton('Détails, Trancheuse');
+  await captureScreen(phone, 'cleaning-sheet');
+  await phone.selectRadio('Non faite');
+  await phone.pressButton('Marquer comme non faite');
+  await captureScreen(phone, 'cleaning-sheet-reason-error');
+  await phone.setOnline(false);
+  await phone.pressButton('Matériel non utilisé');
+  await phone.pressButton('Marquer comme non faite');
+  await captureScreen(phone, 'cleaning-today-offline');
+  await pressCheckbox(phone, 'Lave-mains');
+  await captureScreen(phone, 'cleaning-sheet-missed');
+  await phone.pressButton('Marquer comme faite');
+  await phone.pressButton('Détails, Lave-mains');
+  await captureScreen(phone, 'cleaning-sheet-done-late');
+  await phone.pressButton('Voir le détail');
+  await captureScreen(phone, 'cleaning-record');
+  await phone.pressButton('Modifier');
+  await phone.pressButton('Erreur de saisie');
+  await captureScreen(phone, 'cleaning-record-form');
+});
+
+test('a finished day, then days without a connection', async ({ environment }) => {
+  const { phone } = await openKitchen(environment, '2027-01-08T22:00:00.000Z', []);
+  await captureScreen(phone, 'cleaning-all-done');
+  await phone.setOnline(false);
+  await environment.setNow('2027-01-13T13:00:00.000Z');
+  await captureScreen(phone, 'cleaning-unconfirmed');
+});
+
+test('a closed day', async ({ environment }) => {
+  const { phone } = await openKitchen(environment, '2027-01-04T09:00:00.000Z');
+  await captureScreen(phone, 'cleaning-closed');
+});
+
+test('the plan editor', async ({ environment }) => {
+  const { phone } = await openKitchen(environment);
+  await phone.pressButton('Plan de nettoyage');
+  await captureScreen(phone, 'cleaning-plan');
+  await phone.pressButton('Renommer la zone Chambres froides');
+  await captureScreen(phone, 'cleaning-zone-rename');
+  await phone.pressButton('Fermer le panneau');
+  await phone.pressButton(/^Joints/);
+  await captureScreen(phone, 'cleaning-task');
+  await phone.pressButton('Modifier la tâche');
+  await captureScreen(phone, 'cleaning-task-form');
+  await phone.pressButton('Fermer');
+  await phone.pressButton('Retour');
+  await phone.pressButton(/^Four/);
+  await captureScreen(phone, 'cleaning-task-paused');
+  await phone.pressButton('Retour');
+  await phone.pressButton('Ajouter une tâche');
+  await phone.selectRadio('Chaque semaine');
+  await phone.pressButton('Enregistrer');
+  await captureScreen(phone, 'cleaning-task-form-errors');
+});
+
+test('the history and a missed task', async ({ environment }) => {
+  const { phone } = await openKitchen(environment);
+  await phone.pressButton('Historique du nettoyage');
+  await captureScreen(phone, 'cleaning-history');
+  await phone.pressButton('Mois précédent');
+  await captureScreen(phone, 'cleaning-history-past-month');
+  await phone.pressButton(/^vendredi 18 décembre/);
+  await captureScreen(phone, 'cleaning-day');
+  await pressCheckbox(phone, 'Joints');
+  await phone.pressButton('Voir le détail');
+  await captureScreen(phone, 'cleaning-record-missed');
+  await phone.pressButton(/^Anomalie ouverte/);
+  await captureScreen(phone, 'cleaning-anomaly');
+  await phone.pressButton(/^La cuisine était fermée/);
+  await captureScreen(phone, 'cleaning-closure-sheet');
+});

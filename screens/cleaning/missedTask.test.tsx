@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
+import { openTab, pressButton, toggleCheckbox } from '../../test-utils/interactions';
+import { renderCleaningTab } from '../../test-utils/renderCleaningTab';
+
+/** 12:01 in Paris. */
+const AFTER_DEADLINE = '2027-01-08T11:01:00.000Z';
+
+const task = buildCleaningTask();
+
+async function openAnomalyList() {
+  await openTab(/Plus/);
+  await pressButton(/^Anomalies/);
+}
+
+async function openAnomaly() {
+  await openAnomalyList();
+  await pressButton(/Nettoyage manqué/);
+}
+
+it('shows a task due at 10:00 as missed at 12:01, offline, with one anomaly', async () => {
+  const { setOnline, setNow } = await renderCleaningTab({ cleaningTasks: [task] });
+  await setOnline(false);
+
+  await setNow(AFTER_DEADLINE);
+
+  expect(screen.getByRole('checkbox', { name: /Trancheuse/ })).toHaveTextContent(/Manquée/);
+  await openAnomalyList();
+  expect(screen.getAllByRole('button', { name: /Nettoyage manqué/ })).toHaveLength(1);
+});
+
+it('keeps a task done late from the plan as missed', async () => {
+  const { server } = await renderCleaningTab({ cleaningTasks: [task], now: AFTER_DEADLINE });
+
+  await toggleCheckbox(/Trancheuse/);
+  await pressButton('Marquer comme faite');
+
+  expect(screen.getByText('Faite en retard à 12 h 01 par Camille')).toBeOnTheScreen();
+  expect(server.rows.cleaningRecords).toMatchObject([{ status: 'missed', doneAt: AFTER_DEADLINE }]);
+});
+
+it('adds a recleaned action when the task is done from its anomaly', async () => {
+  const { server } = await renderCleaningTab({
+    role: 'staff',
+    cleaningTasks: [task],
+    now: AFTER_DEADLINE,
+  });
+  await openAnomaly();
+
+  await pressButton('Faire la tâche maintenant');
+  await pressButton('Marquer comme faite');
+
+  expect(server.rows.correctiveActions).toMatchObject([
+    { type: 'recleaned', anomalyId: `cleaning:${task.id}:2027-01-08` },
+  ]);
+});
+
+it('does not offer staff to declare a closure', async () => {
+  await renderCleaningTab({ role: 'staff', cleaningTasks: [task], now: AFTER_DEADLINE });
+
+  await openAnomaly();
+
+  expect(screen.queryByRole('button', { name: /La cuisine était fermée/ })).toBeNull();
+});
+
+it('declares the whole period without any entry as closed in one step', async () => {
+  const olderTask = buildCleaningTask({ createdAt: '2027-01-01T03:00:00.000Z' });
+  const { server } = await renderCleaningTab({
+    cleaningTasks: [olderTask],
+    cleaningRecords: [buildCleaningRecord(olderTask, { dueDate: '2027-01-03' })],
+    now: AFTER_DEADLINE,
+  });
+  await openAnomaly();
+
+  await pressButton(/La cuisine était fermée/);
+  await pressButton('Déclarer la fermeture');
+
+  expect(server.rows.closures).toMatchObject([
+    { equipmentId: null, startDate: '2027-01-04', endDate: '2027-01-08' },
+  ]);
+});

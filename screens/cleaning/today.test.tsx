@@ -1,0 +1,165 @@
+import { screen } from '@testing-library/react-native';
+import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
+import { buildClosure } from '../../test-utils/factories/establishment';
+import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../test-utils/interactions';
+import { renderCleaningTab } from '../../test-utils/renderCleaningTab';
+
+const task = buildCleaningTask({ product: 'Détergent désinfectant' });
+const secondTask = buildCleaningTask({ name: 'Lave-mains' });
+const perServiceTask = buildCleaningTask({ name: 'Plans de travail', frequency: 'per_service' });
+
+describe('ticking', () => {
+  it('records who did a task and when with one tap', async () => {
+    await renderCleaningTab({ role: 'staff', cleaningTasks: [task, secondTask] });
+
+    await toggleCheckbox(/Trancheuse/);
+
+    expect(screen.getByText('Faite à 9 h par Yanis')).toBeOnTheScreen();
+    expect(screen.getByText('1 tâche faite sur 2')).toBeOnTheScreen();
+  });
+
+  it('makes the task due again after an undo', async () => {
+    await renderCleaningTab({ cleaningTasks: [task] });
+    await toggleCheckbox(/Trancheuse/);
+
+    await pressButton('Annuler');
+
+    expect(screen.getByRole('checkbox', { name: /Trancheuse/ })).not.toBeChecked();
+  });
+
+  it('ticks the tasks of a zone that can be done now, and no other', async () => {
+    const { server } = await renderCleaningTab({
+      cleaningTasks: [task, secondTask, perServiceTask],
+    });
+
+    await pressButton('Tout valider, Préparation froide');
+
+    expect(server.rows.cleaningRecords.map(record => record.taskName)).toEqual([
+      'Lave-mains',
+      'Trancheuse',
+    ]);
+  });
+
+  it('says from when a task can be done', async () => {
+    await renderCleaningTab({ cleaningTasks: [perServiceTask] });
+
+    await toggleCheckbox(/service du midi/);
+
+    expect(screen.getByText(/Vous pourrez la valider dès aujourd’hui à 12 h/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Marquer comme faite' })).toBeNull();
+  });
+
+  it('records a weekly task three days early on its due date', async () => {
+    const mondayTask = buildCleaningTask({ frequency: 'weekly', weekdays: [1] });
+    const { server } = await renderCleaningTab({ cleaningTasks: [mondayTask] });
+
+    await toggleCheckbox(/Prévue lundi 11 janvier/);
+
+    expect(server.rows.cleaningRecords).toMatchObject([{ dueDate: '2027-01-11', status: 'done' }]);
+  });
+
+  it('shows a storage failure and leaves the task unticked', async () => {
+    const { device } = await renderCleaningTab({ cleaningTasks: [task] });
+    device.isDiskFull = true;
+
+    await toggleCheckbox(/Trancheuse/);
+
+    expect(screen.getByText(/Enregistrement impossible/)).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: /Trancheuse/ })).not.toBeChecked();
+  });
+});
+
+describe('the sheet of a task', () => {
+  async function openSheet() {
+    const app = await renderCleaningTab({ cleaningTasks: [task] });
+    await pressButton('Détails, Trancheuse');
+    return app;
+  }
+
+  it('shows its instructions', async () => {
+    await openSheet();
+
+    expect(screen.getByText('Détergent désinfectant')).toBeOnTheScreen();
+  });
+
+  it('saves a comment', async () => {
+    const { server } = await openSheet();
+
+    await fillField('Commentaire', ' Lame à affûter ');
+    await pressButton('Marquer comme faite');
+
+    expect(server.rows.cleaningRecords).toMatchObject([
+      { status: 'done', comment: 'Lame à affûter' },
+    ]);
+  });
+
+  it('requires a reason for « Non faite »', async () => {
+    const { server } = await openSheet();
+
+    await selectRadio('Non faite');
+    await pressButton('Marquer comme non faite');
+
+    expect(screen.getByText('Indiquez un motif.')).toBeOnTheScreen();
+    expect(server.rows.cleaningRecords).toEqual([]);
+  });
+
+  it.each([
+    ['Matériel non utilisé', 0],
+    ['Manque de temps', 1],
+  ])(
+    'with the reason « %s » gives %i missed task after the deadline',
+    async (reason, missedCount) => {
+      const { advanceMinutes } = await openSheet();
+      await selectRadio('Non faite');
+      await pressButton(reason);
+      await pressButton('Marquer comme non faite');
+
+      await advanceMinutes(181);
+
+      expect(screen.queryAllByText('Manquée')).toHaveLength(missedCount);
+    },
+  );
+});
+
+describe('the list', () => {
+  it('shows the time left for an overdue task', async () => {
+    await renderCleaningTab({ cleaningTasks: [task], now: '2027-01-08T09:40:00.000Z' });
+
+    expect(screen.getByText('En retard · reste 1 h 20')).toBeOnTheScreen();
+  });
+
+  it('can be limited to the remaining tasks', async () => {
+    await renderCleaningTab({
+      cleaningTasks: [task, secondTask],
+      cleaningRecords: [buildCleaningRecord(task)],
+    });
+
+    await selectRadio('À faire (1)');
+
+    expect(screen.getByRole('checkbox')).toHaveTextContent(/Lave-mains/);
+  });
+
+  it('says when everything is done', async () => {
+    await renderCleaningTab({
+      cleaningTasks: [task],
+      cleaningRecords: [buildCleaningRecord(task)],
+    });
+
+    expect(screen.getByText(/Il ne reste rien à faire/)).toBeOnTheScreen();
+  });
+
+  it('says when the kitchen is closed', async () => {
+    await renderCleaningTab({ cleaningTasks: [task], closures: [buildClosure()] });
+
+    expect(screen.getByRole('heading', { name: 'Cuisine fermée' })).toBeOnTheScreen();
+  });
+
+  it('does not call a task missed on a phone that has been offline for days', async () => {
+    const { setOnline, setNow } = await renderCleaningTab({ cleaningTasks: [task] });
+    await setOnline(false);
+
+    await setNow('2027-01-13T13:00:00.000Z');
+
+    expect(screen.getByRole('checkbox', { name: /Trancheuse/ })).toHaveTextContent(/À confirmer/);
+  });
+});
