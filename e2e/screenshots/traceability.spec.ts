@@ -104,6 +104,7 @@ test('first use of receptions, suppliers and labels', async ({ environment }) =>
   await phone.fillField('Fournisseur', 'Laiterie des Monts');
   await captureScreen(phone, 'receptions-form-errors');
   await phone.pressButton('Fermer');
+  await phone.answerDialog('Abandonner');
   await phone.pressButton('Fournisseurs');
   await captureScreen(phone, 'suppliers-empty');
   await phone.pressButton('Ajouter un fournisseur');
@@ -138,7 +139,7 @@ test('receptions and suppliers', async ({ browser, environment }) => {
   await scrollToText(phone, 'Produits reçus');
   await captureScreen(phone, 'receptions-form-products');
   await phone.selectRadio('Refusée');
-  await scrollToText(phone, 'Bon de livraison');
+  await scrollToText(phone, 'Véhicule propre');
   await captureScreen(phone, 'receptions-form-decision');
 
   await phone.restartApp();

@@ -168,6 +168,21 @@ describe('a saved label', () => {
     expect(screen.getByText('Photo envoyée')).toBeOnTheScreen();
   });
 
+  it('shows the sync error on Home after 10 failed uploads', async () => {
+    const { server, advanceMinutes } = await renderApp();
+    failRoute(server, 'POST /media');
+    await submitLabel();
+    await pressButton('Retour');
+    await openTab('Accueil');
+    expect(screen.getByText('1 en attente')).toBeOnTheScreen();
+
+    for (let retryCount = 0; retryCount < 9; retryCount++) {
+      await advanceMinutes(1);
+    }
+
+    expect(screen.getByText('Erreur de synchronisation')).toBeOnTheScreen();
+  });
+
   it('shows its photo as soon as the other phone has uploaded it', async () => {
     const label = buildLabel({ uploadState: 'pending' });
     const { server, receiveRows } = await renderApp({ labelPhotos: [label] });

@@ -2,11 +2,9 @@ import upperFirst from 'lodash/upperFirst';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import Banner from '../../components/Banner';
-import ChoiceChips from '../../components/ChoiceChips';
 import FormTextField from '../../components/form/FormTextField';
 import SuggestionChips from '../../components/SuggestionChips';
-import { RECEPTION_DECISIONS, type ReceptionDecision } from '../../domain/enums';
-import { RECEPTION_DECISION_LABELS } from '../../domain/frenchLabels';
+import type { ReceptionDecision } from '../../domain/enums';
 import {
   getSuggestedDecision,
   listDeliveryDefects,
@@ -15,7 +13,7 @@ import {
 import { useCalendarDate } from '../../hooks/useCalendarDate';
 import { parseDecimal } from '../../utils/decimalInput';
 import { joinWithAnd } from '../../utils/text';
-import { DECISION_BADGES } from './DecisionBadge';
+import DecisionPicker from './DecisionPicker';
 import type { ReceptionFormValues } from './receptionFormValues';
 
 const DEFECT_LABELS: Record<DeliveryDefect, string> = {
@@ -25,12 +23,6 @@ const DEFECT_LABELS: Record<DeliveryDefect, string> = {
   vehicle_dirty: 'véhicule sale',
 };
 const OTHER_REASONS = ['Erreur de commande', 'Aspect ou odeur', 'Étiquetage absent'];
-
-const DECISION_CHOICES = RECEPTION_DECISIONS.map(decision => ({
-  value: decision,
-  label: RECEPTION_DECISION_LABELS[decision],
-  icon: DECISION_BADGES[decision].icon,
-}));
 
 interface DecisionFieldsProps {
   form: UseFormReturn<ReceptionFormValues>;
@@ -78,9 +70,7 @@ export default function DecisionFields({ form, maxC }: DecisionFieldsProps) {
           message={`${defectText}.`}
         />
       )}
-      <ChoiceChips
-        label="Décision"
-        choices={DECISION_CHOICES}
+      <DecisionPicker
         value={decision}
         error={fieldState.error?.message}
         onChange={selectDecision}

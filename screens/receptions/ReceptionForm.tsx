@@ -24,10 +24,10 @@ import type { ScreenProps } from '../../navigation/types';
 import type { Reception } from '../../services/api/types';
 import PhotoField from '../photos/PhotoField';
 import RecordTimeField from '../records/RecordTimeField';
-import { CATEGORY_ICONS } from './categoryIcons';
 import DecisionFields from './DecisionFields';
 import DeliveryTemperatureField from './DeliveryTemperatureField';
 import ItemFields from './ItemFields';
+import { CATEGORY_ICONS } from './receptionAppearance';
 import { getInitialValues, NO_SUPPLIER, toReceptionInput } from './receptionFormValues';
 import SupplierField from './SupplierField';
 

@@ -9,8 +9,7 @@ import { useTimeZone } from '../../hooks/useEstablishment';
 import { useSupplierName } from '../../hooks/useSuppliers';
 import type { Reception } from '../../services/api/types';
 import RecordMarks from '../records/RecordMarks';
-import { CATEGORY_ICONS } from './categoryIcons';
-import DecisionBadge from './DecisionBadge';
+import { CATEGORY_ICONS, DECISION_BADGES } from './receptionAppearance';
 
 interface ReceptionRowProps {
   reception: Reception;
@@ -38,7 +37,7 @@ export default function ReceptionRow({ reception, variant }: ReceptionRowProps) 
       onPress={() => navigation.navigate('ReceptionDetail', { receptionId: reception.id })}
     >
       <View className="mt-1.5 flex-row flex-wrap gap-1">
-        <DecisionBadge decision={reception.decision} />
+        <Badge {...DECISION_BADGES[reception.decision]} />
         {tempC !== null && (
           <Badge
             icon={Thermometer}

@@ -10,7 +10,7 @@ import { RECEPTION_CATEGORY_LABELS, RECEPTION_DECISION_LABELS } from '../../doma
 import { isDeliveryTooWarm } from '../../domain/reception';
 import type { Reception } from '../../services/api/types';
 import RecordMarks from '../records/RecordMarks';
-import { DECISION_BADGES } from './DecisionBadge';
+import { DECISION_BADGES } from './receptionAppearance';
 
 export default function ReceptionSummaryCard({ reception }: { reception: Reception }) {
   const { decision, category, tempC, maxC, reason } = reception;

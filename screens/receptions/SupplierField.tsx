@@ -1,7 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
-import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import Button from '../../components/Button';
@@ -18,7 +17,10 @@ import { NO_SUPPLIER, type ReceptionFormValues } from './receptionFormValues';
 
 export default function SupplierField({ control }: { control: Control<ReceptionFormValues> }) {
   const suppliers = useSuppliers();
-  const [query, setQuery] = useState('');
+  const { value: query, onChange: setQuery } = useController({
+    control,
+    name: 'supplierQuery',
+  }).field;
   const { field, fieldState } = useController({
     control,
     name: 'supplier',

@@ -7,6 +7,7 @@ import { trimToNull } from '../../utils/text';
 
 export interface ReceptionFormValues {
   supplier: SupplierChoice;
+  supplierQuery: string;
   category: ReceptionCategory;
   tempC: string;
   items: { productName: string; lot: string; useBy: IsoDate }[];
@@ -28,6 +29,7 @@ export function getInitialValues(
 ): ReceptionFormValues {
   return {
     supplier,
+    supplierQuery: '',
     category: reception?.category ?? 'chilled',
     tempC: formatDecimalInput(reception?.tempC ?? null),
     items: reception?.items.map(({ productName, lot, useBy }) => ({
@@ -45,7 +47,7 @@ export function getInitialValues(
 }
 
 export function toReceptionInput(
-  values: ReceptionFormValues,
+  { supplierQuery, ...values }: ReceptionFormValues,
   maxC: number | null,
   now: Instant,
 ): ReceptionInput {

@@ -101,6 +101,24 @@ describe('the reception form', () => {
     expect(server.findRow('suppliers', server.rows.receptions[0].supplierId).name).toBe('Metro');
   });
 
+  it('restores every product and an unconfirmed supplier after a kill with the camera open', async () => {
+    const { device, restartApp } = await openFilledForm();
+    await pressButton('Changer de fournisseur');
+    await fillField('Fournisseur', 'Metro');
+    await pressButton('Ajouter un produit');
+    await fillField('Produit 2', 'Paleron');
+    device.photoPicker.cameraResult = new Promise(() => {});
+    await pressButton('Ajouter une photo');
+
+    await restartApp();
+    await openTab('Plus');
+    await pressButton(/^Réceptions/);
+    await pressButton('Nouvelle réception');
+
+    expect(screen.getByLabelText('Fournisseur')).toHaveDisplayValue('Metro');
+    expect(screen.getByLabelText('Produit 2')).toHaveDisplayValue('Paleron');
+  });
+
   it('suggests only the products of the chosen supplier', async () => {
     const otherSupplier = buildSupplier({ name: 'Marée du Nord' });
     await openFilledForm({

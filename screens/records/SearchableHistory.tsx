@@ -38,12 +38,13 @@ export default function SearchableHistory<Table extends HistoryTable>({
   const timeZone = useTimeZone();
   const today = useToday();
   const refresh = usePullToRefresh();
+  const isFirstUse = search.value === '' && !history.isLoading && history.rows.length === 0;
   return (
     <ListScreen
       header={
         <View className="gap-3">
           {header}
-          <SearchField {...search} />
+          {!isFirstUse && <SearchField {...search} />}
         </View>
       }
       footer={footer}
@@ -57,7 +58,7 @@ export default function SearchableHistory<Table extends HistoryTable>({
       refresh={refresh}
       placeholder={
         <LoadBoundary status={history}>
-          {search.value.trim() === '' ? (
+          {isFirstUse ? (
             firstUseState
           ) : (
             <EmptyState

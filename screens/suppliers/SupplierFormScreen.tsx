@@ -21,7 +21,7 @@ const COMMON_CATEGORIES = [
   'Épicerie',
 ];
 
-export default function SupplierFormScreen({ navigation, route }: ScreenProps<'SupplierForm'>) {
+export default function SupplierFormScreen({ route }: ScreenProps<'SupplierForm'>) {
   const { closeWithSuccess } = useSaveFeedback();
   const supplier = useSupplier(route.params?.supplierId);
   const otherSuppliers = useSuppliers().filter(({ id }) => id !== supplier?.id);
