@@ -7,7 +7,7 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pushRows } from '../support/TestEnvironment';
 
-const LONG_NAME = 'Joue de bœuf braisée au vin rouge et ses légumes de saison 2';
+const LONG_NAME = 'Joue de bœuf braisée au vin rouge, carottes et petits navets';
 
 function getPastTime(minuteCount: number) {
   return addMinutesToInstant(TEST_NOW, -minuteCount);

@@ -46,9 +46,11 @@ async function openFryers(environment: TestEnvironment) {
     ...buildBath(fries, 14, [6, 8, 11, 13, 16, 19, 22, 24.5]),
     ...buildBath(fries, 6, [8, 12, 15, 19, 23, 27]),
     ...buildBath(fish, 3, [7, 10, 14]),
-    buildOilChange(fritters, { loggedAt: getPastTime(5) }),
-    buildOilCheck(fritters, { loggedAt: getPastTime(3) }),
-    buildOilCheck(fritters, { loggedAt: getPastTime(1), visual: 'fair' }),
+    ...[10, 5].map(day => buildOilChange(fritters, { loggedAt: getPastTime(day) })),
+    ...[9, 8, 4, 3, 2].map(day => buildOilCheck(fritters, { loggedAt: getPastTime(day) })),
+    ...[7, 6, 1].map(day =>
+      buildOilCheck(fritters, { loggedAt: getPastTime(day), visual: 'fair' }),
+    ),
   ]);
   const phone = await environment.openPhone(manager);
   await phone.openTab('Huiles');

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Timer from 'lucide-react-native/icons/timer';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import Keypad from '../../components/keypad/Keypad';
@@ -96,16 +94,12 @@ export default function CoolingEndForm({ cycle }: { cycle: CoolingCycle }) {
         field={field}
         limits={COOLING_END_LIMITS}
         feedback={getFeedback(causes)}
-        caption={`Limite : ${formatLimits(COOLING_END_LIMITS)} · Durée : ${formatDuration(elapsedMinutes)}`}
+        caption={
+          canKeepCooling
+            ? `Il reste ${formatDuration(remainingMinutes)} : poursuivez, ou terminez avec une anomalie.`
+            : `Limite : ${formatLimits(COOLING_END_LIMITS)} · Durée : ${formatDuration(elapsedMinutes)}`
+        }
       />
-      {canKeepCooling && (
-        <Banner
-          tone="info"
-          icon={Timer}
-          title={`Il reste ${formatDuration(remainingMinutes)}.`}
-          message="Poursuivez, ou terminez avec une anomalie."
-        />
-      )}
       <RecordTimeField
         control={form.control}
         name="endAt"

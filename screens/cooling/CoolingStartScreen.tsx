@@ -15,6 +15,7 @@ export default function CoolingStartScreen() {
   const { startCycle } = useCoolingCommands();
   const [step, setStep] = useState<'product' | 'temperature'>('product');
   const form = useForm<CoolingStartValues>({
+    mode: 'onChange',
     defaultValues: { product: '', startTempC: '', startAt: null },
   });
 

@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import Keypad from '../../components/keypad/Keypad';
@@ -8,16 +8,33 @@ import KeypadDisplay, { type KeypadFeedback } from '../../components/keypad/Keyp
 import { useKeypadField } from '../../components/keypad/useKeypadField';
 import Screen from '../../components/Screen';
 import type { Submission } from '../../components/SubmitButton';
-import { COOLING_START_LIMITS, COOLING_START_MIN_C } from '../../domain/cooling';
-import { formatThreshold } from '../../domain/frenchFormat';
+import { getElapsedMinutes } from '../../domain/businessDay';
+import {
+  COOLING_MAX_MINUTES,
+  COOLING_START_LIMITS,
+  COOLING_START_MIN_C,
+} from '../../domain/cooling';
+import { formatDuration, formatThreshold } from '../../domain/frenchFormat';
+import { useNow } from '../../hooks/useNow';
 import { parseDecimal } from '../../utils/decimalInput';
 import RecordTimeField from '../records/RecordTimeField';
 import type { CoolingStartValues } from './ProductStep';
 
-const TOO_COLD_FEEDBACK: KeypadFeedback = {
-  tone: 'warning',
-  message: `Sous ${formatThreshold(COOLING_START_MIN_C)}, le cycle échouera`,
-};
+/** Warns about a start after which no end can pass without an anomaly. */
+function getFeedback(
+  startTempC: number | null,
+  elapsedMinutes: number,
+): KeypadFeedback | undefined {
+  if (startTempC !== null && startTempC < COOLING_START_MIN_C) {
+    return {
+      tone: 'warning',
+      message: `Sous ${formatThreshold(COOLING_START_MIN_C)}, le cycle échouera`,
+    };
+  }
+  return elapsedMinutes > COOLING_MAX_MINUTES
+    ? { tone: 'warning', message: `Délai de ${formatDuration(COOLING_MAX_MINUTES)} déjà dépassé` }
+    : undefined;
+}
 
 interface StartTemperatureStepProps {
   header: ReactNode;
@@ -31,8 +48,8 @@ export default function StartTemperatureStep({
   submission,
 }: StartTemperatureStepProps) {
   const field = useKeypadField(control, 'startTempC');
-  const startTempC = parseDecimal(field.text);
-  const isTooCold = startTempC !== null && startTempC < COOLING_START_MIN_C;
+  const now = useNow();
+  const startAt = useWatch({ control, name: 'startAt' }) ?? now;
   return (
     <Screen
       header={header}
@@ -52,7 +69,7 @@ export default function StartTemperatureStep({
       <KeypadDisplay
         field={field}
         limits={COOLING_START_LIMITS}
-        feedback={isTooCold ? TOO_COLD_FEEDBACK : undefined}
+        feedback={getFeedback(parseDecimal(field.text), getElapsedMinutes(startAt, now))}
       />
       <RecordTimeField control={control} name="startAt" labelSuffix="de début" />
     </Screen>

@@ -94,6 +94,28 @@ describe('the start form', () => {
     expect(screen.getByText('Sous 63 °C, le cycle échouera')).toBeOnTheScreen();
   });
 
+  it('warns that a start more than 2 hours ago is past its deadline', async () => {
+    await renderCycles();
+    await typeStart('70');
+
+    await pressButton('Saisir une heure antérieure');
+    await pickDateTime('Heure de début', '06:30');
+
+    expect(screen.getByText('Délai de 2 h déjà dépassé')).toBeOnTheScreen();
+  });
+
+  it('keeps the temperature when the product is corrected', async () => {
+    const { server } = await renderCycles();
+    await typeStart('70');
+
+    await pressButton('Modifier le produit');
+    await fillField('Produit', 'Navarin');
+    await pressButton('Continuer');
+    await pressButton('Lancer le cycle');
+
+    expect(server.rows.coolingCycles).toMatchObject([{ product: 'Navarin', startTempC: 70 }]);
+  });
+
   it('requires a product', async () => {
     await renderCycles();
     await pressButton('Lancer un refroidissement');

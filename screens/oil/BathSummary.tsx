@@ -58,7 +58,7 @@ export default function BathSummary({ state }: { state: FryerState }) {
         <AppText color="muted">
           {startChange
             ? `Changée ${formatLogDate(startChange)}, pas de contrôle depuis.`
-            : 'Contrôlez cette huile à l’œil ou au testeur pour commencer son suivi.'}
+            : 'Son suivi commence au premier contrôle, à l’œil ou au testeur.'}
         </AppText>
       )}
       {decidingCheck && (

@@ -34,7 +34,10 @@ function buildPeriod(logs: OilLog[], today: IsoDate, dayCount: number, timeZone:
   const startAt = getBusinessDayStart(range.from, timeZone);
   const statistics = getOilStatistics(logs, range, timeZone);
   const periodLogs = sortOilLogs(logs).filter(log => log.loggedAt >= startAt);
-  return { range, statistics, items: [...periodLogs, ...statistics.endedBaths].reverse() };
+  const recordedBaths = statistics.endedBaths.filter(
+    bath => bath.startChange !== null || bath.checks.length > 0,
+  );
+  return { range, statistics, periodLogs, items: [...periodLogs, ...recordedBaths].reverse() };
 }
 
 export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>) {
@@ -46,7 +49,7 @@ export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>)
   const state = useFryerState(fryerId);
   const { logs, ...loadStatus } = useFryerLogs(fryerId);
   const [dayCount, setDayCount] = useState(30);
-  const { range, statistics, items } = useMemo(
+  const { range, statistics, periodLogs, items } = useMemo(
     () => buildPeriod(logs, today, dayCount, timeZone),
     [logs, today, dayCount, timeZone],
   );
@@ -87,7 +90,7 @@ export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>)
       />
       <LoadBoundary status={loadStatus}>
         {items.length > 0 ? (
-          <OilChartCard logs={logs} range={range} statistics={statistics} />
+          <OilChartCard logs={periodLogs} range={range} statistics={statistics} />
         ) : (
           <EmptyState
             icon={Droplet}

@@ -33,7 +33,7 @@ export default function PolarField({ control }: { control: Control<OilFormValues
     parseDecimal(field.value) === null ? fieldState.error?.message : getPolarError(field.value);
   const color =
     polarPct === null ? 'muted' : OIL_FIGURE_COLORS[evaluateOilCheck({ polarPct, visual: null })];
-  const validBorderClass = isFocused ? 'border-primary' : 'border-surface';
+  const validBorderClass = isFocused ? 'border-primary' : 'border-border';
 
   return (
     <Field label={LABEL} isOptional error={error}>
@@ -53,11 +53,17 @@ export default function PolarField({ control }: { control: Control<OilFormValues
                 allowFontScaling={false}
                 numberOfLines={1}
                 className="opacity-0"
+                style={styles.figure}
               >
                 {field.value || PLACEHOLDER}
               </AppText>
               {!field.value.includes(POLAR_RANGE.unit) && (
-                <AppText variant="figureExtraLarge" allowFontScaling={false} color={color}>
+                <AppText
+                  variant="figureExtraLarge"
+                  allowFontScaling={false}
+                  color={color}
+                  style={styles.figure}
+                >
                   {POLAR_RANGE.unit}
                 </AppText>
               )}
@@ -74,9 +80,14 @@ export default function PolarField({ control }: { control: Control<OilFormValues
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               className="absolute h-full w-full p-0"
-              style={[styles.input, { color: colors[color] }]}
+              style={[styles.figure, styles.input, { color: colors[color] }]}
             />
           </View>
+          {field.value === '' && visual === null && (
+            <AppText variant="caption" color="muted">
+              Valeur du testeur
+            </AppText>
+          )}
           {!error && (polarPct !== null || visual !== null) && (
             <View aria-live="polite">
               <Badge {...OIL_STATUS_BADGES[evaluateOilCheck({ polarPct, visual })]} />
@@ -90,10 +101,10 @@ export default function PolarField({ control }: { control: Control<OilFormValues
 }
 
 const styles = StyleSheet.create({
+  figure: { fontSize: typeScale['figure-xl'][0] },
   // The card's border indicates the focus.
   input: {
     fontFamily: fonts.serif,
-    fontSize: typeScale['figure-xl'][0],
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
