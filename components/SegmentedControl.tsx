@@ -33,7 +33,7 @@ export default function SegmentedControl<Value>({
             <View
               style={isSelected ? shadows.card : undefined}
               className={clsx(
-                'min-h-10 justify-center rounded-full px-2',
+                'min-h-10 justify-center rounded-full px-1',
                 isSelected && 'bg-surface',
               )}
             >

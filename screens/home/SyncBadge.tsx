@@ -1,21 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { Pressable } from 'react-native';
-import Badge, { type BadgeProps } from '../../components/Badge';
-import { useSyncStatus, type SyncStatus } from '../../hooks/useSyncStatus';
+import Badge from '../../components/Badge';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { SYNC_STATUS_STYLES } from '../settings/syncStatusStyles';
 
 export default function SyncBadge() {
   const navigation = useNavigation();
   const { status, pendingCount } = useSyncStatus();
-  const badges: Record<SyncStatus, BadgeProps> = {
-    synced: { label: 'À jour', tone: 'success', icon: CloudCheck },
-    pending: { label: `${pendingCount} en attente`, tone: 'info', icon: CloudUpload },
-    offline: { label: 'Hors ligne', tone: 'neutral', icon: CloudOff },
-    error: { label: 'Erreur de synchronisation', tone: 'danger', icon: CloudAlert },
-  };
+  const { label, tone, icon } = SYNC_STATUS_STYLES[status];
   return (
     <Pressable
       role="button"
@@ -23,7 +15,11 @@ export default function SyncBadge() {
       onPress={() => navigation.navigate('SyncQueue')}
       className="min-h-12 max-w-[52%] justify-center active:opacity-60"
     >
-      <Badge {...badges[status]} />
+      <Badge
+        label={status === 'pending' ? `${pendingCount} en attente` : label}
+        tone={tone}
+        icon={icon}
+      />
     </Pressable>
   );
 }
