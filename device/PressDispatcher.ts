@@ -1,13 +1,13 @@
-import type { NotificationTarget } from './notifications';
+import type { RouteTarget } from '../navigation/types';
 
-type PressListener = (target: NotificationTarget) => void;
+type PressListener = (target: RouteTarget) => void;
 
 /** Passes notification presses to one listener. Without a listener, it holds the last press for the next one. */
 export class PressDispatcher {
   private listener: PressListener | null = null;
-  private pendingTarget: NotificationTarget | null = null;
+  private pendingTarget: RouteTarget | null = null;
 
-  dispatchPress(target: NotificationTarget): void {
+  dispatchPress(target: RouteTarget): void {
     this.pendingTarget = this.listener ? null : target;
     this.listener?.(target);
   }

@@ -6,8 +6,9 @@ import {
 } from '@notifee/react-native';
 import escape from 'lodash/escape';
 import { Platform } from 'react-native';
+import type { RouteTarget } from '../navigation/types';
 import { colors } from '../theme/tokens';
-import type { LocalNotification, NotificationTarget } from './notifications';
+import type { LocalNotification } from './notifications';
 
 const CHANNEL_OPTIONS = { importance: AndroidImportance.HIGH, sound: 'default' };
 
@@ -43,6 +44,6 @@ export function buildNotifeeNotification(
   };
 }
 
-export function readTarget(notification: Notification): NotificationTarget {
+export function readTarget(notification: Notification): RouteTarget {
   return JSON.parse(String(notification.data?.target));
 }

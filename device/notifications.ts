@@ -7,21 +7,17 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { checkNotifications, requestNotifications } from 'react-native-permissions';
-import type { RootStackParamList } from '../navigation/types';
+import type { RouteTarget } from '../navigation/types';
 import { buildNotifeeNotification, CHANNELS, readTarget } from './notifeeNotification';
 import { PressDispatcher } from './PressDispatcher';
-
-/** The route that a press on a notification opens. */
-export type NotificationTarget = {
-  [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
-}[keyof RootStackParamList];
 
 export interface LocalNotification {
   /** A notification replaces the one that has the same id. */
   id: string;
   title: string;
   body: string;
-  target: NotificationTarget;
+  /** The route that a press opens. */
+  target: RouteTarget;
 }
 
 export interface ScheduledNotification extends LocalNotification {
@@ -45,7 +41,7 @@ export interface Notifications {
   /** Removes the scheduled and the displayed notifications. */
   cancelAllNotifications(): Promise<void>;
   /** Also reports a press that preceded the call, such as the one that started the app. */
-  addPressListener(listener: (target: NotificationTarget) => void): () => void;
+  addPressListener(listener: (target: RouteTarget) => void): () => void;
 }
 
 class NativeNotifications implements Notifications {
@@ -126,7 +122,7 @@ class NativeNotifications implements Notifications {
     return notifee.cancelAllNotifications();
   }
 
-  addPressListener(listener: (target: NotificationTarget) => void): () => void {
+  addPressListener(listener: (target: RouteTarget) => void): () => void {
     notifee.getInitialNotification().then(initial => this.handlePress(initial?.notification));
     return this.presses.addListener(listener);
   }

@@ -1,10 +1,10 @@
 import type {
   NotificationPermission,
   Notifications,
-  NotificationTarget,
   ScheduledNotification,
 } from '../device/notifications';
 import { PressDispatcher } from '../device/PressDispatcher';
+import type { RouteTarget } from '../navigation/types';
 
 /** Holds the permission and the schedule. Displayed alerts are recorded by RecordingPushService. */
 export class FakeNotifications implements Notifications {
@@ -42,11 +42,11 @@ export class FakeNotifications implements Notifications {
     this.schedule = [];
   }
 
-  addPressListener(listener: (target: NotificationTarget) => void) {
+  addPressListener(listener: (target: RouteTarget) => void) {
     return this.presses.addListener(listener);
   }
 
-  pressNotification({ target }: { target: NotificationTarget }) {
+  pressNotification({ target }: { target: RouteTarget }) {
     this.presses.dispatchPress(target);
   }
 }

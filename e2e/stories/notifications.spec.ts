@@ -29,7 +29,7 @@ test('a cooling reminder arrives offline and opens the cycle', async ({ environm
   const phone = await environment.openPhone(staff);
   await phone.setOnline(false);
 
-  await environment.setNow('2027-01-08T09:29:55.000Z');
+  await environment.setNow('2027-01-08T09:29:52.000Z');
   await phone.page.getByRole('status', { name: 'Notification' }).click();
 
   await expect(phone.getText('Température à cœur à la fin')).toBeVisible();

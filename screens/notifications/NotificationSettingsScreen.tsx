@@ -46,7 +46,7 @@ export default function NotificationSettingsScreen() {
             <EmailAlertsRow />
           </RowGroup>
           <AppText variant="caption" color="muted" className="px-1">
-            Quand Impec est fermé, une alerte peut arriver avec 15 minutes de retard ou plus, car le
+            Quand Impec est fermé, une alerte peut arriver avec 15 min de retard ou plus, car le
             téléphone décide quand l’application se met à jour.
           </AppText>
         </>

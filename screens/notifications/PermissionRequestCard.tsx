@@ -21,7 +21,7 @@ export default function PermissionRequestCard({ request, trailing }: PermissionR
     <Card>
       <View className="flex-row items-center gap-3">
         <IconSquare icon={BellRing} />
-        <AppText role="heading" aria-level={2} variant="heading" className="flex-1">
+        <AppText role="heading" aria-level={2} variant="control" className="flex-1">
           {isManager ? 'Ne manquez aucune alerte' : 'N’oubliez aucun contrôle'}
         </AppText>
         {trailing}
@@ -29,7 +29,7 @@ export default function PermissionRequestCard({ request, trailing }: PermissionR
       <AppText color="muted">
         {isManager
           ? 'Impec vous prévient quand un relevé sort des limites ou qu’un nettoyage est manqué.'
-          : 'Impec vous rappelle la fin d’un refroidissement, un relevé ou un nettoyage à faire.'}
+          : 'Impec vous rappelle les relevés, les nettoyages et les refroidissements.'}
       </AppText>
       <ErrorBanner message={request.errorMessage} />
       <Button
