@@ -7,6 +7,7 @@ import { buildEquipment, buildReading } from '../../test-utils/factories/tempera
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
 import { openAnomaly, openAnomalyList, submitAction } from '../steps/anomalies';
 import { submitKeypad, submitReading } from '../steps/temperatures';
+import { drawLabelJpeg, takePhoto } from '../steps/traceability';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pushRows, type TestEnvironment } from '../support/TestEnvironment';
@@ -55,7 +56,7 @@ async function createTeamWithAnomalies(environment: TestEnvironment) {
   return { manager, staff };
 }
 
-test('anomalies on the manager’s phone', async ({ environment }) => {
+test('anomalies on the manager’s phone', async ({ browser, environment }) => {
   const { manager } = await createTeamWithAnomalies(environment);
   const phone = await environment.openPhone(manager);
   await openAnomalyList(phone);
@@ -86,6 +87,8 @@ test('anomalies on the manager’s phone', async ({ environment }) => {
   await phone.pressButton('Porte refermée');
   await phone.pressButton('Thermostat réglé');
   await captureScreen(phone, 'anomalies-action-sheet');
+  await takePhoto(phone, 'Ajouter une photo', await drawLabelJpeg(browser, 'Bon d’intervention'));
+  await phone.getButton('Ajouter une photo').waitFor({ state: 'hidden' });
   await phone.pressButton('Enregistrer l’action');
   await environment.setNow('2027-01-08T08:14:00.000Z');
   await phone.pressButton('Recontrôler');
@@ -94,6 +97,9 @@ test('anomalies on the manager’s phone', async ({ environment }) => {
   await phone.getText('1 anomalie clôturée').waitFor();
   await phone.getText('1 anomalie clôturée').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'anomalies-detail-closed');
+  await phone.pressButton(/Équipement réglé/);
+  await captureScreen(phone, 'anomalies-action-detail');
+  await phone.pressButton('Retour');
 
   await phone.pressButton('Retour');
   await phone.selectRadio(/^Clôturées/);

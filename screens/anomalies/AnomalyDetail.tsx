@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import upperFirst from 'lodash/upperFirst';
 import Badge from '../../components/Badge';
 import LoadBoundary from '../../components/LoadBoundary';
 import Screen from '../../components/Screen';
@@ -37,7 +38,7 @@ export default function AnomalyDetail({ anomaly }: { anomaly: Anomaly }) {
       header={
         <StackHeader
           title="Anomalie"
-          subtitle={`Ouverte ${formatRelativeTime(anomaly.openedAt, useNow(), useTimeZone())}`}
+          subtitle={upperFirst(formatRelativeTime(anomaly.openedAt, useNow(), useTimeZone()))}
           trailing={
             <Badge
               {...ANOMALY_STATUS_STYLES[anomaly.status]}

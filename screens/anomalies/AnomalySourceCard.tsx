@@ -1,10 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
-import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import { ANOMALY_SOURCE_LABELS } from '../../domain/frenchLabels';
@@ -40,36 +38,28 @@ export default function AnomalySourceCard({ anomaly, source }: AnomalySourceCard
           tone={ANOMALY_STATUS_STYLES[anomaly.status].tone}
           title={anomaly.title}
           subtitle={[origin, ...(summary?.details ?? [])].join(' · ')}
-          trailing={
-            measurement && (
-              <View className="flex-row items-center">
-                <AppText
-                  variant="figureSmall"
-                  color={measurement.isWithinLimits ? 'ink' : 'danger'}
-                  isScaleLimited
-                >
-                  {measurement.figure}
-                </AppText>
-                <Icon icon={ChevronRight} color="muted" />
-              </View>
-            )
-          }
           onPress={source && (() => openRecord(source.table, source.record.id))}
         />
+        {measurement && (
+          <View accessible className="flex-row items-center gap-3 py-2.5">
+            <AppText color="muted" className="flex-1">
+              {isEdited ? 'Après correction' : 'Valeur mesurée'}
+            </AppText>
+            <AppText
+              variant="figure"
+              color={measurement.isWithinLimits ? 'ink' : 'danger'}
+              isScaleLimited
+            >
+              {measurement.text}
+            </AppText>
+          </View>
+        )}
       </RowGroup>
-      {isEdited && (
-        <Banner
-          tone="info"
-          icon={Pencil}
-          title={measurement ? `Saisie corrigée : ${measurement.text}.` : 'Saisie corrigée.'}
-          message="L’anomalie garde le constat d’origine."
-        />
-      )}
-      {isDeleted && (
+      {(isEdited || isDeleted) && (
         <Banner
           tone="neutral"
-          icon={Trash}
-          title="Saisie supprimée."
+          icon={isDeleted ? Trash : Pencil}
+          title={isDeleted ? 'Saisie supprimée.' : 'Saisie corrigée.'}
           message="L’anomalie garde le constat d’origine."
         />
       )}

@@ -8,7 +8,13 @@ import {
 import { buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { buildCoolingCycle } from '../../test-utils/factories/cooling';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
-import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../test-utils/interactions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  selectRadio,
+  toggleCheckbox,
+} from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 import { openAnomaly, openAnomalyList, submitAction } from '../../test-utils/steps/anomalies';
 
@@ -73,6 +79,27 @@ describe('the list', () => {
 
     expect(screen.getByRole('button', { name: /Frigo viandes/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Nuisibles/ })).toBeNull();
+  });
+
+  it('is limited to the module and the period chosen in the summary', async () => {
+    const openedAt = '2026-12-20T08:00:00.000Z';
+    await renderApp({
+      anomalies: [
+        pests,
+        fridgeAnomaly,
+        buildAnomaly({ openedAt }),
+        buildAnomaly({ status: 'closed' }),
+        buildAnomaly({ status: 'closed', openedAt }),
+      ],
+    });
+    await openTab('Plus');
+    await pressButton(/^Bilan/);
+
+    await pressButton(/^Signalement/);
+
+    expect(screen.getByText('Du 02/01/2027 au 08/01/2027')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Ouvertes · 1' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Clôturées · 1' })).toBeOnTheScreen();
   });
 
   it('opens a closed anomaly that is older than the working set, with its action', async () => {

@@ -1,6 +1,5 @@
 import { COOLING_END_LIMITS, COOLING_END_MAX_C, COOLING_MAX_MINUTES } from '../../domain/cooling';
 import {
-  formatDecimal,
   formatDuration,
   formatLimits,
   formatPercent,
@@ -14,8 +13,8 @@ import { evaluateTemperature, type TemperatureLimits } from '../../domain/temper
 import type { Row } from '../../services/api/types';
 
 interface SourceSummary {
-  /** null when the record has no measured value. figure is the short form of text. */
-  measurement: { text: string; figure: string; isWithinLimits: boolean } | null;
+  /** null when the record has no measured value. */
+  measurement: { text: string; isWithinLimits: boolean } | null;
   /** French fragments for a subtitle, such as the limits. */
   details: string[];
 }
@@ -28,7 +27,6 @@ function getTemperatureMeasurement(
     ? null
     : {
         text: formatTemperature(tempC),
-        figure: `${formatDecimal(tempC)}°`,
         isWithinLimits: evaluateTemperature(tempC, limits) === 'ok',
       };
 }
@@ -57,7 +55,6 @@ export function getSourceSummary(record: Row<RecordTable>): SourceSummary {
       : {
           measurement: {
             text: formatPercent(polarPct),
-            figure: formatPercent(polarPct),
             isWithinLimits: polarPct < POLAR_LIMIT_PCT,
           },
           details: [...visualDetails, `limite ${formatPercent(POLAR_LIMIT_PCT)}`],
