@@ -23,7 +23,7 @@ interface StoredAction {
   deletedAt: Instant | null;
 }
 
-export interface OilChangeAction {
+interface OilChangeAction {
   id: string;
   anomalyId: string;
   type: CorrectiveActionType;

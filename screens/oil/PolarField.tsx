@@ -53,17 +53,11 @@ export default function PolarField({ control }: { control: Control<OilFormValues
                 allowFontScaling={false}
                 numberOfLines={1}
                 className="opacity-0"
-                style={styles.figure}
               >
                 {field.value || PLACEHOLDER}
               </AppText>
               {!field.value.includes(POLAR_RANGE.unit) && (
-                <AppText
-                  variant="figureExtraLarge"
-                  allowFontScaling={false}
-                  color={color}
-                  style={styles.figure}
-                >
+                <AppText variant="figureExtraLarge" allowFontScaling={false} color={color}>
                   {POLAR_RANGE.unit}
                 </AppText>
               )}
@@ -80,7 +74,7 @@ export default function PolarField({ control }: { control: Control<OilFormValues
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               className="absolute h-full w-full p-0"
-              style={[styles.figure, styles.input, { color: colors[color] }]}
+              style={[styles.input, { color: colors[color] }]}
             />
           </View>
           {field.value === '' && visual === null && (
@@ -101,10 +95,10 @@ export default function PolarField({ control }: { control: Control<OilFormValues
 }
 
 const styles = StyleSheet.create({
-  figure: { fontSize: typeScale['figure-xl'][0] },
   // The card's border indicates the focus.
   input: {
     fontFamily: fonts.serif,
+    fontSize: typeScale['figure-xl'][0],
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
