@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+import { TEST_PASSWORD } from '../../dev/testLogins';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -14,4 +16,28 @@ test('sign-in and sign-up', async ({ environment }) => {
   await phone.selectRadio('J’ai un code');
   await phone.pressButton('Rejoindre l’équipe');
   await captureScreen(phone, 'auth-join-errors');
+});
+
+test('password reset', async ({ environment }) => {
+  const phone = await environment.openPhone();
+  await phone.fillField('Adresse e-mail', 'camille@impec.test');
+  await phone.pressButton('Mot de passe oublié');
+  await captureScreen(phone, 'auth-password-reset');
+  await phone.pressButton('Recevoir un code par e-mail');
+  await phone.getText('Ce serveur n’envoie pas d’e-mails.').waitFor();
+  await captureScreen(phone, 'auth-password-reset-no-mail');
+});
+
+test('first sync', async ({ environment }) => {
+  const { staff } = await environment.createTeam();
+  const phone = await environment.openPhone();
+  const firstPull = new Promise<Route>(resolve => phone.page.route('**/sync?*', resolve));
+  await phone.fillField('Adresse e-mail', staff.session.user.email);
+  await phone.fillField('Mot de passe', TEST_PASSWORD);
+  await phone.pressButton('Se connecter');
+  const route = await firstPull;
+  await captureScreen(phone, 'auth-first-sync');
+  await route.abort();
+  await phone.getButton('Reprendre').waitFor();
+  await captureScreen(phone, 'auth-first-sync-interrupted');
 });

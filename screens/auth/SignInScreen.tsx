@@ -43,8 +43,8 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         </>
       }
     >
-      <View className="grow items-center justify-center gap-1 py-6">
-        <BrandMark size={88} />
+      <View className="grow items-center justify-center gap-1 py-2">
+        <BrandMark size={72} />
         <AppText role="heading" variant="figureLarge" className="mt-3">
           Impec
         </AppText>

@@ -1,5 +1,7 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useController, useForm } from 'react-hook-form';
 import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
@@ -45,7 +47,7 @@ export default function CalendarSettingsScreen({ navigation }: ScreenProps<'Cale
 
   return (
     <Screen
-      header={<StackHeader title="Jours et services" subtitle={formatCalendarSummary(calendar)} />}
+      header={<StackHeader title="Jours et services" />}
       footer={
         isManager && (
           <SubmitButton label="Enregistrer" submission={{ ...submission, errorMessage }} />
@@ -60,6 +62,7 @@ export default function CalendarSettingsScreen({ navigation }: ScreenProps<'Cale
         <ReadOnlyBanner />
       )}
       <MealServiceGrid {...editorProps} />
+      <Banner tone="primary" icon={CalendarDays} message={formatCalendarSummary(calendar)} />
       {calendar.mealServices.map(mealService => (
         <MealServiceTimes key={mealService.id} mealService={mealService} {...editorProps} />
       ))}

@@ -53,8 +53,8 @@ export default function ClosureListScreen({ navigation }: ScreenProps<'ClosureLi
         <ListRow
           icon={CalendarOff}
           tone={hasClosureEnded(closure, today) ? 'neutral' : 'warning'}
-          title={`${closure.reason ?? 'Fermeture'} · ${formatClosureDuration(closure)}`}
-          subtitle={formatClosureDates(closure)}
+          title={closure.reason ?? 'Fermeture'}
+          subtitle={`${formatClosureDates(closure)} · ${formatClosureDuration(closure)}`}
           onPress={
             isManager
               ? () => navigation.navigate('ClosureForm', { closureId: closure.id })

@@ -62,7 +62,7 @@ export default function MealServiceTimes({
     {
       label: `Fin du service du ${mealService.name}`,
       value: mealService.endTime,
-      hint: 'Les nettoyages d’après service sont dus à cette heure.',
+      hint: 'Échéance des nettoyages d’après service.',
       applyTime: endTime => updateMealService(calendar, mealService.id, { endTime }),
     },
   ];

@@ -89,8 +89,8 @@ describe('closures', () => {
     await pressButton('Congés');
     await pressButton('Enregistrer');
 
-    expect(screen.getByRole('button', { name: /Congés · 21 jours/ })).toHaveTextContent(
-      /Du 02\/08\/2027 au 22\/08\/2027/,
+    expect(screen.getByRole('button', { name: /^Congés/ })).toHaveTextContent(
+      /Du 02\/08\/2027 au 22\/08\/2027 · 21 jours/,
     );
   });
 

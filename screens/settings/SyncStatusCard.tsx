@@ -27,7 +27,7 @@ export default function SyncStatusCard() {
           <AppText variant="heading">{label}</AppText>
           {lastSyncAt !== null && (
             <AppText variant="caption" color="muted">
-              {`Synchronisé ${formatRelativeTime(lastSyncAt, now, timeZone)}`}
+              {`Dernière synchronisation ${formatRelativeTime(lastSyncAt, now, timeZone)}`}
             </AppText>
           )}
         </View>

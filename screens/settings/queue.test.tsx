@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { InMemoryServer } from '../../dev/stand-ins/InMemoryServer';
 import { RouteError } from '../../dev/stand-ins/routes';
 import { syncRoutes } from '../../dev/stand-ins/syncRoutes';
-import { buildUser } from '../../test-utils/factories/establishment';
+import { buildUser, TEST_NOW } from '../../test-utils/factories/establishment';
 import { pressButton } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 import { openSettings, submitDisplayName, submitSignIn } from '../../test-utils/steps/settings';
@@ -84,19 +84,32 @@ describe('queue', () => {
     refuseOperations(app.server);
     await openSettings(/^Fermetures/, 'Ajouter une fermeture', 'Enregistrer');
     await app.setOnline(false);
-    for (const name of [
-      /^Fermeture · 1 jour/,
-      'Travaux',
-      'Enregistrer',
-      'Retour',
-      /^File d’attente/,
-    ]) {
+    for (const name of [/1 jour/, 'Travaux', 'Enregistrer', 'Retour', /^File d’attente/]) {
       await pressButton(name);
     }
 
     await pressButton('Abandonner, Fermeture');
 
     expect(app.device.confirmations[0]?.message).toContain('1 modification ultérieure');
+    expect(screen.getByText('Tout est envoyé')).toBeOnTheScreen();
+  });
+
+  it('lists a refused photo with its cause until it is discarded', async () => {
+    const photo = {
+      photoKey: 'label',
+      capturedAt: TEST_NOW,
+      state: 'failed',
+      errorCode: 'INVALID_PHOTO',
+    };
+    await renderApp({
+      configureDevice: device =>
+        device.openStorage('photos-manager').values.set('label', JSON.stringify(photo)),
+    });
+    await openSettings(/^File d’attente/);
+    expect(screen.getByText('Ce fichier est vide ou n’est pas une photo JPEG.')).toBeOnTheScreen();
+
+    await pressButton('Abandonner, Photo');
+
     expect(screen.getByText('Tout est envoyé')).toBeOnTheScreen();
   });
 

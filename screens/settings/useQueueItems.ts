@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
 import Image from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { formatCount } from '../../domain/frenchFormat';
 import { useNameTables } from '../../hooks/useAuditEvents';
 import { usePhotoUploads, type PhotoUpload } from '../../hooks/usePhotoUploads';
@@ -16,10 +16,10 @@ import { formatRecordTitle } from '../../utils/recordTitles';
 import type { QueueItem } from './QueueRow';
 
 const ACTION_STYLES: Record<PendingOp['action'], { actionLabel: string; icon: LucideIcon }> = {
-  create: { actionLabel: 'Création', icon: Plus },
-  transition: { actionLabel: 'Mise à jour', icon: Check },
+  create: { actionLabel: 'Création', icon: FileText },
+  transition: { actionLabel: 'Mise à jour', icon: FileCheck },
   edit: { actionLabel: 'Modification', icon: Pencil },
-  delete: { actionLabel: 'Suppression', icon: X },
+  delete: { actionLabel: 'Suppression', icon: FileX },
 };
 
 function formatDiscardWarning(queue: PendingOp[], operation: PendingOp): string {

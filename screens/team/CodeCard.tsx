@@ -20,6 +20,7 @@ export default function CodeCard({ label, code, caption }: CodeCardProps) {
           selectable
           aria-label={[...code].join(' ')}
           variant="figureLarge"
+          font="bold"
           color="accent"
           isScaleLimited
           className="text-center tracking-[3px]"

@@ -95,6 +95,18 @@ describe('POST /account/deletion', () => {
     expect((await requestPull(staff)).status).toBe(401);
   });
 
+  it('frees the e-mail address for a separate account', async () => {
+    const { staff, establishment } = await server.createTeam();
+    await requestDeletion(staff);
+
+    const { user } = await server.signUp({
+      email: staff.user.email,
+      inviteCode: establishment.inviteCode,
+    });
+
+    expect(user.id).not.toBe(staff.user.id);
+  });
+
   it('cannot be undone by a reactivation', async () => {
     const { manager, staff } = await server.createTeam();
     await requestDeletion(staff);

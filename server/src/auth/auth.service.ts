@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from 'argon2';
 import { EntityManager, QueryFailedError } from 'typeorm';
 import { ApiError } from '../common/api-error';
+import { Environment } from '../config/environment';
 import { EstablishmentsService } from '../establishments/establishments.service';
 import { InviteCodesService } from '../establishments/invite-codes.service';
 import { TransactionsService } from '../sync/transactions.service';
@@ -20,6 +21,7 @@ export class AuthService {
     private readonly establishments: EstablishmentsService,
     private readonly inviteCodes: InviteCodesService,
     private readonly tokens: TokensService,
+    private readonly environment: Environment,
   ) {}
 
   async signUp(dto: SignUpDto): Promise<SessionDto> {
@@ -56,8 +58,9 @@ export class AuthService {
   ): Promise<User> {
     const establishmentId = await this.resolveEstablishmentId(manager, dto);
     return this.transactions.joinTransaction(manager, establishmentId, async transaction => {
+      const userId = await this.generateUserId(manager, establishmentId, dto.email);
       const user: User = {
-        ...transaction.createRowMetadata(randomUUID()),
+        ...transaction.createRowMetadata(userId),
         email: dto.email,
         displayName: dto.displayName,
         role: dto.inviteCode ? 'staff' : 'manager',
@@ -72,6 +75,20 @@ export class AuthService {
       await manager.insert(Credential, { userId: user.id, passwordHash });
       return user;
     });
+  }
+
+  /** A member who joins again after a restore gets the same id, so their phone resends their records. */
+  private async generateUserId(
+    manager: EntityManager,
+    establishmentId: string,
+    email: string,
+  ): Promise<string> {
+    const id = createHmac('sha256', this.environment.JWT_SECRET)
+      .update(`${establishmentId}:${email}`)
+      .digest('hex')
+      .slice(0, 32);
+    // A deleted account keeps its row.
+    return (await manager.existsBy(User, { id })) ? randomUUID() : id;
   }
 
   private resolveEstablishmentId(

@@ -1,3 +1,4 @@
+import type { Instant } from '@domain/businessDay';
 import { isActiveManager } from '@domain/team';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
@@ -16,6 +17,21 @@ import type { WriteTransaction } from '../sync/write-transaction';
 import type { SyncTimeDto } from './dto/sync-time.dto';
 import { UserPayloadDto } from './dto/user-payload.dto';
 import { User } from './entities/user.entity';
+
+function precedesLastEdit(writtenAt: Instant, current: User): boolean {
+  return current.updatedAt !== null && writtenAt < current.updatedAt;
+}
+
+/** A rename made offline applies even when a manager has changed the member's access since. */
+function evaluateRename(
+  { payload, writtenAt }: RowWrite<User, UserPayloadDto>,
+  current: User,
+): WriteDecision<User> {
+  return {
+    fields: { ...current, displayName: payload.displayName },
+    isTransition: precedesLastEdit(writtenAt, current),
+  };
+}
 
 /** Evaluates a change of role or active, and keeps managerIds current for the rest of the run. */
 function evaluateAccessChange(
@@ -42,9 +58,10 @@ function evaluateAccessChange(
     throw new ApiError('OPERATION_NOT_ALLOWED', `the account of user ${current.id} is deleted`);
   }
 
-  // A deactivation made offline applies even when the row has been edited since.
-  const isOlder = writtenAt < (current.updatedAt ?? '');
-  if (isOlder && active) {
+  // A deactivation or a demotion made offline applies even when the row has been edited since.
+  const isOlder = precedesLastEdit(writtenAt, current);
+  const isDemotion = current.role === 'manager' && payload.role === 'staff';
+  if (isOlder && active && !isDemotion) {
     return { fields, isSuperseded: true };
   }
   if (isActiveManager(fields)) {
@@ -82,7 +99,7 @@ export class UsersService implements TableHandler<User, UserPayloadDto> {
         );
       }
       return current.id === user.id && payload.displayName !== current.displayName
-        ? { fields: { ...current, displayName: payload.displayName } }
+        ? evaluateRename(write, current)
         : evaluateAccessChange(write, current, managerIds);
     };
   }

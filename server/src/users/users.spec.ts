@@ -152,6 +152,28 @@ describe('deactivation', () => {
 });
 
 describe('rename', () => {
+  it('applies when made offline before a promotion', async () => {
+    const { manager, staff } = await server.createTeam();
+    await editMember(manager, staff, { role: 'manager' });
+
+    await editMember(staff, staff, { displayName: 'Yanis B.' }, '2027-01-08T07:00:00.000Z');
+
+    expect((await staff.pullRows('users')).at(-1)).toMatchObject({
+      displayName: 'Yanis B.',
+      role: 'manager',
+    });
+  });
+
+  it('does not cancel an earlier demotion made offline', async () => {
+    const { manager, staff } = await server.createTeam();
+    await editMember(manager, staff, { role: 'manager' }, '2027-01-08T06:00:00.000Z');
+    await editMember(staff, staff, { displayName: 'Yanis B.' });
+
+    await editMember(manager, staff, { role: 'staff' }, '2027-01-08T07:00:00.000Z');
+
+    expect((await staff.pullRows('users')).at(-1).role).toBe('staff');
+  });
+
   it('changes the name and no other field', async () => {
     const { staff } = await server.createTeam();
 

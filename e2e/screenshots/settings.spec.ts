@@ -1,0 +1,135 @@
+import { buildClosure } from '../../test-utils/factories/establishment';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { openSettings, pressButtons, TEAM_ROW } from '../support/settingsSteps';
+import { pushRows } from '../support/TestEnvironment';
+
+const LONG_NAME = 'Marie-Charlotte de La Rochefoucauld-Montmorency Saint-Exupéry';
+
+test('calendar and closures', async ({ environment }) => {
+  const { manager } = await environment.createTeam();
+  const phone = await environment.openPhone(manager);
+  await openSettings(phone, /^Jours et services/);
+  for (const name of ['Lundi midi', 'Lundi soir', 'Dimanche soir']) {
+    await phone.page.getByRole('checkbox', { name }).click();
+  }
+  await captureScreen(phone, 'settings-calendar');
+  await phone.pickDateTime('Limite de la tournée du soir', '15:00');
+  await phone.pressButton('Enregistrer');
+  await captureScreen(phone, 'settings-calendar-times');
+  await phone.pressButton('Retour');
+  await phone.answerDialog('Abandonner');
+
+  await phone.pressButton(/^Fermetures/);
+  await captureScreen(phone, 'settings-closures-empty');
+  await pushRows(manager, 'closures', [
+    buildClosure({ startDate: '2026-12-24', endDate: '2027-01-02', reason: 'Fêtes' }),
+    buildClosure({ startDate: '2027-08-02', endDate: '2027-08-22', reason: 'Congés' }),
+    buildClosure({ reason: 'Remplacement de la hotte et mise aux normes du réseau de gaz' }),
+  ]);
+  await phone.getButton(/^Congés/).waitFor();
+  await captureScreen(phone, 'settings-closures');
+  await phone.pressButton(/^Fêtes/);
+  await captureScreen(phone, 'settings-closure-form');
+});
+
+test('team', async ({ environment }) => {
+  const { manager, inviteCode } = await environment.createTeam();
+  await environment.signUp({ displayName: LONG_NAME, inviteCode });
+  const formerMember = await environment.signUp({ displayName: 'Inès', inviteCode });
+  await manager.pushOperations([
+    {
+      table: 'users',
+      payload: { ...formerMember.session.user, active: false },
+      createdAt: environment.getNow(),
+    },
+  ]);
+  const phone = await environment.openPhone(manager);
+  await openSettings(phone, TEAM_ROW);
+  await captureScreen(phone, 'settings-team');
+  await phone.pressButton(/Camille/);
+  await captureScreen(phone, 'settings-member-last-manager');
+  await pressButtons(phone, 'Retour', /Inès/);
+  await captureScreen(phone, 'settings-member-deactivated');
+  await pressButtons(phone, 'Retour', /Marie-Charlotte/);
+  await captureScreen(phone, 'settings-member');
+  await phone.pressButton(/^Mot de passe oublié/);
+  await captureScreen(phone, 'settings-reset-code-request');
+  await phone.pressButton('Créer un code');
+  await phone.getButton('Partager le code').waitFor();
+  await captureScreen(phone, 'settings-reset-code');
+});
+
+test('establishment and account', async ({ environment }) => {
+  const { manager } = await environment.createTeam();
+  const phone = await environment.openPhone(manager);
+  await openSettings(phone);
+  await captureScreen(phone, 'settings');
+  await phone.pressButton(/^Établissement/);
+  await captureScreen(phone, 'settings-establishment');
+  await pressButtons(phone, 'Fermer', /^Limites/);
+  await captureScreen(phone, 'settings-limits');
+  await pressButtons(phone, 'Fermer', /Mon compte/);
+  await captureScreen(phone, 'settings-account');
+  await phone.pressButton('Changer de nom');
+  await captureScreen(phone, 'settings-account-name');
+  await pressButtons(phone, 'Fermer', 'Changer de mot de passe', 'Enregistrer');
+  await captureScreen(phone, 'settings-account-password');
+  await pressButtons(phone, 'Fermer', 'Supprimer mon compte');
+  await captureScreen(phone, 'settings-account-deletion-blocked');
+});
+
+test('staff', async ({ environment }) => {
+  const { staff } = await environment.createTeam();
+  const phone = await environment.openPhone(staff);
+  await openSettings(phone, /^Établissement/);
+  await captureScreen(phone, 'settings-staff-establishment');
+  await pressButtons(phone, 'Retour', /^Jours et services/);
+  await captureScreen(phone, 'settings-staff-calendar');
+  await pressButtons(phone, 'Retour', /^Limites/);
+  await captureScreen(phone, 'settings-staff-limits');
+  await pressButtons(phone, 'Retour', TEAM_ROW);
+  await captureScreen(phone, 'settings-staff-team');
+  await pressButtons(phone, 'Retour', /Mon compte/, 'Supprimer mon compte');
+  await captureScreen(phone, 'settings-account-deletion');
+});
+
+test('queue and sign-out', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  function setRole(role: string) {
+    return manager.pushOperations([
+      { table: 'users', payload: { ...staff.session.user, role }, createdAt: environment.getNow() },
+    ]);
+  }
+  await setRole('manager');
+  const phone = await environment.openPhone(staff);
+  await openSettings(phone, /^File d’attente/);
+  await captureScreen(phone, 'settings-queue-empty');
+
+  await phone.setOnline(false);
+  await pressButtons(
+    phone,
+    'Retour',
+    /^Jours et services/,
+    'Enregistrer',
+    /Mon compte/,
+    'Changer de nom',
+  );
+  await phone.fillField('Votre nom', LONG_NAME);
+  await phone.pressButton('Enregistrer');
+  await captureScreen(phone, 'settings-account-pending');
+  await pressButtons(phone, 'Retour', /^File d’attente/);
+  await phone.getText('Nom enregistré').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'settings-queue-offline');
+
+  await setRole('staff');
+  await phone.setOnline(true);
+  await phone.getHeading('En échec').waitFor();
+  await captureScreen(phone, 'settings-queue-failed');
+  await phone.pressButton('Retour');
+  await captureScreen(phone, 'settings-sync-error');
+  await phone.pressButton('Se déconnecter');
+  await phone.answerDialog('Se déconnecter');
+  await phone.getButton('Se connecter').waitFor();
+  await captureScreen(phone, 'auth-sign-in-unsent');
+});
