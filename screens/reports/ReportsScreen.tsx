@@ -1,0 +1,66 @@
+import FolderCheck from 'lucide-react-native/icons/folder-check';
+import { useState } from 'react';
+import type { Choice } from '../../components/ChoiceChips';
+import Field from '../../components/Field';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import StackHeader from '../../components/StackHeader';
+import { useReportPreview } from '../../hooks/useReports';
+import type { ScreenProps } from '../../navigation/types';
+import type { ReportFormat } from '../../services/reports/exportReport';
+import { formatPeriod } from '../../services/reports/periods';
+import type { RegisterName } from '../../services/reports/registers';
+import ExportFooter from './ExportFooter';
+import PeriodField from './PeriodField';
+import RegisterPicker from './RegisterPicker';
+import ReportNotices from './ReportNotices';
+import { useReportPeriod } from './useReportPeriod';
+
+const FORMAT_CHOICES: Choice<ReportFormat>[] = [
+  { value: 'pdf', label: 'PDF à imprimer' },
+  { value: 'csv', label: 'CSV pour tableur' },
+];
+
+export default function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
+  const [subject, setSubject] = useState<RegisterName>('temperatures');
+  const [format, setFormat] = useState<ReportFormat>('pdf');
+  const period = useReportPeriod('last7Days');
+  const preview = useReportPreview(period.range);
+  const type = { subject, format };
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Rapports"
+          subtitle={period.range ? formatPeriod(period.range) : undefined}
+        />
+      }
+      footer={
+        <ExportFooter label={`Exporter le ${format.toUpperCase()}`} type={type} preview={preview} />
+      }
+    >
+      <RegisterPicker value={subject} onChange={setSubject} />
+      <PeriodField period={period} />
+      <Field label="Format">
+        <SegmentedControl
+          label="Format"
+          choices={FORMAT_CHOICES}
+          value={format}
+          onChange={setFormat}
+        />
+      </Field>
+      <ReportNotices data={preview.data} type={type} />
+      <RowGroup>
+        <ListRow
+          icon={FolderCheck}
+          title="Dossier d’inspection"
+          subtitle="Tous les registres en un PDF"
+          onPress={() => navigation.navigate('InspectionFile')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
