@@ -37,6 +37,7 @@ export default defineConfig(({ mode }) => {
     css: { postcss: { plugins: [tailwindcss(resolvePath('../tailwind.config.js'))] } },
     plugins: [workletsPlugin],
     optimizeDeps: {
+      include: ['nativewind/jsx-dev-runtime'],
       rolldownOptions: { resolve: { extensions }, moduleTypes, transform: { define } },
     },
     build: {
