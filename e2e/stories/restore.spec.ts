@@ -1,3 +1,4 @@
+import { ApiClient } from '../../dev/ApiClient';
 import { TemporaryServer } from '../../dev/DevServer';
 import {
   removeTemporaryDirectories,
@@ -8,7 +9,7 @@ import { createDatabaseIfMissing, dropDatabase } from '../../server/dev/database
 import { createBackup, restoreBackup } from '../../server/src/database/backups';
 import { buildCreation, buildTransition } from '../../services/sync/pendingOp';
 import { buildEquipment } from '../../test-utils/factories/temperatures';
-import type { HeadlessPhone } from '../support/faults/HeadlessPhone';
+import { HeadlessPhone } from '../support/faults/HeadlessPhone';
 import { assertInvariants } from '../support/faults/invariants';
 import { PhoneTeam } from '../support/faults/PhoneTeam';
 import { expect, test } from '../support/fixtures';
@@ -118,4 +119,27 @@ test('a phone whose session is newer than the backup resends after a new sign-in
   await syncInOrder(team.phones);
 
   await assertInvariants(team.phones);
+});
+
+test('a member who joined after the backup resends after joining again', async () => {
+  const account = {
+    email: 'ines@impec.test',
+    password: TEST_PASSWORD,
+    displayName: 'Inès',
+    inviteCode: '',
+  };
+  const { phones } = await restoreAfter(async team => {
+    account.inviteCode = team.phones[0].records.rows.establishments[0].inviteCode;
+    const phone = new HeadlessPhone(await ApiClient.signUp(server.url, account), team.now);
+    team.phones.push(await phone.startApp());
+    await phone.createLabel();
+  });
+  const newPhone = phones[3];
+  await newPhone.runSync();
+  await expect.poll(() => newPhone.session.status).toBe('signedOut');
+
+  await newPhone.services.session.signUp(account);
+  await syncInOrder(phones);
+
+  await assertInvariants(phones);
 });
