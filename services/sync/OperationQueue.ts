@@ -40,22 +40,18 @@ export class OperationQueue {
 
   /** Puts operations ahead of the queue, in order. Repeating an interrupted call completes it. */
   prependOperations(operations: PendingOp[]): Promise<void> {
-    return this.mutex.runExclusive(async () => {
+    return this.mutex.runExclusive(() => {
       const firstSequence = (this.operations[0]?.sequence ?? 0) - operations.length;
-      const renumberedOperations = operations.map((operation, index) => ({
-        ...operation,
-        sequence: firstSequence + index,
-      }));
-      for (const operationChunk of chunk(renumberedOperations, MAX_KEYS_PER_CALL)) {
-        await this.writeOperations(operationChunk);
-      }
+      return this.writeInChunks(
+        operations.map((operation, index) => ({ ...operation, sequence: firstSequence + index })),
+      );
     });
   }
 
   /** Ignores the operations that have left the queue meanwhile. */
   updateOperations(operations: PendingOp[]): Promise<void> {
     return this.mutex.runExclusive(() =>
-      this.writeOperations(
+      this.writeInChunks(
         operations.filter(({ id }) => this.operations.some(queued => queued.id === id)),
       ),
     );
@@ -67,6 +63,13 @@ export class OperationQueue {
         await this.storage.removeValues([...ids]);
         this.publishOperations(this.operations.filter(operation => !ids.has(operation.id)));
       });
+    }
+  }
+
+  /** Takes any number of operations, so it is not atomic. */
+  private async writeInChunks(operations: PendingOp[]): Promise<void> {
+    for (const operationChunk of chunk(operations, MAX_KEYS_PER_CALL)) {
+      await this.writeOperations(operationChunk);
     }
   }
 
