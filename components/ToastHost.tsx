@@ -7,7 +7,7 @@ import { layout, shadows } from '../theme/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 
-interface ToastOptions {
+export interface ToastOptions {
   isError?: boolean;
   action?: { label: string; onPress: () => void };
 }

@@ -13,6 +13,7 @@ import {
 } from '../services/sync/pendingOp';
 import { formatRecordStatus } from '../utils/cleaningLabels';
 import { getErrorMessage } from '../utils/errorMessages';
+import { useSaveFeedback } from './useSaveFeedback';
 import { useAppServices, useUserServices } from './useServices';
 
 interface EntryInput {
@@ -32,7 +33,8 @@ function formatConfirmation(records: CleaningRecord[]): string {
 
 export function useCleaningCommands() {
   const { writer, userId } = useUserServices();
-  const { clock, device } = useAppServices();
+  const { clock } = useAppServices();
+  const { showSuccess } = useSaveFeedback();
 
   function buildEntry(item: CleaningItem, input: EntryInput): RowChange<'cleaningRecords'> {
     const metadata = writer.createRowMetadata(item.id);
@@ -69,14 +71,13 @@ export function useCleaningCommands() {
     const records = entries.map(entry => entry.payload);
     // The server adds its own action to a late record that arrives without one.
     await writer.saveChanges([...buildLateActions(records), ...entries]);
-    device.haptics.triggerFeedback('success');
     const undoAction = {
       label: 'Annuler',
       onPress: () =>
         undoEntries(records).catch(error => showToast(getErrorMessage(error), { isError: true })),
     };
     const isInTime = records.every(record => record.status !== 'missed');
-    showToast(formatConfirmation(records), { action: isInTime ? undoAction : undefined });
+    showSuccess(formatConfirmation(records), { action: isInTime ? undoAction : undefined });
   }
 
   function editRecord(

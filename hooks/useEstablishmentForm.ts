@@ -4,8 +4,8 @@ import type { Establishment } from '../services/api/types';
 import { buildEdit } from '../services/sync/pendingOp';
 import { useEstablishment } from './useEstablishment';
 import { useFormSubmit } from './useFormSubmit';
+import { useSaveFeedback } from './useSaveFeedback';
 import { useUserServices } from './useServices';
-import { useSuccessFeedback } from './useSuccessFeedback';
 
 /** Submits a form that edits the establishment, then closes it. An unchanged form writes nothing. */
 export function useEstablishmentForm<Values extends FieldValues>(
@@ -15,7 +15,7 @@ export function useEstablishmentForm<Values extends FieldValues>(
   const navigation = useNavigation();
   const establishment = useEstablishment();
   const { writer } = useUserServices();
-  const showSuccess = useSuccessFeedback();
+  const { showSuccess } = useSaveFeedback();
   return useFormSubmit(form, async values => {
     if (form.formState.isDirty) {
       await writer.saveChanges([buildEdit('establishments', establishment, getFields(values))]);

@@ -1,17 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { showToast } from '../components/ToastHost';
+import { showToast, type ToastOptions } from '../components/ToastHost';
 import type { RootStackParamList } from '../navigation/types';
 import { useDevice } from './useServices';
 
-/** The two ways in which a record's form closes after its save. */
+/** Returns the responses to a save: a haptic, then a toast or the corrective action sheet. */
 export function useSaveFeedback() {
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const { haptics } = useDevice();
 
-  function closeWithSuccess(message: string): void {
+  /** Omit message when the screen itself shows the result. */
+  function showSuccess(message?: string, options?: ToastOptions): void {
     haptics.triggerFeedback('success');
-    showToast(message);
+    if (message) {
+      showToast(message, options);
+    }
+  }
+
+  function showAnomaly(anomalyId: string): void {
+    haptics.triggerFeedback('alert');
+    navigation.navigate('CorrectiveAction', { anomalyIds: [anomalyId] });
+  }
+
+  function closeWithSuccess(message: string): void {
+    showSuccess(message);
     navigation.goBack();
   }
 
@@ -20,5 +32,5 @@ export function useSaveFeedback() {
     navigation.replace('CorrectiveAction', { anomalyIds: [anomalyId] });
   }
 
-  return { closeWithSuccess, closeWithAnomaly };
+  return { showSuccess, showAnomaly, closeWithSuccess, closeWithAnomaly };
 }

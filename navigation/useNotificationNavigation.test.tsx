@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildAnomaly } from '../test-utils/factories/anomalies';
 import { buildCleaningTask } from '../test-utils/factories/cleaning';
-import { flushUpdates, openTab, pressButton } from '../test-utils/interactions';
+import { flushUpdates, pressButton } from '../test-utils/interactions';
 import { renderApp } from '../test-utils/renderApp';
+import { openSettings } from '../test-utils/steps/settings';
 
 async function pressNotification(device, notification) {
   await act(async () => device.notifications.pressNotification(notification));
@@ -45,8 +46,7 @@ it('does not stack a screen that is already open', async () => {
 it('returns from a nested screen to the tab of a reminder', async () => {
   const { device, advanceMinutes } = await renderApp({ cleaningTasks: [buildCleaningTask()] });
   await advanceMinutes(1);
-  await openTab('Plus');
-  await pressButton(/^Réglages/);
+  await openSettings();
 
   await pressNotification(device, device.notifications.schedule[0]);
 

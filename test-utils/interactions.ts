@@ -35,6 +35,12 @@ export function openTab(name: Name) {
   return pressElement('tab', name);
 }
 
+/** Opens a row of the « Plus » tab. */
+export async function openModule(name: Name) {
+  await openTab('Plus');
+  await pressButton(name);
+}
+
 export async function fillField(label: Name, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();

@@ -15,7 +15,7 @@ import { flushUpdates } from './interactions';
 
 afterAll(removeTemporaryDirectories);
 
-interface RenderOptions extends Partial<RowLists> {
+export interface RenderOptions extends Partial<RowLists> {
   /** null starts signed out. */
   role?: Role | null;
   now?: string;
@@ -62,6 +62,7 @@ export async function renderApp({
   });
   const device = createDevice(clock, server, role);
   configureDevice?.(device, server);
+  let currentDevice = device;
   let services = await startApp(device);
 
   async function replaceApp(nextDevice: FakeDevice) {
@@ -70,23 +71,26 @@ export async function renderApp({
     if (session.status === 'signedIn') {
       session.userServices.stopServices();
     }
+    currentDevice = nextDevice;
     services = await startApp(nextDevice);
   }
 
   return {
+    /** The first phone. The functions below apply to the phone on screen. */
     device,
     server,
-    setOnline: (isOnline: boolean) => runAndFlush(() => device.setOnline(isOnline)),
+    setOnline: (isOnline: boolean) => runAndFlush(() => currentDevice.setOnline(isOnline)),
     setNow: (instant: string) => runAndFlush(() => clock.setNow(instant)),
     advanceMinutes: (minuteCount: number) => runAndFlush(() => clock.advanceMinutes(minuteCount)),
     /** Stores rows on the server as another phone would, and fires the change event. */
     receiveRows: (remoteRows: Partial<RowLists>) =>
       runAndFlush(() => {
         server.putRows(remoteRows);
-        device.push.fireMessage('changed');
+        currentDevice.push.fireMessage('changed');
       }),
-    restartApp: () => replaceApp(device),
+    restartApp: () => replaceApp(currentDevice),
     /** Closes the app and opens it on a new phone of the same server. */
-    switchPhone: (otherRole: Role) => replaceApp(createDevice(clock, server, otherRole)),
+    switchPhone: (otherRole: Role | null) => replaceApp(createDevice(clock, server, otherRole)),
+    switchToFirstPhone: () => replaceApp(device),
   };
 }

@@ -1,7 +1,7 @@
 import { openTab } from './interactions';
-import { renderApp } from './renderApp';
+import { renderApp, type RenderOptions } from './renderApp';
 
-export async function renderCleaningTab(options?: Parameters<typeof renderApp>[0]) {
+export async function renderCleaningTab(options?: RenderOptions) {
   const app = await renderApp(options);
   await openTab(/Nettoyage/);
   return app;

@@ -1,7 +1,6 @@
 import { createFixedSession } from '../dev/stand-ins/authRoutes';
 import { InMemoryServer } from '../dev/stand-ins/InMemoryServer';
-import { RouteError } from '../dev/stand-ins/routes';
-import type { ErrorCode, RowLists } from '../services/api/types';
+import type { RowLists } from '../services/api/types';
 import { buildEstablishment, buildUser, TEST_NOW } from './factories/establishment';
 import { FakeClock } from './FakeClock';
 import { FakeDevice } from './FakeDevice';
@@ -19,20 +18,4 @@ export async function startHeadlessApp(rows: Partial<RowLists> = {}) {
   const device = new FakeDevice(new FakeClock(TEST_NOW), server.httpAdapter);
   device.secret = JSON.stringify(createFixedSession(buildUser('manager')));
   return { app: await new HeadlessApp(device).startApp(), device, server, serverClock };
-}
-
-/** Makes a route answer with an error. Returns the function that repairs it. */
-export function failRoute(
-  server: InMemoryServer,
-  routeName: string,
-  status = 503,
-  errorCode: ErrorCode = 'SERVICE_UNAVAILABLE',
-) {
-  const handleRequest = server.routes[routeName];
-  server.routes[routeName] = () => {
-    throw new RouteError(status, errorCode);
-  };
-  return () => {
-    server.routes[routeName] = handleRequest;
-  };
 }

@@ -1,7 +1,12 @@
 import { format } from 'date-fns/format';
 import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
-import { countDaysBetween, type Instant, type IsoDate } from '../domain/businessDay';
+import {
+  countDaysBetween,
+  type DateRange,
+  type Instant,
+  type IsoDate,
+} from '../domain/businessDay';
 import { formatDate, formatWallTime } from '../domain/frenchFormat';
 import { getWallClock } from '../domain/wallClock';
 
@@ -17,6 +22,11 @@ export function formatLongDate(date: IsoDate, today: IsoDate = date): string {
   const dayPattern = date.endsWith('-01') ? "'1er'" : 'd';
   const yearPattern = date.slice(0, 4) === today.slice(0, 4) ? '' : ' yyyy';
   return formatDatePattern(date, `EEEE ${dayPattern} MMMM${yearPattern}`);
+}
+
+/** Formats `Du 02/01/2027 au 08/01/2027`, or `Le 08/01/2027` for a single date. */
+export function formatPeriod({ from, to }: DateRange): string {
+  return from === to ? `Le ${formatDate(from)}` : `Du ${formatDate(from)} au ${formatDate(to)}`;
 }
 
 /** Formats an ISO weekday as `lundi`, or as `lun.` with the pattern `EEE`. */

@@ -1,7 +1,6 @@
 import {
   formatDate,
   formatDateTime,
-  formatNumber,
   formatPercent,
   formatTemperature,
   formatThreshold,
@@ -13,6 +12,7 @@ import type { WritableTable } from '../domain/tables';
 import type { RowLists, Schemas } from '../services/api/types';
 import { selectTimeZone } from '../services/selectors/establishment';
 import { formatWeekday } from './dateLabels';
+import { formatLitres } from './oilLabels';
 
 /** A row as an audit entry stores it. */
 export type RowSnapshot = Record<string, unknown>;
@@ -48,7 +48,7 @@ const formatters = {
   temperature: value => formatTemperature(Number(value)),
   threshold: value => formatThreshold(Number(value)),
   percent: value => formatPercent(Number(value)),
-  litres: value => `${formatNumber(Number(value))}${NBSP}L`,
+  litres: value => formatLitres(Number(value)),
   photo: () => 'Photo',
   supplier: (value, tables) =>
     tables.suppliers.find(supplier => supplier.id === value)?.name ?? 'Fournisseur supprimé',

@@ -1,5 +1,14 @@
+import type { AuditAction } from '../domain/enums';
 import type { WritableTable } from '../domain/tables';
 import type { NameTables, RowSnapshot } from './recordFields';
+
+export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
+  create: 'Création',
+  transition: 'Mise à jour',
+  edit: 'Modification',
+  delete: 'Suppression',
+  withdraw: 'Annulation',
+};
 
 export const TABLE_LABELS: Record<WritableTable, string> = {
   establishments: 'Établissement',

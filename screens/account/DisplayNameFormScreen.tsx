@@ -4,7 +4,7 @@ import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useTeamCommands } from '../../hooks/useTeam';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../navigation/types';
 export default function DisplayNameFormScreen({ navigation }: ScreenProps<'DisplayNameForm'>) {
   const user = useCurrentUser();
   const { editMember } = useTeamCommands();
-  const showSuccess = useSuccessFeedback();
+  const { showSuccess } = useSaveFeedback();
   const form = useForm({ defaultValues: { displayName: user.displayName } });
   const submission = useFormSubmit(form, async values => {
     const displayName = values.displayName.trim();

@@ -6,17 +6,15 @@ import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import { useAccountCommands } from '../../hooks/useAccount';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
-import type { ScreenProps } from '../../navigation/types';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 
-export default function PasswordFormScreen({ navigation }: ScreenProps<'PasswordForm'>) {
+export default function PasswordFormScreen() {
   const { changePassword } = useAccountCommands();
-  const showSuccess = useSuccessFeedback();
+  const { closeWithSuccess } = useSaveFeedback();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   const submission = useFormSubmit(form, async values => {
     await changePassword(values);
-    showSuccess('Mot de passe modifié');
-    navigation.goBack();
+    closeWithSuccess('Mot de passe modifié');
   });
 
   return (

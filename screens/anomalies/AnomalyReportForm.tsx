@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import SuggestionChips from '../../components/SuggestionChips';
-import { showToast } from '../../components/ToastHost';
 import { useAnomalyCommands } from '../../hooks/useAnomalyCommands';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useDevice } from '../../hooks/useServices';
-import type { ScreenProps } from '../../navigation/types';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { Anomaly } from '../../services/api/types';
 import { listSuggestions } from '../../utils/suggestions';
 
@@ -26,8 +23,7 @@ interface AnomalyReportFormProps {
 }
 
 export default function AnomalyReportForm({ edit }: AnomalyReportFormProps) {
-  const navigation = useNavigation<ScreenProps<'AnomalyReport'>['navigation']>();
-  const { haptics } = useDevice();
+  const { closeWithSuccess, closeWithAnomaly } = useSaveFeedback();
   const { addReport, editReport } = useAnomalyCommands();
   const { title = '', description = '' } = edit?.report ?? {};
   const form = useForm({
@@ -42,13 +38,10 @@ export default function AnomalyReportForm({ edit }: AnomalyReportFormProps) {
     };
     if (edit) {
       await editReport(edit.report, input, edit.reason);
-      showToast('Signalement modifié');
-      navigation.goBack();
+      closeWithSuccess('Signalement modifié');
     } else {
-      const anomalyId = await addReport(input);
-      navigation.replace('CorrectiveAction', { anomalyIds: [anomalyId] });
+      closeWithAnomaly(await addReport(input));
     }
-    haptics.triggerFeedback('success');
   });
 
   return (

@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
-import Check from 'lucide-react-native/icons/check';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import SprayCan from 'lucide-react-native/icons/spray-can';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Timer from 'lucide-react-native/icons/timer';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
+import { ALERT_STYLE, COMPLIANT_STYLE } from '../../components/badgeStyles';
 import type { AnomalySourceType, AnomalyStatus } from '../../domain/enums';
 import type { AwaitedStep } from '../../services/selectors/anomalies';
 import type { Tone } from '../../theme/tones';
@@ -22,8 +21,8 @@ export const ANOMALY_SOURCE_ICONS: Record<AnomalySourceType, LucideIcon> = {
 };
 
 export const ANOMALY_STATUS_STYLES: Record<AnomalyStatus, { tone: Tone; icon: LucideIcon }> = {
-  open: { tone: 'danger', icon: TriangleAlert },
-  closed: { tone: 'success', icon: Check },
+  open: ALERT_STYLE,
+  closed: COMPLIANT_STYLE,
   withdrawn: { tone: 'neutral', icon: Ban },
 };
 

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { RouteError } from '../../dev/stand-ins/routes';
 import { buildCorrectiveAction, buildReadingAnomaly } from '../../test-utils/factories/anomalies';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
+import { failRoute } from '../../test-utils/failRoute';
 import { pressButton, selectRadio } from '../../test-utils/interactions';
-import { renderApp } from '../../test-utils/renderApp';
+import { renderApp, type RenderOptions } from '../../test-utils/renderApp';
 import { openAnomaly, openAnomalyList, submitAction } from '../../test-utils/steps/anomalies';
+import { deleteRecord } from '../../test-utils/steps/records';
 import { submitKeypad, submitReading } from '../../test-utils/steps/temperatures';
 
 const TITLE = /Frigo viandes à 6,5/;
@@ -14,7 +15,7 @@ const anomaly = buildReadingAnomaly(fridge, alert);
 const action = buildCorrectiveAction(anomaly);
 const rows = { equipment: [fridge], tempReadings: [alert], anomalies: [anomaly] };
 
-async function renderDetail(options: Parameters<typeof renderApp>[0] = {}) {
+async function renderDetail(options: RenderOptions = {}) {
   const app = await renderApp({ ...rows, ...options });
   await openAnomaly(TITLE);
   return app;
@@ -52,9 +53,7 @@ describe('closing', () => {
 
   it('leaves the anomaly open when the server refuses it', async () => {
     const { server } = await renderDetail({ correctiveActions: [action] });
-    server.routes['POST /ops'] = () => {
-      throw new RouteError(409, 'CORRECTIVE_ACTION_REQUIRED');
-    };
+    failRoute(server, 'POST /ops', 409, 'CORRECTIVE_ACTION_REQUIRED');
 
     await pressButton('Clôturer');
 
@@ -75,8 +74,7 @@ describe('closing', () => {
     await pressButton(TITLE);
 
     await pressButton(/Équipement réglé/);
-    await pressButton('Supprimer');
-    await pressButton('Erreur de saisie');
+    await deleteRecord();
 
     expect(screen.getByText('Ouverte')).toBeOnTheScreen();
   });
@@ -106,8 +104,7 @@ describe('the source record', () => {
     await openAnomaly(TITLE);
 
     await pressButton(TITLE);
-    await pressButton('Supprimer');
-    await pressButton('Erreur de saisie');
+    await deleteRecord();
 
     expect(screen.getByText('Ouverte')).toBeOnTheScreen();
     expect(screen.getByText('Saisie supprimée.')).toBeOnTheScreen();

@@ -10,13 +10,14 @@ import { buildCoolingCycle } from '../../test-utils/factories/cooling';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import {
   fillField,
-  openTab,
+  openModule,
   pressButton,
   selectRadio,
   toggleCheckbox,
 } from '../../test-utils/interactions';
-import { renderApp } from '../../test-utils/renderApp';
+import { renderApp, type RenderOptions } from '../../test-utils/renderApp';
 import { openAnomaly, openAnomalyList, submitAction } from '../../test-utils/steps/anomalies';
+import { openRecordForm } from '../../test-utils/steps/records';
 
 const pests = buildAnomaly({ title: 'Nuisibles', openedAt: '2027-01-05T07:00:00.000Z' });
 const outage = buildAnomaly({ title: 'Coupure de courant' });
@@ -24,7 +25,7 @@ const fridge = buildEquipment();
 const alert = buildReading(fridge, { tempC: 6.5 });
 const fridgeAnomaly = buildReadingAnomaly(fridge, alert);
 
-async function renderList(options: Parameters<typeof renderApp>[0] = {}) {
+async function renderList(options: RenderOptions = {}) {
   const app = await renderApp(options);
   await openAnomalyList();
   return app;
@@ -92,8 +93,7 @@ describe('the list', () => {
         buildAnomaly({ status: 'closed', openedAt }),
       ],
     });
-    await openTab('Plus');
-    await pressButton(/^Bilan/);
+    await openModule(/^Bilan/);
 
     await pressButton(/^Signalement/);
 
@@ -204,8 +204,7 @@ describe('a report', () => {
     await renderApp({ role: 'staff', anomalies: [outage] });
     await openAnomaly(/Coupure de courant/);
 
-    await pressButton('Modifier');
-    await pressButton('Erreur de saisie');
+    await openRecordForm();
     await fillField('Objet', 'Coupure d’eau');
     await pressButton('Enregistrer');
 

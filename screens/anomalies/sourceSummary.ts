@@ -6,11 +6,12 @@ import {
   formatTemperature,
   formatThreshold,
 } from '../../domain/frenchFormat';
-import { OIL_VISUAL_LABELS, RECEPTION_DECISION_LABELS } from '../../domain/frenchLabels';
+import { RECEPTION_DECISION_LABELS } from '../../domain/frenchLabels';
 import { POLAR_LIMIT_PCT } from '../../domain/oil';
 import type { RecordTable } from '../../domain/tables';
 import { evaluateTemperature, type TemperatureLimits } from '../../domain/temperature';
 import type { Row } from '../../services/api/types';
+import { listCriteriaLabels } from '../../utils/oilLabels';
 
 interface SourceSummary {
   /** null when the record has no measured value. */
@@ -49,7 +50,7 @@ export function getSourceSummary(record: Row<RecordTable>): SourceSummary {
   }
   if ('polarPct' in record) {
     const { polarPct, visual } = record;
-    const visualDetails = visual ? [`aspect ${OIL_VISUAL_LABELS[visual].toLowerCase()}`] : [];
+    const visualDetails = listCriteriaLabels({ polarPct: null, visual });
     return polarPct === null
       ? { measurement: null, details: visualDetails }
       : {

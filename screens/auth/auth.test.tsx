@@ -1,18 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import { fillField, pressButton, selectRadio } from '../../test-utils/interactions';
+import { fillField, pressButton } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 import { submitSignIn } from '../../test-utils/steps/settings';
-
-async function submitJoinForm({ inviteCode = 'K7M2QX', email = 'lea@example.com' }) {
-  await pressButton('Créer un compte');
-  await selectRadio('J’ai un code');
-  await fillField('Code d’invitation', inviteCode);
-  await fillField('Votre nom', 'Léa');
-  await fillField('Adresse e-mail', email);
-  await fillField('Mot de passe', TEST_PASSWORD);
-  await pressButton('Rejoindre l’équipe');
-}
+import { joinTeam } from '../../test-utils/steps/signUp';
 
 describe('sign-in', () => {
   it('opens Home whatever the case and spacing of the e-mail address', async () => {
@@ -48,7 +39,7 @@ describe('sign-up', () => {
   it('joins as staff with an invite code typed in lower case', async () => {
     const { server } = await renderApp({ role: null });
 
-    await submitJoinForm({ inviteCode: ' k7m2qx ' });
+    await joinTeam('Léa', ' k7m2qx ');
 
     expect(server.rows.users.at(-1)).toMatchObject({ displayName: 'Léa', role: 'staff' });
     expect(screen.getByRole('tab', { name: 'Accueil' })).toBeSelected();
@@ -57,7 +48,7 @@ describe('sign-up', () => {
   it('names an unknown invite code', async () => {
     await renderApp({ role: null });
 
-    await submitJoinForm({ inviteCode: 'ZZZZZZ' });
+    await joinTeam('Léa', 'ZZZZZZ');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/code d’invitation est inconnu/);
   });
@@ -65,7 +56,7 @@ describe('sign-up', () => {
   it('names an e-mail address that is already used', async () => {
     await renderApp({ role: null });
 
-    await submitJoinForm({ email: 'yanis@impec.test' });
+    await joinTeam('Yanis');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Un compte existe déjà/);
   });

@@ -10,20 +10,19 @@ import { hasOpenWeekday, isValidCalendar } from '../../domain/calendarRules';
 import { useCalendarCommands, useCurrentCalendar } from '../../hooks/useCalendarSettings';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRows } from '../../hooks/useRows';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useIsManager } from '../../hooks/useUsers';
-import type { ScreenProps } from '../../navigation/types';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import ReadOnlyBanner from '../settings/ReadOnlyBanner';
 import MealServiceGrid from './MealServiceGrid';
 import MealServiceTimes from './MealServiceTimes';
 
-export default function CalendarSettingsScreen({ navigation }: ScreenProps<'CalendarSettings'>) {
+export default function CalendarSettingsScreen() {
   const isManager = useIsManager();
   const currentCalendar = useCurrentCalendar();
   const hasSavedCalendar = useRows('calendars').length > 0;
   const { addCalendar } = useCalendarCommands();
-  const showSuccess = useSuccessFeedback();
+  const { closeWithSuccess } = useSaveFeedback();
   const form = useForm({ defaultValues: { calendar: currentCalendar } });
   const { field } = useController({
     control: form.control,
@@ -37,8 +36,7 @@ export default function CalendarSettingsScreen({ navigation }: ScreenProps<'Cale
     if (form.formState.isDirty || !hasSavedCalendar) {
       await addCalendar(values.calendar);
     }
-    showSuccess('Jours et services enregistrés');
-    navigation.goBack();
+    closeWithSuccess('Jours et services enregistrés');
   });
   const errorMessage = hasOpenWeekday(calendar.mealServices)
     ? submission.errorMessage

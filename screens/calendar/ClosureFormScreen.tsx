@@ -16,8 +16,8 @@ import { useCalendarCommands, useEstablishmentClosures } from '../../hooks/useCa
 import { useCommand } from '../../hooks/useCommand';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToday } from '../../hooks/useNow';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import type { Closure } from '../../services/api/types';
 import { formatLongDate } from '../../utils/dateLabels';
@@ -36,13 +36,13 @@ const DELETION_CONFIRMATION = {
   isDestructive: true,
 };
 
-export default function ClosureFormScreen({ navigation, route }: ScreenProps<'ClosureForm'>) {
+export default function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>) {
   const closureId = route.params?.closureId;
   const closure = useEstablishmentClosures().find(({ id }) => id === closureId);
   const today = useToday();
   const { dialogs } = useDevice();
   const { addClosure, editClosure, deleteClosure } = useCalendarCommands();
-  const showSuccess = useSuccessFeedback();
+  const { closeWithSuccess } = useSaveFeedback();
   const form = useForm({
     defaultValues: {
       startDate: closure?.startDate ?? today,
@@ -66,15 +66,13 @@ export default function ClosureFormScreen({ navigation, route }: ScreenProps<'Cl
     } else if (form.formState.isDirty) {
       await editClosure(closure, input);
     }
-    showSuccess('Fermeture enregistrée');
-    navigation.goBack();
+    closeWithSuccess('Fermeture enregistrée');
   });
 
   const deletion = useCommand(async (target: Closure) => {
     if (await dialogs.requestConfirmation(DELETION_CONFIRMATION)) {
       await deleteClosure(target);
-      showSuccess('Fermeture supprimée');
-      await submission.runUnguarded(navigation.goBack);
+      await submission.runUnguarded(() => closeWithSuccess('Fermeture supprimée'));
     }
   });
   const isDeletedElsewhere = closureId !== undefined && !closure && !deletion.isPending;

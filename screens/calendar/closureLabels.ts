@@ -1,6 +1,7 @@
 import { countDaysBetween } from '../../domain/businessDay';
 import type { Closure } from '../../domain/calendar';
 import { formatCount, formatDate } from '../../domain/frenchFormat';
+import { formatPeriod } from '../../utils/dateLabels';
 
 type ClosureDates = Pick<Closure, 'startDate' | 'endDate'>;
 
@@ -8,9 +9,7 @@ export function formatClosureDates({ startDate, endDate }: ClosureDates): string
   if (endDate === null) {
     return `À partir du ${formatDate(startDate)}`;
   }
-  return startDate === endDate
-    ? `Le ${formatDate(startDate)}`
-    : `Du ${formatDate(startDate)} au ${formatDate(endDate)}`;
+  return formatPeriod({ from: startDate, to: endDate });
 }
 
 export function formatClosureDuration({ startDate, endDate }: ClosureDates): string {

@@ -10,7 +10,7 @@ import { useToday } from '../../hooks/useNow';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Equipment } from '../../services/api/types';
 import { formatEquipmentSummary } from '../../utils/temperatureLabels';
-import RecordMarks from '../records/RecordMarks';
+import UnsentMark from '../records/UnsentMark';
 import { STATUS_BADGES } from '../temperatures/statusBadges';
 import { EQUIPMENT_ICONS, EQUIPMENT_TONES } from './equipmentKinds';
 import { useOpenEquipmentHistory } from './useOpenEquipmentHistory';
@@ -51,8 +51,7 @@ export default function EquipmentGroup({ title, equipment, action }: EquipmentGr
             {row.active && isOutOfService(schedule, row.id, today) && (
               <Badge {...STATUS_BADGES.out_of_service} className="mt-1 self-start" />
             )}
-            {/* « Modifié » marks corrected records, not settings. */}
-            <RecordMarks table="equipment" record={{ ...row, editedAt: null }} />
+            <UnsentMark table="equipment" rowId={row.id} />
           </ListRow>
         ))}
       </RowGroup>

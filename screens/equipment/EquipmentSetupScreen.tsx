@@ -5,7 +5,6 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { showToast } from '../../components/ToastHost';
 import { EQUIPMENT_KINDS, type EquipmentKind } from '../../domain/enums';
 import { formatCount } from '../../domain/frenchFormat';
 import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
@@ -16,7 +15,7 @@ import {
   type EquipmentInput,
 } from '../../hooks/useEquipment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useDevice } from '../../hooks/useServices';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import EquipmentCountRow from './EquipmentCountRow';
 
@@ -40,15 +39,14 @@ function buildInputs(kind: EquipmentKind, count: number, usedNames: string[]): E
 export default function EquipmentSetupScreen({ navigation }: ScreenProps<'EquipmentSetup'>) {
   const usedNames = useEquipmentList().map(equipment => equipment.name);
   const { addEquipment } = useEquipmentCommands();
-  const { haptics } = useDevice();
+  const { showSuccess } = useSaveFeedback();
   const form = useForm({ defaultValues: INITIAL_COUNTS });
   const counts = form.watch();
   const inputs = EQUIPMENT_KINDS.flatMap(kind => buildInputs(kind, counts[kind], usedNames));
 
   const submission = useFormSubmit(form, async () => {
     await addEquipment(inputs);
-    haptics.triggerFeedback('success');
-    showToast(formatCount(inputs.length, 'équipement ajouté', 'équipements ajoutés'));
+    showSuccess(formatCount(inputs.length, 'équipement ajouté', 'équipements ajoutés'));
     navigation.popTo('EquipmentList');
   });
 

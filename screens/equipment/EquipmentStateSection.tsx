@@ -3,9 +3,9 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import SectionHeader from '../../components/SectionHeader';
-import { showToast } from '../../components/ToastHost';
 import { useCommand } from '../../hooks/useCommand';
 import { useEquipmentCommands } from '../../hooks/useEquipment';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
 import type { Equipment } from '../../services/api/types';
 import OutOfServiceSwitch from './OutOfServiceSwitch';
@@ -13,6 +13,7 @@ import OutOfServiceSwitch from './OutOfServiceSwitch';
 /** The changes of state, which apply at once and apart from the form. */
 export default function EquipmentStateSection({ equipment }: { equipment: Equipment }) {
   const { setEquipmentActive } = useEquipmentCommands();
+  const { showSuccess } = useSaveFeedback();
   const { dialogs } = useDevice();
 
   const deactivation = useCommand(async () => {
@@ -25,13 +26,13 @@ export default function EquipmentStateSection({ equipment }: { equipment: Equipm
     });
     if (isConfirmed) {
       await setEquipmentActive(equipment, false);
-      showToast('Équipement désactivé');
+      showSuccess('Équipement désactivé');
     }
   });
 
   const reactivation = useCommand(async () => {
     await setEquipmentActive(equipment, true);
-    showToast('Équipement réactivé');
+    showSuccess('Équipement réactivé');
   });
 
   return (

@@ -9,12 +9,10 @@ import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
-import { getCalendarAt } from '../../domain/calendar';
 import { formatCalendarSummary } from '../../domain/calendarLabels';
 import { formatCount } from '../../domain/frenchFormat';
+import { useCurrentCalendar } from '../../hooks/useCalendarSettings';
 import { useCommand } from '../../hooks/useCommand';
-import { useSchedule } from '../../hooks/useEstablishment';
-import { useNow } from '../../hooks/useNow';
 import type { OnboardingStep, OnboardingStepName } from '../../hooks/useOnboarding';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import type { RouteTarget } from '../../navigation/types';
@@ -86,7 +84,7 @@ interface OnboardingStepRowProps {
 
 export default function OnboardingStepRow({ step, onSkip }: OnboardingStepRowProps) {
   const openTarget = useOpenTarget();
-  const calendar = getCalendarAt(useSchedule(), useNow());
+  const calendar = useCurrentCalendar();
   const { runCommand, errorMessage } = useCommand(onSkip);
   const { title, hint, noun, icon, tone, startTarget, reviewTarget } = STEP_CONTENTS[step.name];
 

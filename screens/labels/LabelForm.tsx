@@ -7,13 +7,12 @@ import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { showToast } from '../../components/ToastHost';
 import { isUseByValid } from '../../domain/label';
 import { useCalendarDate } from '../../hooks/useCalendarDate';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLabelCommands, useLabelledProducts } from '../../hooks/useLabels';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useSeriesSubmit } from '../../hooks/useSeriesSubmit';
-import { useDevice } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import type { LabelPhoto } from '../../services/api/types';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
@@ -27,7 +26,7 @@ export default function LabelForm({
   route,
   label,
 }: ScreenProps<'LabelForm'> & { label?: LabelPhoto }) {
-  const { haptics } = useDevice();
+  const { showSuccess } = useSaveFeedback();
   const { addLabel, editLabel } = useLabelCommands();
   const pastProducts = useLabelledProducts();
   const today = useCalendarDate();
@@ -68,8 +67,7 @@ export default function LabelForm({
   const submission = useSeriesSubmit(form, async (values, hasNext) => {
     const input = { ...values, product: values.product.trim(), lot: trimToNull(values.lot) };
     await (label ? editLabel(label, input, route.params?.editReason) : addLabel(input));
-    haptics.triggerFeedback('success');
-    showToast('Étiquette enregistrée');
+    showSuccess('Étiquette enregistrée');
     if (hasNext) {
       navigation.replace('LabelForm');
     } else {

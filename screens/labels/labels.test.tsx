@@ -2,20 +2,21 @@ import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { listDates } from '../../domain/businessDay';
 import { buildLabel, buildReception, buildSupplier } from '../../test-utils/factories/traceability';
+import { failRoute } from '../../test-utils/failRoute';
 import { FAKE_JPEG } from '../../test-utils/FakePhotoPicker';
 import {
   fillField,
+  openModule,
   openTab,
   pickDateTime,
   pressButton,
   selectRadio,
 } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
-import { failRoute } from '../../test-utils/startHeadlessApp';
+import { openRecordForm } from '../../test-utils/steps/records';
 
 async function openLabels() {
-  await openTab('Plus');
-  await pressButton(/^Étiquettes/);
+  await openModule(/^Étiquettes/);
 }
 
 /** Opens the form, and with it the camera. */
@@ -202,8 +203,7 @@ describe('a saved label', () => {
     await renderApp({ labelPhotos: [buildLabel({ lot: 'L41' })] });
     await openLabels();
     await pressButton(/Blanquette de veau/);
-    await pressButton('Modifier');
-    await pressButton('Erreur de saisie');
+    await openRecordForm();
     await fillField('N° de lot', 'L42');
 
     await pressButton('Enregistrer');

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildAnomaly } from '../../test-utils/factories/anomalies';
 import { buildCleaningTask } from '../../test-utils/factories/cleaning';
-import { openTab, pressButton, toggleSwitch } from '../../test-utils/interactions';
+import { pressButton, toggleSwitch } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
+import { openSettings } from '../../test-utils/steps/settings';
 
 const EMAIL_LABEL = 'Anomalies par e-mail';
 
@@ -19,10 +20,8 @@ function renderPhone({ notifications = {}, isEmailAvailable = true, ...options }
   });
 }
 
-async function openSettings() {
-  await openTab('Plus');
-  await pressButton(/^Réglages/);
-  await pressButton(/^Notifications/);
+function openNotificationSettings() {
+  return openSettings(/^Notifications/);
 }
 
 describe('prompt on Home', () => {
@@ -60,7 +59,7 @@ describe('settings', () => {
     const { device } = await renderPhone({
       notifications: { permission: 'requestable', permissionAnswer: 'blocked' },
     });
-    await openSettings();
+    await openNotificationSettings();
 
     await pressButton('Activer les notifications');
     await pressButton('Ouvrir les réglages du téléphone');
@@ -70,7 +69,7 @@ describe('settings', () => {
 
   it('shows a permission granted in the system settings', async () => {
     const { device } = await renderPhone({ notifications: { permission: 'blocked' } });
-    await openSettings();
+    await openNotificationSettings();
 
     device.notifications.permission = 'granted';
     await act(async () => device.enterForeground());
@@ -80,7 +79,7 @@ describe('settings', () => {
 
   it('links to the alarm settings when exact alarms are denied', async () => {
     const { device } = await renderPhone({ notifications: { hasExactAlarms: false } });
-    await openSettings();
+    await openNotificationSettings();
 
     await pressButton('Autoriser les alarmes');
 
@@ -89,7 +88,7 @@ describe('settings', () => {
 
   it('shows no alert once anomalies are turned off', async () => {
     const { device, receiveRows } = await renderPhone();
-    await openSettings();
+    await openNotificationSettings();
 
     await toggleSwitch('Nouvelles anomalies');
     await receiveRows({ anomalies: [buildAnomaly()] });
@@ -100,7 +99,7 @@ describe('settings', () => {
   it('cancels the reminders of a kind that is turned off', async () => {
     const { device, advanceMinutes } = await renderPhone({ cleaningTasks: [buildCleaningTask()] });
     await advanceMinutes(1);
-    await openSettings();
+    await openNotificationSettings();
 
     await toggleSwitch('Nettoyage');
     await advanceMinutes(1);
@@ -111,25 +110,25 @@ describe('settings', () => {
   it('offers staff the five reminders and no alert', async () => {
     await renderPhone({ role: 'staff' });
 
-    await openSettings();
+    await openNotificationSettings();
 
     expect(screen.getAllByRole('switch')).toHaveLength(5);
   });
 
   it('turns e-mail off on the server', async () => {
     const { restartApp } = await renderPhone();
-    await openSettings();
+    await openNotificationSettings();
 
     await toggleSwitch(EMAIL_LABEL);
     await restartApp();
-    await openSettings();
+    await openNotificationSettings();
 
     expect(screen.getByRole('switch', { name: EMAIL_LABEL })).not.toBeChecked();
   });
 
   it('explains an e-mail change that fails offline', async () => {
     const { setOnline } = await renderPhone();
-    await openSettings();
+    await openNotificationSettings();
     await setOnline(false);
 
     await toggleSwitch(EMAIL_LABEL);
@@ -140,7 +139,7 @@ describe('settings', () => {
   it('loads the e-mail setting on a retry', async () => {
     const { setOnline } = await renderPhone();
     await setOnline(false);
-    await openSettings();
+    await openNotificationSettings();
     await setOnline(true);
 
     await pressButton('Réessayer');
@@ -151,7 +150,7 @@ describe('settings', () => {
   it('disables e-mail when the server cannot send any', async () => {
     await renderPhone({ isEmailAvailable: false });
 
-    await openSettings();
+    await openNotificationSettings();
 
     expect(screen.getByRole('switch', { name: EMAIL_LABEL })).toBeDisabled();
   });

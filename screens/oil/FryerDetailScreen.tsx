@@ -5,7 +5,7 @@ import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
-import SegmentedControl from '../../components/SegmentedControl';
+import PeriodSelector from '../../components/PeriodSelector';
 import StackHeader from '../../components/StackHeader';
 import { getBusinessDayStart, getTrailingRange, type IsoDate } from '../../domain/businessDay';
 import { sortOilLogs } from '../../domain/oil';
@@ -25,8 +25,6 @@ import FryerActions from './FryerActions';
 import OilBathRow from './OilBathRow';
 import OilChartCard from './OilChartCard';
 import OilLogRow from './OilLogRow';
-
-const PERIOD_CHOICES = [7, 30, 90].map(value => ({ value, label: `${value} jours` }));
 
 /** items lists the baths that ended in the period, then its logs, each newest first. */
 function buildPeriod(logs: OilLog[], today: IsoDate, dayCount: number, timeZone: string) {
@@ -82,12 +80,7 @@ export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>)
           message="Cette friteuse est désactivée. Son historique est conservé."
         />
       )}
-      <SegmentedControl
-        label="Période"
-        choices={PERIOD_CHOICES}
-        value={dayCount}
-        onChange={setDayCount}
-      />
+      <PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
       <LoadBoundary status={loadStatus}>
         {items.length > 0 ? (
           <OilChartCard logs={periodLogs} range={range} statistics={statistics} />

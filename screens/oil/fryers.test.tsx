@@ -8,11 +8,12 @@ import {
   pressButton,
   selectRadio,
 } from '../../test-utils/interactions';
-import { renderApp } from '../../test-utils/renderApp';
+import { renderApp, type RenderOptions } from '../../test-utils/renderApp';
+import { deleteRecord, openRecordForm } from '../../test-utils/steps/records';
 
 const fryer = buildFryer({ createdAt: '2026-09-01T08:00:00.000Z' });
 
-async function openOilTab(options: Parameters<typeof renderApp>[0] = {}) {
+async function openOilTab(options: RenderOptions = {}) {
   const app = await renderApp({ equipment: [fryer], ...options });
   await openTab('Huiles');
   return app;
@@ -96,8 +97,7 @@ describe('the fryer detail', () => {
 
   async function openEditForm(rowName: RegExp) {
     await pressButton(rowName);
-    await pressButton('Modifier');
-    await pressButton('Erreur de saisie');
+    await openRecordForm();
   }
 
   it('shows the mean oil life', async () => {
@@ -133,8 +133,7 @@ describe('the fryer detail', () => {
     await openDetail();
 
     await pressButton(/^Changement · 15/);
-    await pressButton('Supprimer');
-    await pressButton('Erreur de saisie');
+    await deleteRecord();
 
     expect(screen.getByText('Huile de 9 jours')).toBeOnTheScreen();
   });

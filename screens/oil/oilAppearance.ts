@@ -1,22 +1,19 @@
-import Check from 'lucide-react-native/icons/check';
-import PowerOff from 'lucide-react-native/icons/power-off';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { BadgeProps } from '../../components/Badge';
+import { ALERT_STYLE, COMPLIANT_STYLE, OUT_OF_SERVICE_BADGE } from '../../components/badgeStyles';
 import type { OilVisual } from '../../domain/enums';
 import { OIL_STATUS_LABELS, type OilStatus } from '../../domain/oil';
 import type { FryerState } from '../../services/selectors/oil';
 import type { ColorName } from '../../theme/tokens';
 
 export const OIL_STATUS_BADGES: Record<OilStatus, BadgeProps> = {
-  ok: { label: OIL_STATUS_LABELS.ok, tone: 'success', icon: Check },
+  ok: { label: OIL_STATUS_LABELS.ok, ...COMPLIANT_STYLE },
   warning: { label: OIL_STATUS_LABELS.warning, tone: 'warning', icon: Eye },
   change_required: {
     label: OIL_STATUS_LABELS.change_required,
-    tone: 'danger',
-    icon: TriangleAlert,
+    ...ALERT_STYLE,
   },
 };
 
@@ -35,7 +32,7 @@ export const OIL_SHADES: Record<OilVisual, { label: string; backgroundClass: str
 /** Unfit oil keeps its badge in a fryer that is out of service. */
 export function getFryerBadge({ status, ageDays, isOutOfService }: FryerState): BadgeProps {
   if (isOutOfService && status !== 'change_required') {
-    return { label: 'Hors service', tone: 'neutral', icon: PowerOff };
+    return OUT_OF_SERVICE_BADGE;
   }
   if (status !== null) {
     return OIL_STATUS_BADGES[status];

@@ -8,11 +8,12 @@ import {
   selectRadio,
   toggleCheckbox,
 } from '../../test-utils/interactions';
-import { renderApp } from '../../test-utils/renderApp';
+import { renderApp, type RenderOptions } from '../../test-utils/renderApp';
+import { openAnomalyList } from '../../test-utils/steps/anomalies';
 
 const fryer = buildFryer();
 
-async function openCheckForm(options: Parameters<typeof renderApp>[0] = {}) {
+async function openCheckForm(options: RenderOptions = {}) {
   const app = await renderApp({ role: 'staff', equipment: [fryer], ...options });
   await openTab('Huiles');
   await pressButton('Contrôler, Friteuse frites');
@@ -127,8 +128,7 @@ describe('a check at 27 %', () => {
     await fillCheck('27');
     await fillField('Volume d’huile neuve', '12,5');
     await pressButton('J’ai changé l’huile');
-    await openTab('Plus');
-    await pressButton(/^Anomalies/);
+    await openAnomalyList();
     expect(screen.getByText(/^Aucune anomalie/)).toBeOnTheScreen();
     await setOnline(true);
 

@@ -1,13 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
+import { ALERT_STYLE, COMPLIANT_STYLE } from '../../components/badgeStyles';
 import FormDecimalField from '../../components/form/FormDecimalField';
-import { formatTemperature, formatThreshold } from '../../domain/frenchFormat';
+import { formatThreshold } from '../../domain/frenchFormat';
 import { isDeliveryTooWarm, isTemperatureRequired } from '../../domain/reception';
 import { parseDecimal, TEMPERATURE_RANGE } from '../../utils/decimalInput';
+import { formatDeviation } from '../../utils/temperatureLabels';
 import type { ReceptionFormValues } from './receptionFormValues';
 
 interface DeliveryTemperatureFieldProps {
@@ -35,13 +35,9 @@ export default function DeliveryTemperatureField({ control, maxC }: DeliveryTemp
           <AppText variant="caption" color="muted">{`Limite : ${formatThreshold(maxC)}`}</AppText>
           {tempC !== null &&
             (isDeliveryTooWarm({ tempC, maxC }) ? (
-              <Badge
-                tone="danger"
-                icon={TriangleAlert}
-                label={`${formatTemperature(tempC - maxC)} au-dessus de la limite`}
-              />
+              <Badge {...ALERT_STYLE} label={formatDeviation(tempC, { minC: null, maxC })} />
             ) : (
-              <Badge tone="success" icon={Check} label="Conforme" />
+              <Badge {...COMPLIANT_STYLE} label="Conforme" />
             ))}
         </View>
       )}

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Controller, useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import Badge from '../../components/Badge';
+import { ALERT_STYLE } from '../../components/badgeStyles';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import FormTextField from '../../components/form/FormTextField';
@@ -56,12 +56,7 @@ export default function ItemFields({ form }: { form: UseFormReturn<ReceptionForm
                   onChange={field.onChange}
                 />
                 {isUseByPassed(field.value || null, receivedOn) && (
-                  <Badge
-                    tone="danger"
-                    icon={TriangleAlert}
-                    label="DLC dépassée"
-                    className="self-start"
-                  />
+                  <Badge {...ALERT_STYLE} label="DLC dépassée" className="self-start" />
                 )}
               </>
             )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Badge from '../../components/Badge';
+import { ALERT_STYLE } from '../../components/badgeStyles';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import { formatDate, NBSP } from '../../domain/frenchFormat';
@@ -24,8 +24,7 @@ export default function ReceivedItems({ reception }: { reception: Reception }) {
         >
           {isUseByPassed(useBy, receivedOn) && (
             <Badge
-              tone="danger"
-              icon={TriangleAlert}
+              {...ALERT_STYLE}
               label="DLC dépassée à la réception"
               className="mt-1 self-start"
             />

@@ -8,7 +8,6 @@ import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import SwitchRow from '../../components/SwitchRow';
-import { showToast } from '../../components/ToastHost';
 import { RECEPTION_CATEGORIES } from '../../domain/enums';
 import { RECEPTION_CATEGORY_LABELS } from '../../domain/frenchLabels';
 import { getReceptionMaxC } from '../../domain/reception';
@@ -43,10 +42,10 @@ export default function ReceptionForm({
   route,
   reception,
 }: ScreenProps<'ReceptionForm'> & { reception?: Reception }) {
-  const { clock, device } = useAppServices();
+  const { clock } = useAppServices();
   const establishment = useEstablishment();
   const { addReception, editReception } = useReceptionCommands();
-  const { closeWithSuccess, closeWithAnomaly } = useSaveFeedback();
+  const { showSuccess, showAnomaly, closeWithSuccess, closeWithAnomaly } = useSaveFeedback();
   const supplierId = reception?.supplierId ?? route.params?.supplierId;
   const supplierName = useSupplierName(supplierId);
   const initialSupplier = supplierId ? { id: supplierId, name: supplierName } : NO_SUPPLIER;
@@ -68,12 +67,11 @@ export default function ReceptionForm({
       : getReceptionMaxC(category.value, establishment);
 
   function continueWithSupplier(savedSupplierId: string, anomalyId: string | undefined): void {
-    device.haptics.triggerFeedback(anomalyId ? 'alert' : 'success');
     navigation.replace('ReceptionForm', { supplierId: savedSupplierId });
     if (anomalyId) {
-      navigation.navigate('CorrectiveAction', { anomalyIds: [anomalyId] });
+      showAnomaly(anomalyId);
     } else {
-      showToast(SAVED_MESSAGE);
+      showSuccess(SAVED_MESSAGE);
     }
   }
 

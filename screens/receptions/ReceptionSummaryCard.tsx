@@ -1,8 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
+import { ALERT_STYLE, COMPLIANT_STYLE } from '../../components/badgeStyles';
 import Card from '../../components/Card';
 import IconSquare from '../../components/IconSquare';
 import { formatLimits, formatTemperature } from '../../domain/frenchFormat';
@@ -35,9 +34,9 @@ export default function ReceptionSummaryCard({ reception }: { reception: Recepti
             {formatTemperature(tempC)}
           </AppText>
           {isTooWarm ? (
-            <Badge tone="danger" icon={TriangleAlert} label="Trop chaud" />
+            <Badge {...ALERT_STYLE} label="Trop chaud" />
           ) : (
-            <Badge tone="success" icon={Check} label="Température conforme" />
+            <Badge {...COMPLIANT_STYLE} label="Température conforme" />
           )}
         </View>
       )}

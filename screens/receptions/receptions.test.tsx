@@ -2,21 +2,21 @@ import { screen } from '@testing-library/react-native';
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
 import {
   fillField,
-  openTab,
+  openModule,
   pickDateTime,
   pressButton,
   selectRadio,
   toggleSwitch,
 } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
+import { deleteRecord, openRecordForm } from '../../test-utils/steps/records';
 
 const supplier = buildSupplier({ name: 'Boucherie Morel' });
 const pastReception = buildReception(supplier, { receivedAt: '2027-01-05T07:00:00.000Z' });
 
 async function openReceptions(options = {}) {
   const app = await renderApp({ role: 'staff', suppliers: [supplier], ...options });
-  await openTab('Plus');
-  await pressButton(/^Réceptions/);
+  await openModule(/^Réceptions/);
   return app;
 }
 
@@ -111,8 +111,7 @@ describe('the reception form', () => {
     await pressButton('Ajouter une photo');
 
     await restartApp();
-    await openTab('Plus');
-    await pressButton(/^Réceptions/);
+    await openModule(/^Réceptions/);
     await pressButton('Nouvelle réception');
 
     expect(screen.getByLabelText('Fournisseur')).toHaveDisplayValue('Metro');
@@ -211,8 +210,7 @@ describe('a saved reception', () => {
   it('is judged against its stored limit when it is corrected', async () => {
     await openReceptions({ receptions: [buildReception(supplier, { tempC: 2, maxC: 3 })] });
     await pressButton(/Boucherie Morel/);
-    await pressButton('Modifier');
-    await pressButton('Erreur de saisie');
+    await openRecordForm();
     await fillField('Température', '3,5');
 
     await pressButton('Enregistrer');
@@ -224,8 +222,7 @@ describe('a saved reception', () => {
     await openReceptions({ receptions: [buildReception(supplier)] });
     await pressButton(/Boucherie Morel/);
 
-    await pressButton('Supprimer');
-    await pressButton('Erreur de saisie');
+    await deleteRecord();
 
     expect(screen.getByText('Ajoutez votre première réception')).toBeOnTheScreen();
   });

@@ -2,7 +2,6 @@ import upperFirst from 'lodash/upperFirst';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
-import type { AuditAction } from '../../domain/enums';
 import { useNameTables } from '../../hooks/useAuditEvents';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
@@ -10,16 +9,8 @@ import { useUserNames } from '../../hooks/useUsers';
 import type { AuditEvent } from '../../services/selectors/audit';
 import { formatRelativeTime } from '../../utils/dateLabels';
 import { listFieldChanges } from '../../utils/recordFields';
-import { formatRecordTitle } from '../../utils/recordTitles';
+import { AUDIT_ACTION_LABELS, formatRecordTitle } from '../../utils/recordTitles';
 import UnsentBadge from './UnsentBadge';
-
-const ACTION_LABELS: Record<AuditAction, string> = {
-  create: 'Création',
-  transition: 'Mise à jour',
-  edit: 'Modification',
-  delete: 'Suppression',
-  withdraw: 'Annulation',
-};
 
 interface AuditEventRowProps {
   event: AuditEvent;
@@ -40,7 +31,7 @@ export default function AuditEventRow({ event, hasRecordTitle }: AuditEventRowPr
             {formatRecordTitle(event.recordType, event.after, tables)}
           </AppText>
         )}
-        <AppText variant="strong">{`${ACTION_LABELS[event.action]} par ${getUserName(event.userId)}`}</AppText>
+        <AppText variant="strong">{`${AUDIT_ACTION_LABELS[event.action]} par ${getUserName(event.userId)}`}</AppText>
         <AppText variant="caption" color="muted">
           {[upperFirst(time), event.reason].filter(Boolean).join(' · ')}
         </AppText>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,15 +5,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import { showToast } from '../../components/ToastHost';
 import { getEditRestriction, type EditRestriction } from '../../domain/recordRules';
 import type { RecordTable } from '../../domain/tables';
 import { useCommand } from '../../hooks/useCommand';
 import { useNow } from '../../hooks/useNow';
-import { useUserServices } from '../../hooks/useServices';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { Row } from '../../services/api/types';
-import { buildDeletion } from '../../services/sync/pendingOp';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import EditReasonSheet from './EditReasonSheet';
 
@@ -31,16 +29,15 @@ interface RecordActionsProps {
 }
 
 export default function RecordActions({ table, record, onEdit }: RecordActionsProps) {
-  const navigation = useNavigation();
-  const { writer } = useUserServices();
+  const deleteRecord = useRecordDeletion();
+  const { closeWithSuccess } = useSaveFeedback();
   const restriction = getEditRestriction(record, useCurrentUser(), useNow());
   const [requestedAction, setRequestedAction] = useState<'edit' | 'delete' | null>(null);
 
   const { runCommand, errorMessage } = useCommand(async (reason: string) => {
     if (requestedAction === 'delete') {
-      await writer.saveChanges([buildDeletion(table, record, reason)]);
-      showToast('Saisie supprimée');
-      navigation.goBack();
+      await deleteRecord(table, record, reason);
+      closeWithSuccess('Saisie supprimée');
     } else {
       onEdit(reason);
     }

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildAnomaly, buildCorrectiveAction } from '../../test-utils/factories/anomalies';
 import { fillField, pressButton, selectRadio } from '../../test-utils/interactions';
-import { renderApp } from '../../test-utils/renderApp';
+import { renderApp, type RenderOptions } from '../../test-utils/renderApp';
 import { openAnomaly } from '../../test-utils/steps/anomalies';
+import { deleteRecord, openRecordForm } from '../../test-utils/steps/records';
 
 const anomaly = buildAnomaly();
 const action = buildCorrectiveAction(anomaly, { description: 'Thermostat réglé' });
 
-async function renderRecord(options: Parameters<typeof renderApp>[0] = {}) {
+async function renderRecord(options: RenderOptions = {}) {
   const app = await renderApp({
     role: 'staff',
     anomalies: [anomaly],
@@ -20,8 +21,7 @@ async function renderRecord(options: Parameters<typeof renderApp>[0] = {}) {
 }
 
 async function editDescription(description: string) {
-  await pressButton('Modifier');
-  await pressButton('Erreur de saisie');
+  await openRecordForm();
   await fillField('Description', description);
   await pressButton('Enregistrer');
 }
@@ -132,8 +132,7 @@ describe('the audit log', () => {
     await renderLogWithEdit();
     await pressButton(/Modification par Camille/);
 
-    await pressButton('Supprimer');
-    await pressButton('Erreur de saisie');
+    await deleteRecord();
 
     expect(screen.getByRole('button', { name: /Suppression par Camille/ })).toHaveTextContent(
       /Description : Joint changé/,

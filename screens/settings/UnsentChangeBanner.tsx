@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Banner from '../../components/Banner';
-import Button from '../../components/Button';
 import type { WritableTable } from '../../domain/tables';
 import { useRowOperation } from '../../hooks/useRows';
-import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import RefusedOperationBanner from '../records/RefusedOperationBanner';
 
 interface UnsentChangeBannerProps {
   table: WritableTable;
@@ -14,7 +11,6 @@ interface UnsentChangeBannerProps {
 
 /** Says that the row on screen is not the server's version. It renders nothing once the row is synced. */
 export default function UnsentChangeBanner({ table, rowId }: UnsentChangeBannerProps) {
-  const navigation = useNavigation();
   const operation = useRowOperation(table, rowId);
   if (!operation) {
     return null;
@@ -29,19 +25,5 @@ export default function UnsentChangeBanner({ table, rowId }: UnsentChangeBannerP
       />
     );
   }
-  return (
-    <Banner
-      tone="danger"
-      icon={CloudAlert}
-      title="Envoi refusé."
-      message={ERROR_MESSAGES[operation.errorCode]}
-    >
-      <Button
-        label="Ouvrir la file d’attente"
-        variant="secondary"
-        isCompact
-        onPress={() => navigation.navigate('SyncQueue')}
-      />
-    </Banner>
-  );
+  return <RefusedOperationBanner table={table} recordId={rowId} />;
 }

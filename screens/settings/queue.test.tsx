@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import type { InMemoryServer } from '../../dev/stand-ins/InMemoryServer';
-import { RouteError } from '../../dev/stand-ins/routes';
 import { syncRoutes } from '../../dev/stand-ins/syncRoutes';
 import { buildUser, TEST_NOW } from '../../test-utils/factories/establishment';
+import { failRoute } from '../../test-utils/failRoute';
 import { pressButton } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 import { openSettings, submitDisplayName, submitSignIn } from '../../test-utils/steps/settings';
 
 function refuseOperations(server: InMemoryServer) {
-  server.routes['POST /ops'] = () => {
-    throw new RouteError(403, 'OPERATION_NOT_ALLOWED');
-  };
+  failRoute(server, 'POST /ops', 403, 'OPERATION_NOT_ALLOWED');
 }
 
 /** Ends on Settings. */

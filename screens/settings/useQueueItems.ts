@@ -12,14 +12,14 @@ import { useQueueCommands } from '../../hooks/useSyncQueue';
 import { listDependentOperations } from '../../services/selectors/queue';
 import type { PendingOp } from '../../services/sync/pendingOp';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
-import { formatRecordTitle } from '../../utils/recordTitles';
+import { AUDIT_ACTION_LABELS, formatRecordTitle } from '../../utils/recordTitles';
 import type { QueueItem } from './QueueRow';
 
-const ACTION_STYLES: Record<PendingOp['action'], { actionLabel: string; icon: LucideIcon }> = {
-  create: { actionLabel: 'Création', icon: FileText },
-  transition: { actionLabel: 'Mise à jour', icon: FileCheck },
-  edit: { actionLabel: 'Modification', icon: Pencil },
-  delete: { actionLabel: 'Suppression', icon: FileX },
+const ACTION_ICONS: Record<PendingOp['action'], LucideIcon> = {
+  create: FileText,
+  transition: FileCheck,
+  edit: Pencil,
+  delete: FileX,
 };
 
 function formatDiscardWarning(queue: PendingOp[], operation: PendingOp): string {
@@ -42,8 +42,9 @@ export function useQueueItems(): QueueItem[] {
 
   function buildOperationItem(operation: PendingOp): QueueItem {
     return {
-      ...ACTION_STYLES[operation.action],
       id: operation.id,
+      icon: ACTION_ICONS[operation.action],
+      actionLabel: AUDIT_ACTION_LABELS[operation.action],
       title: formatRecordTitle(operation.table, operation.payload, tables),
       createdAt: operation.createdAt,
       cause: operation.errorCode && ERROR_MESSAGES[operation.errorCode],

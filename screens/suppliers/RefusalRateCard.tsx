@@ -3,18 +3,13 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ErrorState from '../../components/ErrorState';
-import SegmentedControl from '../../components/SegmentedControl';
+import PeriodSelector from '../../components/PeriodSelector';
 import { getTrailingRange } from '../../domain/businessDay';
-import { formatCount, formatDate, formatPercent } from '../../domain/frenchFormat';
+import { formatCount, formatPercent } from '../../domain/frenchFormat';
 import type { RefusalRate } from '../../domain/reception';
 import { useToday } from '../../hooks/useNow';
 import { useRefusalRate } from '../../hooks/useReceptions';
-
-const PERIOD_CHOICES = [
-  { value: 30, label: '30 jours' },
-  { value: 90, label: '90 jours' },
-  { value: 365, label: '1 an' },
-];
+import { formatPeriod } from '../../utils/dateLabels';
 
 function formatCounts({ refusedCount, receptionCount }: RefusalRate): string {
   return receptionCount === 0
@@ -31,12 +26,7 @@ export default function RefusalRateCard({ supplierId }: { supplierId: string }) 
   }
   return (
     <>
-      <SegmentedControl
-        label="Période"
-        choices={PERIOD_CHOICES}
-        value={dayCount}
-        onChange={setDayCount}
-      />
+      <PeriodSelector dayCounts={[30, 90, 365]} value={dayCount} onChange={setDayCount} />
       <Card variant="hero">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <AppText variant="heading" color="surface">
@@ -54,7 +44,7 @@ export default function RefusalRateCard({ supplierId }: { supplierId: string }) 
             {isLoading ? 'Calcul en cours…' : formatCounts(rate)}
           </AppText>
           <AppText variant="caption" color="primary-soft">
-            {`du ${formatDate(range.from)} au ${formatDate(range.to)}`}
+            {formatPeriod(range).toLowerCase()}
           </AppText>
         </View>
       </Card>

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
-import { showToast } from '../../components/ToastHost';
 import { useCommand } from '../../hooks/useCommand';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useSupplierCommands } from '../../hooks/useSuppliers';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Supplier } from '../../services/api/types';
@@ -16,9 +16,10 @@ export default function SupplierActions({ supplier }: { supplier: Supplier }) {
   const navigation = useNavigation();
   const isManager = useIsManager();
   const { editSupplier } = useSupplierCommands();
+  const { showSuccess } = useSaveFeedback();
   const { runCommand: setArchived, errorMessage } = useCommand(async (archived: boolean) => {
     await editSupplier(supplier, { archived });
-    showToast(archived ? 'Fournisseur archivé' : 'Fournisseur restauré');
+    showSuccess(archived ? 'Fournisseur archivé' : 'Fournisseur restauré');
   });
 
   if (!isManager) {

@@ -13,7 +13,7 @@ import { useSuppliers } from '../../hooks/useSuppliers';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
 import { searchSuppliers } from '../../services/selectors/suppliers';
-import RecordMarks from '../records/RecordMarks';
+import UnsentMark from '../records/UnsentMark';
 
 export default function SupplierListScreen({ navigation }: ScreenProps<'SupplierList'>) {
   const suppliers = useSuppliers();
@@ -41,7 +41,7 @@ export default function SupplierListScreen({ navigation }: ScreenProps<'Supplier
           subtitle={supplier.category}
           onPress={() => navigation.navigate('SupplierDetail', { supplierId: supplier.id })}
         >
-          <RecordMarks table="suppliers" record={{ ...supplier, editedAt: null }} />
+          <UnsentMark table="suppliers" rowId={supplier.id} />
         </ListRow>
       )}
       refresh={refresh}

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
-import { fillField, openTab, pressButton, selectRadio } from '../../test-utils/interactions';
+import { fillField, openModule, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 
 const supplier = buildSupplier({ name: 'Marée du Nord', contact: 'Luc, 06 39 98 12 34' });
 
 async function openSuppliers(options = {}) {
   const app = await renderApp({ suppliers: [supplier], ...options });
-  await openTab('Plus');
-  await pressButton(/^Fournisseurs/);
+  await openModule(/^Fournisseurs/);
   return app;
 }
 

@@ -5,8 +5,8 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import { useCommand } from '../../hooks/useCommand';
 import { useEstablishment } from '../../hooks/useEstablishment';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useTeamCommands } from '../../hooks/useTeam';
 import CodeCard from './CodeCard';
 
@@ -20,7 +20,7 @@ export default function InviteSection({ inviteCode }: { inviteCode: string }) {
   const { name } = useEstablishment();
   const { dialogs, sharing } = useDevice();
   const { renewInviteCode } = useTeamCommands();
-  const showSuccess = useSuccessFeedback();
+  const { showSuccess } = useSaveFeedback();
 
   const invitation = useCommand(() =>
     sharing.shareText(

@@ -11,8 +11,8 @@ import { isLastManager } from '../../domain/team';
 import { useCommand } from '../../hooks/useCommand';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useLastSyncTime, useMembers, useTeamCommands } from '../../hooks/useTeam';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { User } from '../../services/api/types';
@@ -37,7 +37,7 @@ export default function MemberActions({ member }: { member: User }) {
   const lastSyncLabel = useLastSyncLabel(member.id);
   const { dialogs } = useDevice();
   const { editMember } = useTeamCommands();
-  const showSuccess = useSuccessFeedback();
+  const { showSuccess } = useSaveFeedback();
   const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
 
   const { runCommand, errorMessage } = useCommand(async (change: AccessChange) => {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../components/ListRow';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { User } from '../../services/api/types';
-import RecordMarks from '../records/RecordMarks';
+import UnsentMark from '../records/UnsentMark';
 import MemberAvatar from './MemberAvatar';
 import { formatMemberStatus } from './memberLabels';
 
@@ -21,8 +21,7 @@ export default function MemberRow({ member }: { member: User }) {
           : undefined
       }
     >
-      {/* « Modifié » concerns food-safety records, so a member shows only the sync marks. */}
-      <RecordMarks table="users" record={{ ...member, editedAt: null }} />
+      <UnsentMark table="users" rowId={member.id} />
     </ListRow>
   );
 }

@@ -4,10 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import Banner from '../../components/Banner';
 import { getAnomalyId } from '../../domain/anomaly';
 import { useReadingCommands, type ReadingInput } from '../../hooks/useReadings';
-import { useDevice } from '../../hooks/useServices';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useStorageOverview } from '../../hooks/useStorageOverview';
 import { useUserNames } from '../../hooks/useUsers';
-import type { ScreenProps } from '../../navigation/types';
 import type { Equipment } from '../../services/api/types';
 import type { EquipmentOverview } from '../../services/selectors/temperatures';
 import { formatRoundName } from '../../utils/temperatureLabels';
@@ -23,10 +22,10 @@ function findNextEquipment(
     ?.equipment;
 }
 
-export default function RoundScreen({ navigation }: ScreenProps<'Round'>) {
+export default function RoundScreen() {
   const { round, roundItems } = useStorageOverview();
   const { addStorageReading } = useReadingCommands();
-  const { haptics } = useDevice();
+  const { showSuccess, showAnomaly } = useSaveFeedback();
   const getUserName = useUserNames();
   const [visitedIds, setVisitedIds] = useState<string[]>([]);
   // The position is state, so a reading that syncs does not change the equipment during input.
@@ -51,12 +50,11 @@ export default function RoundScreen({ navigation }: ScreenProps<'Round'>) {
 
   async function saveReading(input: ReadingInput): Promise<void> {
     const reading = await addStorageReading(equipment, input);
-    haptics.triggerFeedback(reading.status === 'alert' ? 'alert' : 'success');
     showNextEquipment([...visitedIds, equipment.id]);
     if (reading.status === 'alert') {
-      navigation.navigate('CorrectiveAction', {
-        anomalyIds: [getAnomalyId('temperature', reading.id)],
-      });
+      showAnomaly(getAnomalyId('temperature', reading.id));
+    } else {
+      showSuccess();
     }
   }
 

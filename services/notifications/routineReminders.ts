@@ -14,6 +14,7 @@ import { listRoundProgressInRange } from '../../domain/rounds';
 import type { RowLists } from '../api/types';
 import { selectCleaningPlan } from '../selectors/cleaning';
 import { selectSchedule, selectTimeZone } from '../selectors/establishment';
+import { selectRoundSource } from '../selectors/temperatures';
 import { summarizeItems } from './notificationText';
 import type { Reminder } from './Reminder';
 
@@ -22,15 +23,14 @@ const CLEANING_NOTICE_MINUTES = 30;
 
 /** Returns a reminder at the due time of each incomplete round. */
 export function listRoundReminders(rows: RowLists, range: DateRange, now: Instant): Reminder[] {
-  const schedule = selectSchedule(rows);
-  const source = { schedule, equipment: rows.equipment, readings: rows.tempReadings };
+  const source = selectRoundSource(rows);
   return listRoundProgressInRange(source, range, now)
     .filter(round => round.state !== 'complete')
     .map(round => ({
       id: `round:${round.date}:${round.id}`,
       kind: 'round',
       at: round.dueAt,
-      title: `Tournée de ${formatTime(round.dueAt, schedule.timeZone)} à vérifier`,
+      title: `Tournée de ${formatTime(round.dueAt, source.schedule.timeZone)} à vérifier`,
       body: `À relever : ${summarizeItems(round.missingEquipment.map(({ name }) => name))}.`,
       target: { name: 'Tabs', params: { screen: 'Temperatures', params: { section: 'storage' } } },
     }));

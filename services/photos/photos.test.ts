@@ -2,8 +2,9 @@ import { truncateSync, utimesSync } from 'node:fs';
 import { RouteError } from '../../dev/stand-ins/routes';
 import { removeTemporaryDirectories } from '../../dev/stand-ins/TemporaryDirectory';
 import { buildLabel } from '../../test-utils/factories/traceability';
+import { failRoute } from '../../test-utils/failRoute';
 import { FAKE_JPEG } from '../../test-utils/FakePhotoPicker';
-import { failRoute, startHeadlessApp } from '../../test-utils/startHeadlessApp';
+import { startHeadlessApp } from '../../test-utils/startHeadlessApp';
 import { buildCreation } from '../sync/pendingOp';
 
 const MINUTES_IN_DAY = 24 * 60;

@@ -6,8 +6,9 @@ import { listRoundProgress, type RoundProgress } from '../../domain/rounds';
 import type { Equipment, RowLists } from '../api/types';
 import { selectTodayPlan, type CleaningItem } from './cleaning';
 import { getCleaningProgress, isRemainingItem } from './cleaningResults';
-import { selectSchedule } from './establishment';
+import { selectSchedule, selectTimeZone } from './establishment';
 import { selectFryerStates, type FryerState } from './oil';
+import { selectRoundSource } from './temperatures';
 
 /** What the three daily modules expect on the current business day. */
 export interface DayPlan {
@@ -38,10 +39,9 @@ export interface DayOverview {
 }
 
 export function selectDayPlan(rows: RowLists, now: Instant): DayPlan {
-  const schedule = selectSchedule(rows);
-  const roundSource = { schedule, equipment: rows.equipment, readings: rows.tempReadings };
+  const today = getBusinessDate(now, selectTimeZone(rows));
   return {
-    rounds: listRoundProgress(roundSource, getBusinessDate(now, schedule.timeZone), now),
+    rounds: listRoundProgress(selectRoundSource(rows), today, now),
     fryers: selectFryerStates(rows, now),
     cleaningItems: selectTodayPlan(rows, now),
   };

@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy';
-import sortBy from 'lodash/sortBy';
 import { getBusinessDate, type Instant, type IsoDate } from '../../domain/businessDay';
 import { isOutOfService, type Schedule } from '../../domain/calendar';
 import {
@@ -15,6 +14,7 @@ import {
 import { estimateLimitInstant } from '../../domain/oilEstimate';
 import type { Equipment, OilLog, RowLists } from '../api/types';
 import { selectSchedule } from './establishment';
+import { sortEquipment } from './temperatures';
 
 export interface FryerState {
   fryer: Equipment;
@@ -70,7 +70,7 @@ export function selectFryerStates(
   const schedule = selectSchedule(rows);
   const logsByFryerId = groupBy(rows.oilLogs, log => log.fryerId);
   const fryers = rows.equipment.filter(({ kind, active }) => kind === 'fryer' && active);
-  return sortBy(fryers, ['sortOrder', 'name']).map(fryer =>
+  return sortEquipment(fryers).map(fryer =>
     getFryerState(fryer, logsByFryerId[fryer.id] ?? [], schedule, now),
   );
 }

@@ -8,6 +8,7 @@ import type { Equipment, RowLists } from '../api/types';
 import { selectCleaningPlan, type CleaningRows } from './cleaning';
 import { getCleaningOutcome, markUnconfirmedMisses } from './cleaningResults';
 import { selectSchedule, selectTimeZone } from './establishment';
+import { selectRoundSource } from './temperatures';
 
 const MAX_RANKED_EQUIPMENT_COUNT = 3;
 
@@ -29,11 +30,7 @@ export interface Summary {
 }
 
 function selectRoundCompletion(rows: SummaryRows, range: DateRange, now: Instant): Completion {
-  const source = {
-    schedule: selectSchedule(rows),
-    equipment: rows.equipment,
-    readings: rows.tempReadings,
-  };
+  const source = selectRoundSource(rows);
   const {
     complete = 0,
     overdue = 0,

@@ -8,7 +8,8 @@ import {
   type ScheduledRound,
 } from '../../domain/calendar';
 import { isRoundKind } from '../../domain/rounds';
-import type { Equipment, TempReading } from '../api/types';
+import type { Equipment, RowLists, TempReading } from '../api/types';
+import { selectSchedule } from './establishment';
 
 export type EquipmentStatus = 'ok' | 'alert' | 'due' | 'out_of_service' | 'closed' | 'optional';
 
@@ -38,7 +39,13 @@ export function sortEquipment(equipment: Equipment[]): Equipment[] {
   return sortBy(equipment, ['sortOrder', 'name']);
 }
 
-function getStatus(
+export function selectRoundSource(
+  rows: RowLists<'establishments' | 'calendars' | 'closures' | 'equipment' | 'tempReadings'>,
+) {
+  return { schedule: selectSchedule(rows), equipment: rows.equipment, readings: rows.tempReadings };
+}
+
+function getEquipmentStatus(
   { equipment, isInRound, readings, currentReading }: Omit<EquipmentOverview, 'status'>,
   { schedule, today, openAlertIds }: OverviewSource,
 ): EquipmentStatus {
@@ -75,6 +82,6 @@ export function listEquipmentOverviews(source: OverviewSource): EquipmentOvervie
     const periodStart = isInRound ? round.startAt : getBusinessDayStart(today, schedule.timeZone);
     const currentReading = readings.filter(reading => reading.takenAt >= periodStart).at(-1);
     const overview = { equipment, isInRound, readings, currentReading };
-    return { ...overview, status: getStatus(overview, source) };
+    return { ...overview, status: getEquipmentStatus(overview, source) };
   });
 }

@@ -12,6 +12,7 @@ import type { RouteTarget } from '../../navigation/types';
 import { formatRoundName } from '../../utils/temperatureLabels';
 import type { CoolingCycle } from '../api/types';
 import type { OpenAnomaly } from './anomalies';
+import { canTickItem } from './cleaningResults';
 import type { DayPlan } from './dayOverview';
 
 /** Most urgent first. 'alert' and 'overdue' are shown in red. */
@@ -173,9 +174,7 @@ function listOilItems(source: TodoSource): TodoItem[] {
 
 /** Returns one item for the overdue tasks and one for those of the next due time. */
 function listCleaningItems(source: TodoSource): TodoItem[] {
-  const availableTasks = source.cleaningItems.filter(
-    task => task.isPending && task.availableAt <= source.now,
-  );
+  const availableTasks = source.cleaningItems.filter(task => canTickItem(task, source.now));
   const [overdueTasks, dueTasks] = partition(availableTasks, task => task.dueAt < source.now);
   return [overdueTasks, dueTasks.filter(task => task.dueAt === dueTasks[0]?.dueAt)].flatMap(
     (tasks): TodoItem[] => {

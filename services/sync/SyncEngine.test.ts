@@ -1,7 +1,8 @@
 import times from 'lodash/times';
 import { TEST_NOW } from '../../test-utils/factories/establishment';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
-import { failRoute, startHeadlessApp } from '../../test-utils/startHeadlessApp';
+import { failRoute } from '../../test-utils/failRoute';
+import { startHeadlessApp } from '../../test-utils/startHeadlessApp';
 import { buildCreation, buildEdit } from './pendingOp';
 
 const fridge = buildEquipment();
@@ -62,6 +63,19 @@ describe('queue', () => {
       { errorCode: 'INVALID_INPUT', payload: { tempC: 1 } },
     ]);
     expect(server.rows.tempReadings).toMatchObject([{ tempC: 2 }]);
+  });
+
+  it('marks more operations as failed than one storage call can write', async () => {
+    const { app, device, server } = await startHeadlessApp();
+    device.setOnline(false);
+    await app.saveChanges(...times(300, () => buildReadingCreation()));
+    await app.saveChanges(...times(300, () => buildReadingCreation()));
+    failRoute(server, 'POST /ops', 400, 'INVALID_INPUT');
+
+    device.setOnline(true);
+    await app.runSync();
+
+    expect(app.records.queue.filter(operation => operation.errorCode !== null)).toHaveLength(600);
   });
 
   it('keeps an acknowledged operation until a pull is stored', async () => {

@@ -1,6 +1,7 @@
 import { syncRoutes } from '../../dev/stand-ins/syncRoutes';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
-import { failRoute, startHeadlessApp } from '../../test-utils/startHeadlessApp';
+import { failRoute } from '../../test-utils/failRoute';
+import { startHeadlessApp } from '../../test-utils/startHeadlessApp';
 import { buildCreation, buildEdit } from './pendingOp';
 
 const DAY_MINUTES = 24 * 60;

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { syncRoutes } from '../../dev/stand-ins/syncRoutes';
+import { failRoute } from '../../test-utils/failRoute';
 import { flushUpdates, pressButton } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
-import { failRoute } from '../../test-utils/startHeadlessApp';
 
 async function renderWithFailedAttempts(attemptCount: number) {
   const app = await renderApp();

@@ -1,9 +1,8 @@
-import { openTab, pressButton } from '../interactions';
+import { openModule, pressButton } from '../interactions';
 
 /** Starts from any tab. */
 export async function openAnomalyList() {
-  await openTab('Plus');
-  await pressButton(/^Anomalies/);
+  await openModule(/^Anomalies/);
 }
 
 /** Starts from any tab. */

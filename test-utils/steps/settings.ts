@@ -1,10 +1,10 @@
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import { fillField, openTab, pressButton } from '../interactions';
+import { fillField, openModule, pressButton } from '../interactions';
 
 /** Opens Settings from a tab, then presses each of buttonNames in turn. */
 export async function openSettings(...buttonNames: (string | RegExp)[]) {
-  await openTab('Plus');
-  for (const name of [/^Réglages/, ...buttonNames]) {
+  await openModule(/^Réglages/);
+  for (const name of buttonNames) {
     await pressButton(name);
   }
 }
