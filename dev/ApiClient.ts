@@ -54,6 +54,13 @@ export class ApiClient extends SessionClient {
     }
   }
 
+  async uploadPhoto(photoKey: string, jpeg: Buffer): Promise<void> {
+    const data = new FormData();
+    data.append('photoKey', photoKey);
+    data.append('file', new Blob([new Uint8Array(jpeg)], { type: 'image/jpeg' }), 'photo.jpg');
+    await this.sendRequest({ method: 'POST', url: '/media', data });
+  }
+
   async pullRows<Table extends TableName>(table: Table, since = 0): Promise<Row<Table>[]> {
     const page = await this.sendRequest<PullPage>({ url: '/sync', params: { since } });
     const changes: RowLists = page.changes;

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { formatDate } from '../../domain/frenchFormat';
-import type { ApiClient, SeedOperation } from '../ApiClient';
+import type { SeedOperation } from '../ApiClient';
 
 function drawBarcode(text: string): string {
   return [...text.repeat(4)]
@@ -11,7 +11,7 @@ function drawBarcode(text: string): string {
     .join('');
 }
 
-function drawLabelImage({
+export function drawLabelImage({
   product,
   lot,
   producedOn,
@@ -33,18 +33,4 @@ function drawLabelImage({
     </g>
   </svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 70 }).toBuffer();
-}
-
-export async function uploadLabelImage(
-  client: ApiClient,
-  label: SeedOperation['payload'],
-): Promise<void> {
-  const data = new FormData();
-  data.append('photoKey', String(label.photoKey));
-  data.append(
-    'file',
-    new Blob([new Uint8Array(await drawLabelImage(label))], { type: 'image/jpeg' }),
-    'label.jpg',
-  );
-  await client.sendRequest({ method: 'POST', url: '/media', data });
 }

@@ -15,7 +15,7 @@ import { generateResolution } from './anomalies';
 import { generateCleaningRecords } from './cleaning';
 import { buildCalendar, generateConfiguration } from './configuration';
 import { DemoDay, type Author, type DemoOperation } from './DemoDay';
-import { uploadLabelImage } from './labelImages';
+import { drawLabelImage } from './labelImages';
 import { generateOilLogs } from './oil';
 import { generateTemperatures, generateWorkInProgress } from './temperatures';
 import { generateTraceability } from './traceability';
@@ -109,11 +109,11 @@ export async function seedKitchen(
 
   const history = await generateHistory(team.manager, calendar, now, options);
   const workInProgress = generateWorkInProgress(await team.manager.pullRows('equipment'), now);
-  for (const label of history
+  for (const { author, payload } of history
     .filter(({ table }) => table === 'labelPhotos')
     .reverse()
     .slice(0, options.imageCount)) {
-    await uploadLabelImage(team[label.author], label.payload);
+    await team[author].uploadPhoto(String(payload.photoKey), await drawLabelImage(payload));
   }
   await pushAsAuthors(team, [...history, ...workInProgress]);
   await server.runJobs();
