@@ -13,6 +13,8 @@ module.exports = {
     colors: { ...colors, transparent: 'transparent' },
     fontSize: mapValues(typeScale, sizes => sizes.map(size => `${size}px`)),
     extend: {
+      // iOS draws the text of a single-line TextInput off centre when it has a line height.
+      fontSize: { input: `${typeScale.control[0]}px` },
       borderRadius: mapValues(radii, radius => `${radius}px`),
       maxWidth: {
         content: `${layout.contentMaxWidth}px`,

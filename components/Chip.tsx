@@ -21,7 +21,8 @@ export default function Chip({ label, isSelected, onPress, icon, role = 'radio' 
       aria-checked={isSelected}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 active:opacity-70',
+        'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1 rounded-full border py-1 active:opacity-70',
+        icon ? 'px-2.5' : 'px-3.5',
         isSelected ? 'border-primary bg-primary-soft' : 'border-border bg-surface',
       )}
     >

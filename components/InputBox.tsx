@@ -40,9 +40,11 @@ export default function InputBox({
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}
+        // iOS scrolls a multiline field above the keyboard only when the field does not scroll itself.
+        scrollEnabled={false}
         style={styles.input}
         className={clsx(
-          'min-w-0 flex-1 px-3.5 text-control',
+          'min-w-0 flex-1 px-3.5 text-input',
           props.multiline ? 'min-h-20 py-3' : 'min-h-[50px]',
         )}
         onFocus={event => {

@@ -38,23 +38,23 @@ export default function ListRow({
   const content = (
     <>
       {icon ? <IconSquare icon={icon} tone={tone} /> : leading}
-      <View className="flex-1">
-        <AppText variant="strong" numberOfLines={3}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            color={subtitleColor}
-            font={subtitleColor === 'muted' ? 'regular' : 'medium'}
-            numberOfLines={3}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
-        {children}
+      {/* trailing moves under the text rather than leave it too narrow for a long word. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-[120px]">
+          <AppText variant="strong">{title}</AppText>
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              color={subtitleColor}
+              font={subtitleColor === 'muted' ? 'regular' : 'medium'}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+        {trailing ?? (onPress && <Icon icon={ChevronRight} color="muted" />)}
       </View>
-      {trailing ?? (onPress && <Icon icon={ChevronRight} color="muted" />)}
     </>
   );
   if (!onPress) {

@@ -82,6 +82,7 @@ export default function ListScreen<Item>({
         contentContainerStyle={{ paddingBottom }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         onEndReached={onEndReached}
         refreshControl={renderRefreshControl(refresh)}
       />

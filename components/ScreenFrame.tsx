@@ -48,18 +48,24 @@ export function renderRefreshControl(refresh: PullToRefresh | undefined) {
 /** The safe areas, keyboard avoidance, header and footer that Screen and ListScreen share. */
 export default function ScreenFrame({ header, footer, isWide, children }: ScreenFrameProps) {
   const insets = useSafeAreaInsets();
+  const footerPadding = Math.max(insets.bottom, layout.gutter);
   return (
     <View
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so the footer keeps only the standard gap above it.
+        keyboardVerticalOffset={footer ? layout.gap - footerPadding : 0}
+        className="flex-1"
+      >
         {header && <View className={clsx(getColumnClass(isWide), 'pb-2 pt-3')}>{header}</View>}
         {children}
         {footer && (
           <View
             className={clsx(getColumnClass(isWide), 'gap-2 pt-2')}
-            style={{ paddingBottom: Math.max(insets.bottom, layout.gutter) }}
+            style={{ paddingBottom: footerPadding }}
           >
             {footer}
           </View>

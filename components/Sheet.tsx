@@ -35,10 +35,16 @@ export default function Sheet({
   const sheetRef = useRef<ActionSheetRef>(null);
   // ActionSheet keeps its former position after a rotation, so a width change remounts it.
   const { width } = useWindowDimensions();
+  // ActionSheet's swipe gesture keeps the onRequestClose of its first render.
+  const latestConfirmClose = useRef(confirmClose);
+
   useEffect(() => sheetRef.current?.show(), [width]);
+  useEffect(() => {
+    latestConfirmClose.current = confirmClose;
+  }, [confirmClose]);
 
   async function requestClose(): Promise<void> {
-    if (!confirmClose || (await confirmClose())) {
+    if (!latestConfirmClose.current || (await latestConfirmClose.current())) {
       sheetRef.current?.hide();
     }
   }
@@ -48,10 +54,10 @@ export default function Sheet({
     if (isRoute && requestType === BACK_PRESS_REQUEST) {
       return false;
     }
-    if (confirmClose) {
+    if (latestConfirmClose.current) {
       requestClose();
     }
-    return !confirmClose;
+    return !latestConfirmClose.current;
   }
 
   return (

@@ -24,11 +24,11 @@ export default function StackHeader({ title, subtitle, isForm, trailing }: Stack
         onPress={navigation.goBack}
       />
       <View className="flex-1">
-        <AppText role="heading" variant="heading" numberOfLines={2}>
+        <AppText role="heading" variant="heading" numberOfLines={2} isScaleLimited>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={2}>
+          <AppText variant="caption" color="muted" numberOfLines={2} isScaleLimited>
             {subtitle}
           </AppText>
         ) : null}

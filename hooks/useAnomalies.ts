@@ -22,8 +22,8 @@ export function useAnomalies(): Anomaly[] {
 /** Returns the open anomalies, newest first, each with what it awaits. */
 export function useOpenAnomalies(): OpenAnomaly[] {
   const anomalies = useAnomalies();
-  const { rows } = useRecords();
-  return useMemo(() => selectOpenAnomalies(anomalies, rows), [anomalies, rows]);
+  const records = useRecords();
+  return useMemo(() => selectOpenAnomalies(anomalies, records), [anomalies, records]);
 }
 
 /** Finds an anomaly of any age, stored or derived. A deleted report is returned too. */

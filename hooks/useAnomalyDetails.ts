@@ -5,9 +5,11 @@ import type { AnomalySourceType } from '../domain/enums';
 import { findRecheckReading, isFailedRecheck } from '../domain/recheck';
 import type { RecordTable } from '../domain/tables';
 import type { Anomaly, Row, TempReading } from '../services/api/types';
+import { omitRemovedChangeActions } from '../services/selectors/oilChangeEffects';
 import { useTimeZone } from './useEstablishment';
 import { useHistory, useHistoryRow } from './useHistory';
 import { useToday } from './useNow';
+import { useRecords } from './useRows';
 
 /** The next reading of a unit can follow a closure of several weeks. */
 const RECHECK_SEARCH_DAY_COUNT = 45;
@@ -54,9 +56,14 @@ export function useAnomalyDetails({ id, sourceType, sourceId, openedAt }: Anomal
     from: addDaysToDate(getBusinessDate(openedAt, useTimeZone()), -1),
     to: useToday(),
   });
+  const records = useRecords();
   const actions = useMemo(
-    () => laterActions.filter(action => action.anomalyId === id),
-    [laterActions, id],
+    () =>
+      omitRemovedChangeActions(
+        laterActions.filter(action => action.anomalyId === id),
+        records,
+      ),
+    [laterActions, id, records],
   );
   const recheck = useRecheck(record && 'takenAt' in record ? record : undefined);
   const source: AnomalySource | undefined = record && { table, record };

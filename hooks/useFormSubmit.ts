@@ -6,9 +6,10 @@ import { useDiscardGuard } from './useDiscardGuard';
 export function useFormSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   onValid: (values: Values) => Promise<unknown>,
+  { hasInputOutsideForm = false } = {},
 ) {
   const { isDirty, errors } = form.formState;
-  const { runUnguarded } = useDiscardGuard(isDirty);
+  const { runUnguarded } = useDiscardGuard(isDirty || hasInputOutsideForm);
   const { runCommand, isPending, errorMessage } = useCommand(() =>
     runUnguarded(form.handleSubmit(onValid)),
   );

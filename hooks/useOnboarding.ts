@@ -39,6 +39,8 @@ export function useOnboarding() {
     steps,
     finishedCount,
     isOnboarding: isManager && finishedCount < steps.length,
+    /** True for staff while the manager has created no equipment and no cleaning task. */
+    isAwaitingSetup: !isManager && rowCounts.equipment + rowCounts.cleaning === 0,
     skipStep,
   };
 }

@@ -3,5 +3,7 @@ import type { RouteTarget } from '../navigation/types';
 
 export function useOpenTarget(): (target: RouteTarget) => void {
   const navigation = useNavigation();
-  return ({ name, params }) => navigation.dispatch(CommonActions.navigate(name, params));
+  // A nested navigator ignores a params object that it has already handled, so params is copied.
+  return ({ name, params }) =>
+    navigation.dispatch(CommonActions.navigate(name, params && { ...params }));
 }

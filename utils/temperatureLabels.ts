@@ -1,5 +1,5 @@
 import type { EquipmentKind, ServiceType } from '../domain/enums';
-import { formatLimits, formatTemperature } from '../domain/frenchFormat';
+import { formatLimits, formatTemperature, pluralizeNoun } from '../domain/frenchFormat';
 import { EQUIPMENT_KIND_LABELS, SERVICE_TYPE_LABELS } from '../domain/frenchLabels';
 import { getDeviation, type TemperatureLimits } from '../domain/temperature';
 
@@ -11,6 +11,14 @@ export function formatDeviation(tempC: number, limits: TemperatureLimits): strin
   }
   const side = deviation > 0 ? 'au-dessus' : 'en dessous';
   return `${formatTemperature(Math.abs(deviation))} ${side} de la limite`;
+}
+
+/** Formats `Limites : 0 à 4 °C`, `Limite : −18 °C max` or `Sans limite`. */
+export function formatLimitsCaption(limits: TemperatureLimits): string {
+  const limitCount = [limits.minC, limits.maxC].filter(limit => limit !== null).length;
+  return limitCount === 0
+    ? 'Sans limite'
+    : `${pluralizeNoun(limitCount, 'Limite')} : ${formatLimits(limits)}`;
 }
 
 /** Returns the complement of « Tournée » or « Relevés »: `du matin`, or a quoted name of unknown gender. */

@@ -4,12 +4,11 @@ import Delete from 'lucide-react-native/icons/delete';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
-import { formatLimits } from '../../domain/frenchFormat';
 import { evaluateTemperature, type TemperatureLimits } from '../../domain/temperature';
 import { typeScale } from '../../theme/tokens';
 import { tones } from '../../theme/tones';
 import { getDecimalError, parseDecimal, TEMPERATURE_RANGE } from '../../utils/decimalInput';
-import { formatDeviation } from '../../utils/temperatureLabels';
+import { formatDeviation, formatLimitsCaption } from '../../utils/temperatureLabels';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -55,7 +54,7 @@ function getFeedback({ field, limits, feedback }: KeypadDisplayProps): KeypadFee
 
 /** The typed temperature, its distance past limits and the delete key. */
 export default function KeypadDisplay(props: KeypadDisplayProps) {
-  const { field, limits, caption = `Limites : ${formatLimits(limits)}` } = props;
+  const { field, limits, caption = formatLimitsCaption(limits) } = props;
   const { tone, message } = getFeedback(props);
   const { color, backgroundClass } = tones[tone];
   const [fullFontSize, lineHeight] = typeScale.keypad;

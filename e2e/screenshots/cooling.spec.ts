@@ -69,4 +69,6 @@ test('rapid cooling', async ({ environment }) => {
   await phone.pressButton('Ratatouille');
   await typeOnKeypad(phone, '58');
   await captureScreen(phone, 'cooling-start-too-cold');
+  await phone.pressButton('Autre heure');
+  await captureScreen(phone, 'cooling-time-sheet');
 });

@@ -166,6 +166,15 @@ test('grid and round', async ({ environment }) => {
   await captureScreen(phone, 'temperatures-grid-overdue');
 });
 
+test('closed day', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(manager, 'equipment', equipment);
+  await pushRows(manager, 'closures', [buildClosure()]);
+  const phone = await environment.openPhone(staff);
+  await phone.openTab('Températures');
+  await captureScreen(phone, 'temperatures-grid-closed');
+});
+
 test('keypad', async ({ environment }) => {
   const phone = await openKitchen(environment, 'staff');
   await openKeypad(phone, 'Vitrine desserts');
@@ -222,7 +231,6 @@ test('log and service', async ({ environment }) => {
   await phone.pressButton('Relever un plat');
   await captureScreen(phone, 'temperatures-service-dish');
   await phone.pressButton('Blanquette de veau');
-  await phone.pressButton('Continuer');
   await typeOnKeypad(phone, '71,5');
   await captureScreen(phone, 'temperatures-service-keypad');
 });

@@ -51,3 +51,19 @@ test('an offline alert is acted on, notified, rechecked and closed', async ({ en
     { status: 'closed', closedBy: manager.session.user.id },
   ]);
 });
+
+test('swiping the sheet down asks before it discards a description', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(manager, 'equipment', [buildEquipment()]);
+  const phone = await environment.openPhone(staff);
+  await submitReading(phone, 'Frigo viandes', '6,5');
+  await phone.pressButton('Porte refermée');
+
+  await phone.getHeading('Action corrective').hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(177, 800, { steps: 10 });
+  await phone.page.mouse.up();
+  await phone.answerDialog('Continuer la saisie');
+
+  await expect(phone.page.getByLabel('Description')).toHaveValue('Porte refermée');
+});

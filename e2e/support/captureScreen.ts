@@ -18,17 +18,26 @@ function buildFontScaleCss(fontScale: number) {
     ([name, [size, lineHeight]]) =>
       `body .text-${name} { font-size: calc(${size}px * var(--font-scale)); line-height: calc(${lineHeight}px * var(--font-scale)); }`,
   );
-  return `body { --font-scale: ${fontScale}; } [data-testid="scale-limited-text"] { --font-scale: ${Math.min(fontScale, 1.1)}; } ${rules.join(' ')}`;
+  return `body { --font-scale: ${fontScale}; } [data-testid="scale-limited-text"] { --font-scale: ${Math.min(fontScale, 1.1)}; } body .text-input { font-size: calc(${typeScale.control[0]}px * var(--font-scale)); } ${rules.join(' ')}`;
 }
 
 /** Saves the current screen as `<format>/<name>.png`. SCREENSHOT_FORMATS=phone,small selects formats. */
 export async function captureScreen({ page }: Phone, name: string) {
   const selectedNames = process.env.SCREENSHOT_FORMATS?.split(',');
+  // Content that fits the tablet loses its scroll offset, which the next format needs.
+  const scrollOffsets = await page.evaluateHandle(() =>
+    Array.from(document.querySelectorAll('div'))
+      .filter(element => element.scrollTop > 0)
+      .map(element => ({ element, scrollTop: element.scrollTop })),
+  );
   for (const format of FORMATS.filter(
     candidate => selectedNames?.includes(candidate.name) ?? true,
   )) {
     await page.setViewportSize({ width: format.width, height: format.height });
     const style = await page.addStyleTag({ content: buildFontScaleCss(format.fontScale) });
+    await scrollOffsets.evaluate(offsets =>
+      offsets.forEach(({ element, scrollTop }) => Object.assign(element, { scrollTop })),
+    );
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${format.name}/${name}.png` });
     await style.evaluate(element => element.remove());

@@ -19,7 +19,7 @@ export type TemperatureParamList = {
   EquipmentList: undefined;
   EquipmentSetup: undefined;
   EquipmentForm: { equipmentId?: string; kind?: EquipmentKind } | undefined;
-  EquipmentHistory: { equipmentId: string };
+  EquipmentHistory: { equipmentId: string; dayCount?: number };
   ReadingEntry: { equipmentId: string };
   ReadingDetail: { readingId: string };
   ReadingEdit: { readingId: string; editReason: string };

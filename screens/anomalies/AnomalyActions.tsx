@@ -5,9 +5,9 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import { showToast } from '../../components/ToastHost';
 import { formatCount } from '../../domain/frenchFormat';
+import { useOpenAnomalies } from '../../hooks/useAnomalies';
 import { useAnomalyCommands } from '../../hooks/useAnomalyCommands';
 import { useCommand } from '../../hooks/useCommand';
-import { useRows } from '../../hooks/useRows';
 import { useDevice } from '../../hooks/useServices';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Anomaly } from '../../services/api/types';
@@ -26,7 +26,11 @@ export default function AnomalyActions({ anomalies, onClosed }: AnomalyActionsPr
   const { haptics } = useDevice();
   const { closeAnomalies } = useAnomalyCommands();
   const [wasClosingBlocked, setWasClosingBlocked] = useState(false);
-  const idsWithAction = new Set(useRows('correctiveActions').map(action => action.anomalyId));
+  const idsWithAction = new Set(
+    useOpenAnomalies()
+      .filter(item => item.awaitedStep !== 'action')
+      .map(item => item.anomaly.id),
+  );
   const anomalyIds = anomalies.map(anomaly => anomaly.id);
   const isEmpty = anomalies.length === 0;
   const canClose = isManager && !isEmpty && anomalyIds.every(id => idsWithAction.has(id));

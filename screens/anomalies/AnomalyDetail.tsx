@@ -14,6 +14,7 @@ import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { Anomaly } from '../../services/api/types';
 import { formatRelativeTime } from '../../utils/dateLabels';
 import MissedTaskActions from '../cleaning/MissedTaskActions';
+import OilChangeBanner from '../oil/OilChangeBanner';
 import AuditHistory from '../records/AuditHistory';
 import RecordActions from '../records/RecordActions';
 import RefusedOperationBanner from '../records/RefusedOperationBanner';
@@ -58,6 +59,9 @@ export default function AnomalyDetail({ anomaly }: { anomaly: Anomaly }) {
         ) : null}
         {equipmentId !== null && isOpen && hasFailedRecheck && (
           <FailedRecheckBanner equipmentId={equipmentId} />
+        )}
+        {equipmentId !== null && isOpen && anomaly.sourceType === 'oil' && (
+          <OilChangeBanner fryerId={equipmentId} />
         )}
         {anomaly.sourceType === 'cleaning' && <MissedTaskActions anomaly={anomaly} />}
         <SectionHeader title="Suivi" />

@@ -32,7 +32,8 @@ export default function AnomalyListScreen({ navigation, route }: ScreenProps<'An
     sourceType,
     range,
   });
-  const [isOpenList, setIsOpenList] = useState(true);
+  // A count of the summary can stand for closed anomalies only.
+  const [isOpenList, setIsOpenList] = useState(!range || openItems.length > 0);
   /** null outside the selection mode. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const openAnomalies = openItems.map(item => item.anomaly);

@@ -4,11 +4,12 @@ import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import { showToast } from '../../components/ToastHost';
-import { getAnomalySourceType } from '../../domain/anomalyState';
+import { useAnomaly } from '../../hooks/useAnomalies';
 import { useAnomalyCommands, type CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useDevice } from '../../hooks/useServices';
 import type { CorrectiveAction } from '../../services/api/types';
+import { getActionSubject } from './correctiveActionChoices';
 import CorrectiveActionFields from './CorrectiveActionFields';
 
 interface CorrectiveActionEditFormProps {
@@ -23,6 +24,7 @@ export default function CorrectiveActionEditForm({
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const { editAction } = useAnomalyCommands();
+  const { anomaly } = useAnomaly(action.anomalyId);
   const { type, description, photoKey } = action;
   const form = useForm<CorrectiveActionInput>({ defaultValues: { type, description, photoKey } });
 
@@ -40,7 +42,7 @@ export default function CorrectiveActionEditForm({
     >
       <CorrectiveActionFields
         form={form}
-        sourceType={getAnomalySourceType(action.anomalyId)}
+        subject={getActionSubject(action.anomalyId, anomaly)}
         draftKey={`correctiveAction/${action.id}`}
       />
     </Screen>

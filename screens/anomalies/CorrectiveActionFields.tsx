@@ -3,24 +3,28 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import ChoiceChips from '../../components/ChoiceChips';
 import FormTextField from '../../components/form/FormTextField';
 import SuggestionChips from '../../components/SuggestionChips';
-import type { AnomalySourceType } from '../../domain/enums';
 import type { CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import PhotoField from '../photos/PhotoField';
-import { appendPhrase, listActionChoices, listActionPhrases } from './correctiveActionChoices';
+import {
+  appendPhrase,
+  listActionChoices,
+  listActionPhrases,
+  type ActionSubject,
+} from './correctiveActionChoices';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface CorrectiveActionFieldsProps {
   form: UseFormReturn<CorrectiveActionInput>;
-  sourceType: AnomalySourceType;
+  subject: ActionSubject;
   /** Identifies the form's content when it is restored after a photo capture. */
   draftKey: string;
 }
 
 export default function CorrectiveActionFields({
   form,
-  sourceType,
+  subject,
   draftKey,
 }: CorrectiveActionFieldsProps) {
   const { control, setValue } = form;
@@ -33,7 +37,7 @@ export default function CorrectiveActionFields({
     <>
       <ChoiceChips
         label="Qu’avez-vous fait ?"
-        choices={listActionChoices(sourceType)}
+        choices={listActionChoices(subject)}
         value={type}
         onChange={value => setValue('type', value, CHANGE_OPTIONS)}
       />
@@ -46,7 +50,7 @@ export default function CorrectiveActionFields({
       />
       <SuggestionChips
         icon={Plus}
-        suggestions={listActionPhrases(sourceType, type).filter(
+        suggestions={listActionPhrases(subject, type).filter(
           phrase => !description.includes(phrase),
         )}
         onSelect={phrase =>

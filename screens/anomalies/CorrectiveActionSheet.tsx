@@ -7,17 +7,19 @@ import ErrorBanner from '../../components/ErrorBanner';
 import Icon from '../../components/Icon';
 import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/ToastHost';
-import { getAnomalySourceType } from '../../domain/anomalyState';
 import { formatCount, formatTime } from '../../domain/frenchFormat';
+import { isFailedRecheck } from '../../domain/recheck';
 import { useOpenAnomalies } from '../../hooks/useAnomalies';
 import { useAnomalyCommands, type CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useRows } from '../../hooks/useRows';
 import { useDevice } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
-import { DEFAULT_ACTION_TYPES } from './correctiveActionChoices';
+import { DEFAULT_ACTION_TYPES, getActionSubject } from './correctiveActionChoices';
 import CorrectiveActionFields from './CorrectiveActionFields';
+import FailedRecheckBanner from './FailedRecheckBanner';
 import UnsentAlertBanner from './UnsentAlertBanner';
 
 export default function CorrectiveActionSheet({
@@ -26,14 +28,16 @@ export default function CorrectiveActionSheet({
 }: ScreenProps<'CorrectiveAction'>) {
   const { anomalyIds } = route.params;
   const [firstId = ''] = anomalyIds;
-  const sourceType = getAnomalySourceType(firstId);
   const firstItem = useOpenAnomalies().find(item => item.anomaly.id === firstId);
+  const subject = getActionSubject(firstId, firstItem?.anomaly);
+  const readings = useRows('tempReadings');
+  const reading = readings.find(({ id }) => id === firstItem?.anomaly.sourceId);
   const timeZone = useTimeZone();
   const { haptics } = useDevice();
   const { addAction } = useAnomalyCommands();
   const confirmDiscard = useDiscardConfirmation();
   const form = useForm<CorrectiveActionInput>({
-    defaultValues: { type: DEFAULT_ACTION_TYPES[sourceType], description: '', photoKey: null },
+    defaultValues: { type: DEFAULT_ACTION_TYPES[subject], description: '', photoKey: null },
   });
 
   const { submitForm, isPending, errorMessage, runUnguarded } = useFormSubmit(
@@ -73,9 +77,12 @@ export default function CorrectiveActionSheet({
       }
     >
       {firstItem && <UnsentAlertBanner anomaly={firstItem.anomaly} />}
+      {anomalyIds.length === 1 && reading?.equipmentId && isFailedRecheck(reading, readings) ? (
+        <FailedRecheckBanner equipmentId={reading.equipmentId} />
+      ) : null}
       <CorrectiveActionFields
         form={form}
-        sourceType={sourceType}
+        subject={subject}
         draftKey={`correctiveAction/${anomalyIds.join()}`}
       />
       {firstItem?.recheckDueAt ? (

@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAnomaly } from '../../test-utils/factories/anomalies';
+import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { fillField, flushUpdates, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 import { openAnomaly, submitAction } from '../../test-utils/steps/anomalies';
+import { submitReading } from '../../test-utils/steps/temperatures';
 
-async function renderSheet(anomaly = buildAnomaly({ sourceType: 'temperature' })) {
+const fridge = buildEquipment();
+
+async function renderSheet(
+  anomaly = buildAnomaly({ sourceType: 'temperature', equipmentId: fridge.id }),
+) {
   const app = await renderApp({ role: 'staff', anomalies: [anomaly] });
   await openAnomaly(new RegExp(anomaly.title));
   await pressButton('Ajouter une action');
@@ -17,6 +23,22 @@ it('preselects the likeliest type for the source', async () => {
   const [firstChoice] = screen.getAllByRole('radio');
   expect(firstChoice).toHaveAccessibleName('Retour fournisseur');
   expect(firstChoice).toBeChecked();
+});
+
+it('offers the phrases of a dish for a service alert', async () => {
+  await renderSheet(buildAnomaly({ sourceType: 'temperature', equipmentId: null }));
+
+  expect(screen.getByRole('button', { name: 'Plat remis en température' })).toBeOnTheScreen();
+});
+
+it('offers « Hors service » as soon as a recheck fails', async () => {
+  const alert = buildReading(fridge, { tempC: 7, takenAt: '2027-01-08T07:30:00.000Z' });
+  const { server } = await renderApp({ equipment: [fridge], tempReadings: [alert] });
+  await submitReading('Frigo viandes', '8');
+
+  await pressButton('Mettre hors service');
+
+  expect(server.rows.closures).toMatchObject([{ equipmentId: fridge.id }]);
 });
 
 it('builds the description from one-tap phrases', async () => {

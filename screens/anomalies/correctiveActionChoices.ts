@@ -6,12 +6,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { Choice } from '../../components/ChoiceChips';
+import { getAnomalySourceType } from '../../domain/anomalyState';
 import {
   CORRECTIVE_ACTION_TYPES,
   type AnomalySourceType,
   type CorrectiveActionType,
 } from '../../domain/enums';
 import { CORRECTIVE_ACTION_LABELS } from '../../domain/frenchLabels';
+import type { Anomaly } from '../../services/api/types';
 
 export const CORRECTIVE_ACTION_ICONS: Record<CorrectiveActionType, LucideIcon> = {
   discarded: Trash,
@@ -21,8 +23,17 @@ export const CORRECTIVE_ACTION_ICONS: Record<CorrectiveActionType, LucideIcon> =
   other: Ellipsis,
 };
 
-export const DEFAULT_ACTION_TYPES: Record<AnomalySourceType, CorrectiveActionType> = {
+/** What an action applies to. A dish needs other choices than the equipment of a storage alert. */
+export type ActionSubject = AnomalySourceType | 'dish';
+
+export function getActionSubject(anomalyId: string, anomaly: Anomaly | undefined): ActionSubject {
+  const sourceType = getAnomalySourceType(anomalyId);
+  return sourceType === 'temperature' && anomaly?.equipmentId === null ? 'dish' : sourceType;
+}
+
+export const DEFAULT_ACTION_TYPES: Record<ActionSubject, CorrectiveActionType> = {
   temperature: 'adjusted',
+  dish: 'other',
   cooling: 'discarded',
   oil: 'adjusted',
   cleaning: 'recleaned',
@@ -40,11 +51,12 @@ const DEFAULT_PHRASES: PhrasesByType = {
   other: ['Produits isolés', 'Responsable prévenu'],
 };
 
-const SOURCE_PHRASES: Record<AnomalySourceType, Partial<PhrasesByType>> = {
+const SUBJECT_PHRASES: Record<ActionSubject, Partial<PhrasesByType>> = {
   temperature: {
     adjusted: ['Porte refermée', 'Thermostat réglé', 'Produits transférés', 'Frigoriste appelé'],
     other: ['Produits sondés à cœur', 'Plat remis en température'],
   },
+  dish: { other: ['Plat remis en température', 'Plat remis au froid'], discarded: ['Plat jeté'] },
   cooling: {
     discarded: ['Préparation jetée', 'Consigne rappelée'],
     adjusted: ['Cellule réglée', 'Réparti en bacs plats'],
@@ -59,20 +71,17 @@ const SOURCE_PHRASES: Record<AnomalySourceType, Partial<PhrasesByType>> = {
   manual: { other: ['Prestataire appelé', 'Produits isolés', 'Zone condamnée'] },
 };
 
-/** Returns the five types, with the likeliest for sourceType first. */
-export function listActionChoices(sourceType: AnomalySourceType): Choice<CorrectiveActionType>[] {
-  return union([DEFAULT_ACTION_TYPES[sourceType]], CORRECTIVE_ACTION_TYPES).map(type => ({
+/** Returns the five types, with the likeliest for subject first. */
+export function listActionChoices(subject: ActionSubject): Choice<CorrectiveActionType>[] {
+  return union([DEFAULT_ACTION_TYPES[subject]], CORRECTIVE_ACTION_TYPES).map(type => ({
     value: type,
     label: CORRECTIVE_ACTION_LABELS[type],
     icon: CORRECTIVE_ACTION_ICONS[type],
   }));
 }
 
-export function listActionPhrases(
-  sourceType: AnomalySourceType,
-  type: CorrectiveActionType,
-): string[] {
-  return SOURCE_PHRASES[sourceType][type] ?? DEFAULT_PHRASES[type];
+export function listActionPhrases(subject: ActionSubject, type: CorrectiveActionType): string[] {
+  return SUBJECT_PHRASES[subject][type] ?? DEFAULT_PHRASES[type];
 }
 
 /** Adds phrase to description as a new sentence. */

@@ -24,7 +24,7 @@ import { useDevice } from '../../hooks/useServices';
 import type { CoolingCycle } from '../../services/api/types';
 import { parseDecimal, parseValidDecimal } from '../../utils/decimalInput';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
-import RecordTimeField from '../records/RecordTimeField';
+import CoolingTimeButton from './CoolingTimeButton';
 
 /** Names a cause that no end temperature can fix. KeypadDisplay reports an end that is too warm. */
 function getFeedback(causes: CoolingFailureCause[]): KeypadFeedback | undefined {
@@ -100,7 +100,7 @@ export default function CoolingEndForm({ cycle }: { cycle: CoolingCycle }) {
             : `Limite : ${formatLimits(COOLING_END_LIMITS)} · Durée : ${formatDuration(elapsedMinutes)}`
         }
       />
-      <RecordTimeField
+      <CoolingTimeButton
         control={form.control}
         name="endAt"
         labelSuffix="de fin"

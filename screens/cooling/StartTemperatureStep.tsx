@@ -17,7 +17,7 @@ import {
 import { formatDuration, formatThreshold } from '../../domain/frenchFormat';
 import { useNow } from '../../hooks/useNow';
 import { parseDecimal } from '../../utils/decimalInput';
-import RecordTimeField from '../records/RecordTimeField';
+import CoolingTimeButton from './CoolingTimeButton';
 import type { CoolingStartValues } from './ProductStep';
 
 /** Warns about a start after which no end can pass without an anomaly. */
@@ -71,7 +71,7 @@ export default function StartTemperatureStep({
         limits={COOLING_START_LIMITS}
         feedback={getFeedback(parseDecimal(field.text), getElapsedMinutes(startAt, now))}
       />
-      <RecordTimeField control={control} name="startAt" labelSuffix="de début" />
+      <CoolingTimeButton control={control} name="startAt" labelSuffix="de début" />
     </Screen>
   );
 }

@@ -98,8 +98,9 @@ describe('the start form', () => {
     await renderCycles();
     await typeStart('70');
 
-    await pressButton('Saisir une heure antérieure');
+    await pressButton('Autre heure');
     await pickDateTime('Heure de début', '06:30');
+    await pressButton('Appliquer');
 
     expect(screen.getByText('Délai de 2 h déjà dépassé')).toBeOnTheScreen();
   });
@@ -164,11 +165,27 @@ describe('the end form', () => {
     await renderCycles([buildCoolingCycle()]);
     await typeEnd('8');
 
-    await pressButton('Saisir une heure antérieure');
+    await pressButton('Autre heure');
     await pickDateTime('Heure de fin', '08:30');
-    await pressButton('Terminer le cycle');
+    await pressButton('Appliquer');
 
     expect(screen.getByText('La fin ne peut pas précéder le début.')).toBeOnTheScreen();
+  });
+
+  it('passes with an earlier end time that is within the deadline', async () => {
+    const { server } = await renderCycles([
+      buildCoolingCycle({ startAt: '2027-01-08T05:50:00.000Z' }),
+    ]);
+    await typeEnd('8');
+
+    await pressButton('Autre heure');
+    await pickDateTime('Heure de fin', '08:48');
+    await pressButton('Appliquer');
+    await pressButton('Terminer le cycle');
+
+    expect(server.rows.coolingCycles).toMatchObject([
+      { endAt: '2027-01-08T07:48:00.000Z', status: 'ok' },
+    ]);
   });
 
   it('shows the result when a colleague ends the cycle meanwhile', async () => {

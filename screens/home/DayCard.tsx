@@ -3,8 +3,10 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Moon from 'lucide-react-native/icons/moon';
 import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
+import type { IsoDate } from '../../domain/businessDay';
 import { formatCount, formatPercent, formatTime, pluralizeNoun } from '../../domain/frenchFormat';
 import { useTimeZone } from '../../hooks/useEstablishment';
+import { useToday } from '../../hooks/useNow';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import type { RouteTarget } from '../../navigation/types';
 import type { DayOverview } from '../../services/selectors/dayOverview';
@@ -66,7 +68,7 @@ function describeDay(
   };
 }
 
-function listDayCounts({ overview, openAnomalyCount }: DayCardProps): DayCount[] {
+function listDayCounts({ overview, openAnomalyCount }: DayCardProps, today: IsoDate): DayCount[] {
   const { receptionCount, readingCount, cleaningDoneCount, cleaningDueCount } = overview;
   return [
     {
@@ -77,7 +79,7 @@ function listDayCounts({ overview, openAnomalyCount }: DayCardProps): DayCount[]
     {
       value: String(readingCount),
       label: pluralizeNoun(readingCount, 'relevé'),
-      target: { name: 'TemperatureLog' },
+      target: { name: 'TemperatureDay', params: { date: today } },
     },
     {
       value: `${cleaningDoneCount}/${cleaningDueCount}`,
@@ -95,6 +97,7 @@ function listDayCounts({ overview, openAnomalyCount }: DayCardProps): DayCount[]
 
 export default function DayCard({ overview, openAnomalyCount }: DayCardProps) {
   const timeZone = useTimeZone();
+  const today = useToday();
   const openTarget = useOpenTarget();
   const ratio = overview.checkCount === 0 ? 0 : overview.doneCount / overview.checkCount;
   return (
@@ -104,7 +107,7 @@ export default function DayCard({ overview, openAnomalyCount }: DayCardProps) {
       {...describeDay(overview, openAnomalyCount, timeZone)}
     >
       <View className="mt-0.5 flex-row justify-between border-t border-primary-track pt-3">
-        {listDayCounts({ overview, openAnomalyCount }).map(
+        {listDayCounts({ overview, openAnomalyCount }, today).map(
           ({ value, label, target, isHighlighted }) => (
             <Pressable
               key={label}

@@ -185,6 +185,14 @@ describe('the day card', () => {
     });
   });
 
+  it('opens the readings behind their count, cooling included', async () => {
+    await renderApp({ coolingCycles: [buildCoolingCycle()] });
+
+    await pressButton('1 relevé');
+
+    expect(screen.getByText('70,0 °C, fin non relevée')).toBeOnTheScreen();
+  });
+
   it('does not say that everything is done after a missed round', async () => {
     const takenAt = '2027-01-08T18:00:00.000Z';
 
@@ -196,4 +204,14 @@ describe('the day card', () => {
 
     expect(screen.getByText('1 contrôle manqué')).toBeOnTheScreen();
   });
+});
+
+it('opens a tab from its tile a second time', async () => {
+  await renderApp();
+  await pressButton('Huiles');
+  await openTab('Accueil');
+
+  await pressButton('Huiles');
+
+  expect(screen.getByRole('tab', { name: 'Huiles' })).toBeSelected();
 });

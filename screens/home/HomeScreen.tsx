@@ -1,5 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import FolderCheck from 'lucide-react-native/icons/folder-check';
+import Info from 'lucide-react-native/icons/info';
+import Banner from '../../components/Banner';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
@@ -9,7 +11,7 @@ import { useHome } from '../../hooks/useHome';
 import { useToday } from '../../hooks/useNow';
 import { useOnboarding } from '../../hooks/useOnboarding';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
-import { useCurrentUser } from '../../hooks/useUsers';
+import { useCurrentUser, useIsManager } from '../../hooks/useUsers';
 import type { TabScreenProps } from '../../navigation/types';
 import { formatLongDate } from '../../utils/dateLabels';
 import NotificationPrompt from '../notifications/NotificationPrompt';
@@ -17,6 +19,7 @@ import DayCard from './DayCard';
 import HeroCard from './HeroCard';
 import ModuleTiles from './ModuleTiles';
 import OnboardingStepRow from './OnboardingStepRow';
+import SummaryRow from './SummaryRow';
 import SyncBadge from './SyncBadge';
 import TodoList from './TodoList';
 
@@ -25,7 +28,8 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const [firstName] = useCurrentUser().displayName.split(' ');
   const refresh = usePullToRefresh();
   const { overview, todoItems, openAnomalyCount, hasRecords } = useHome();
-  const { steps, finishedCount, isOnboarding, skipStep } = useOnboarding();
+  const { steps, finishedCount, isOnboarding, isAwaitingSetup, skipStep } = useOnboarding();
+  const isManager = useIsManager();
   // Once the team records anything, the day's work comes before the remaining steps.
   const isFirstUse = isOnboarding && !hasRecords;
 
@@ -39,6 +43,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
 
   return (
     <Screen
+      isWide
       refresh={refresh}
       header={
         <TabHeader
@@ -61,6 +66,14 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       ) : (
         <DayCard overview={overview} openAnomalyCount={openAnomalyCount} />
       )}
+      {isAwaitingSetup && (
+        <Banner
+          tone="info"
+          icon={Info}
+          title="Votre cuisine n’est pas encore configurée."
+          message="Demandez à votre responsable d’ajouter les équipements et le plan de nettoyage."
+        />
+      )}
       <TodoList items={todoItems} />
       {!isFirstUse && <NotificationPrompt />}
       {isOnboarding && !isFirstUse && (
@@ -76,6 +89,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       <ModuleTiles />
       {!isFirstUse && (
         <RowGroup>
+          {isManager && <SummaryRow />}
           <ListRow
             icon={FolderCheck}
             title="Dossier d’inspection"

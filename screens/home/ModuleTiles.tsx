@@ -42,7 +42,7 @@ const TILES: { label: string; icon: LucideIcon; tone: Tone; target: RouteTarget 
 function ModuleTiles() {
   const openTarget = useOpenTarget();
   return (
-    <Grid phoneColumnCount={3} tabletColumnCount={3}>
+    <Grid phoneColumnCount={3} tabletColumnCount={6}>
       {TILES.map(({ label, icon, tone, target }) => (
         <Pressable
           key={label}

@@ -1,5 +1,4 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
@@ -13,12 +12,13 @@ import TabHeader from '../../components/TabHeader';
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useIsManager } from '../../hooks/useUsers';
 import type { TabScreenProps } from '../../navigation/types';
+import SummaryRow from './SummaryRow';
 
 export default function MoreScreen({ navigation }: TabScreenProps<'More'>) {
   const establishment = useEstablishment();
   const isManager = useIsManager();
   return (
-    <Screen header={<TabHeader overline={establishment.name} title="Plus" />}>
+    <Screen isWide header={<TabHeader overline={establishment.name} title="Plus" />}>
       <RowGroup>
         <ListRow
           icon={Truck}
@@ -56,14 +56,7 @@ export default function MoreScreen({ navigation }: TabScreenProps<'More'>) {
           subtitle="PDF et CSV, même hors ligne"
           onPress={() => navigation.navigate('Reports')}
         />
-        {isManager && (
-          <ListRow
-            icon={ChartColumn}
-            title="Bilan"
-            subtitle="Votre cuisine sur 7 et 30 jours"
-            onPress={() => navigation.navigate('Summary')}
-          />
-        )}
+        {isManager && <SummaryRow />}
         {isManager && (
           <ListRow
             icon={History}

@@ -63,3 +63,12 @@ it('shows staff no checklist', async () => {
 
   expect(screen.queryByText('Préparez votre cuisine')).not.toBeOnTheScreen();
 });
+
+it('tells staff to ask their manager until the kitchen has equipment', async () => {
+  const app = await renderApp({ role: 'staff' });
+  const notice = screen.getByText(/Demandez à votre responsable/);
+
+  await app.receiveRows({ equipment: [buildEquipment()] });
+
+  expect(notice).not.toBeOnTheScreen();
+});

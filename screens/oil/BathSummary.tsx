@@ -45,6 +45,8 @@ export default function BathSummary({ state }: { state: FryerState }) {
   const shownCheck = state.lastMeasurement ?? state.bath.checks.at(-1);
   const decidingCheck = shownCheck && findDecidingCheck(state, shownCheck);
   const { startChange } = state.bath;
+  const isFromToday = shownCheck && getBusinessDate(shownCheck.loggedAt, timeZone) === today;
+  const dailyCheckLine = <StatusLine {...getDailyCheckLine(state)} />;
 
   function formatLogDate({ loggedAt }: OilLog): string {
     return formatRelativeDate(getBusinessDate(loggedAt, timeZone), today);
@@ -53,7 +55,12 @@ export default function BathSummary({ state }: { state: FryerState }) {
   return (
     <View className="grow gap-2">
       {shownCheck ? (
-        <OilMeasurement criteria={shownCheck} dateLabel={formatLogDate(shownCheck)} />
+        <OilMeasurement
+          criteria={shownCheck}
+          dateLabel={isFromToday ? undefined : formatLogDate(shownCheck)}
+        >
+          {dailyCheckLine}
+        </OilMeasurement>
       ) : (
         <AppText color="muted">
           {startChange
@@ -68,7 +75,7 @@ export default function BathSummary({ state }: { state: FryerState }) {
           text={`Constaté ${formatLogDate(decidingCheck)} : ${listCriteriaLabels(decidingCheck).join(', ')}`}
         />
       )}
-      <StatusLine {...getDailyCheckLine(state)} />
+      {!shownCheck && dailyCheckLine}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import LoadBoundary from '../../components/LoadBoundary';
 import Screen from '../../components/Screen';
@@ -29,16 +30,18 @@ export default function RecordLoader<Table extends RecordTable>({
   return (
     <Screen header={<StackHeader title={TABLE_LABELS[table]} />}>
       <LoadBoundary status={status}>
-        <EmptyState
-          icon={FileX}
-          tone="neutral"
-          title={row ? 'Cette saisie a été supprimée' : 'Saisie introuvable'}
-          message={
-            row
-              ? 'Elle ne figure plus dans les registres, mais sa trace est conservée.'
-              : 'Elle n’est pas sur ce téléphone. Réessayez après la prochaine synchronisation.'
-          }
-        />
+        <View>
+          <EmptyState
+            icon={FileX}
+            tone="neutral"
+            title={row ? 'Cette saisie a été supprimée' : 'Saisie introuvable'}
+            message={
+              row
+                ? 'Elle ne figure plus dans les registres, mais sa trace est conservée.'
+                : 'Elle n’est pas sur ce téléphone. Réessayez après la prochaine synchronisation.'
+            }
+          />
+        </View>
         <AuditHistory table={table} recordId={recordId} />
       </LoadBoundary>
     </Screen>

@@ -80,3 +80,23 @@ it('ranks equipment by its number of alerts', async () => {
     'Saladette2 alertes',
   );
 });
+
+it('opens the closed anomalies behind a count that has no open one', async () => {
+  await openSummary({ anomalies: [buildAnomaly({ status: 'closed' })] });
+
+  await pressButton(/aucune ouverte/);
+
+  expect(screen.getByText('Nuisibles')).toBeOnTheScreen();
+});
+
+it('opens the history of ranked equipment over the selected period', async () => {
+  await openSummary({
+    equipment: [fridge],
+    tempReadings: [buildReading(fridge, { tempC: 7, takenAt: '2026-12-18T08:00:00.000Z' })],
+  });
+  await selectRadio('30 jours');
+
+  await pressButton(/^Frigo viandes/);
+
+  expect(screen.getByRole('img', { name: /1 relevé, 1 alerte/ })).toBeOnTheScreen();
+});

@@ -102,7 +102,7 @@ export default function SummaryScreen({ navigation }: ScreenProps<'Summary'>) {
                   title={equipment.name}
                   subtitle={formatCount(alertCount, 'alerte')}
                   onPress={() =>
-                    navigation.navigate('EquipmentHistory', { equipmentId: equipment.id })
+                    navigation.navigate('EquipmentHistory', { equipmentId: equipment.id, dayCount })
                   }
                 />
               ))}

@@ -6,13 +6,13 @@ import SegmentedControl from '../../components/SegmentedControl';
 import Sheet from '../../components/Sheet';
 import SuggestionChips from '../../components/SuggestionChips';
 import { SERVICE_TYPES } from '../../domain/enums';
-import { formatLimits } from '../../domain/frenchFormat';
 import { SERVICE_TYPE_LABELS } from '../../domain/frenchLabels';
 import { getServiceLimits } from '../../domain/temperature';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useServiceReadings, type Dish } from '../../hooks/useReadings';
 import { listSuggestions } from '../../utils/suggestions';
+import { formatLimitsCaption } from '../../utils/temperatureLabels';
 
 const TYPE_CHOICES = SERVICE_TYPES.map(type => ({ value: type, label: SERVICE_TYPE_LABELS[type] }));
 
@@ -35,14 +35,19 @@ export default function DishSheet({
   const recentReadings = useServiceReadings();
   const confirmDiscard = useDiscardConfirmation();
   const form = useForm({ defaultValues: initialDish });
+  const { dirtyFields } = form.formState;
   const limits = getServiceLimits(form.watch('serviceType'), establishment);
 
+  /** A suggested dish keeps the type of its last reading, unless the user has chosen one. */
   function selectSuggestion(product: string): void {
     const lastType = recentReadings.find(reading => reading.product === product)?.serviceType;
-    form.setValue('product', product, { shouldValidate: true });
-    if (lastType && !isTypeFixed) {
-      form.setValue('serviceType', lastType);
-    }
+    confirmDish({
+      product,
+      serviceType:
+        lastType && !isTypeFixed && !dirtyFields.serviceType
+          ? lastType
+          : form.getValues('serviceType'),
+    });
   }
 
   function confirmDish({ product, serviceType }: Dish): void {
@@ -54,7 +59,7 @@ export default function DishSheet({
     <Sheet
       title="Quel plat ?"
       onClose={onClose}
-      confirmClose={form.formState.dirtyFields.product ? confirmDiscard : undefined}
+      confirmClose={dirtyFields.product ? confirmDiscard : undefined}
       footer={<Button label="Continuer" onPress={form.handleSubmit(confirmDish)} />}
     >
       <FormTextField
@@ -71,7 +76,7 @@ export default function DishSheet({
         onSelect={selectSuggestion}
       />
       {!isTypeFixed && (
-        <Field label="Servi" hint={`Limite : ${formatLimits(limits)}`}>
+        <Field label="Servi" hint={formatLimitsCaption(limits)}>
           <SegmentedControl
             label="Servi"
             choices={TYPE_CHOICES}

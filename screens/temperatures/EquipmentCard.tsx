@@ -33,10 +33,9 @@ function EquipmentCard({ item }: { item: EquipmentOverview }) {
   const hasRoomForTime = useWindowDimensions().width >= BADGE_TIME_MIN_WINDOW_WIDTH;
   const lastReading = readings.at(-1);
   const badge = STATUS_BADGES[status];
-  const badgeLabel =
-    currentReading?.status === status && hasRoomForTime
-      ? `${badge.label} · ${formatTime(currentReading.takenAt, timeZone)}`
-      : badge.label;
+  const time =
+    currentReading?.status === status ? formatTime(currentReading.takenAt, timeZone) : null;
+  const badgeLabel = time && hasRoomForTime ? `${badge.label} · ${time}` : badge.label;
   const valueLabel = lastReading ? formatTemperature(lastReading.tempC) : 'aucun relevé';
   const valueColor = VALUE_COLORS[status] ?? 'muted';
 
@@ -74,6 +73,9 @@ function EquipmentCard({ item }: { item: EquipmentOverview }) {
       </View>
       <View className="-mr-3 items-start gap-1">
         <Badge {...badge} label={badgeLabel} />
+        {time !== null && !hasRoomForTime && (
+          <AppText variant="caption" color="muted" isScaleLimited>{`Relevé à ${time}`}</AppText>
+        )}
         {status === 'alert' && isInRound && !currentReading && <Badge {...STATUS_BADGES.due} />}
       </View>
       {currentReading && <RecordMarks table="tempReadings" record={currentReading} />}

@@ -37,7 +37,7 @@ export default function EquipmentHistoryScreen({
   const openAlertIds = useOpenAlertIds();
   const refresh = usePullToRefresh();
   const today = useToday();
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const [dayCount, setDayCount] = useState(route.params.dayCount ?? DEFAULT_DAY_COUNT);
   const range = useMemo(() => getTrailingRange(today, dayCount), [today, dayCount]);
   const { rows, ...status } = useHistory('tempReadings', range);
   const readings = useMemo(

@@ -25,6 +25,7 @@ export default function ReadingEditForm({ reading, editReason }: ReadingEditForm
       subtitle="Modification du relevé"
       limits={reading}
       initialInput={reading}
+      isDishChanged={product !== reading.product}
       trailing={
         serviceType && (
           <IconButton icon={Pencil} label="Changer de plat" onPress={() => setIsSheetOpen(true)} />

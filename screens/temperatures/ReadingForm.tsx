@@ -34,6 +34,8 @@ interface ReadingFormProps {
   /** The values to correct, for an edit. */
   initialInput?: ReadingInput;
   startsNegative?: boolean;
+  /** Closing the screen then asks first, as it does for a typed value. */
+  isDishChanged?: boolean;
   /** The header's action, unless onSkip is set. */
   trailing?: ReactNode;
   /** Shown under the header. */
@@ -51,6 +53,7 @@ export default function ReadingForm({
   limits,
   initialInput,
   startsNegative,
+  isDishChanged,
   trailing,
   progress,
   children,
@@ -79,13 +82,17 @@ export default function ReadingForm({
     });
   }
 
-  const submission = useFormSubmit(form, async ({ tempC: text, options }) => {
-    const tempC = parseValidDecimal(text);
-    const needsConfirmation = tempC !== initialInput?.tempC && isLikelyTypo(tempC, limits);
-    if (!needsConfirmation || (await confirmValue(tempC))) {
-      await onSave({ tempC, takenAt: options.takenAt, comment: trimToNull(options.comment) });
-    }
-  });
+  const submission = useFormSubmit(
+    form,
+    async ({ tempC: text, options }) => {
+      const tempC = parseValidDecimal(text);
+      const needsConfirmation = tempC !== initialInput?.tempC && isLikelyTypo(tempC, limits);
+      if (!needsConfirmation || (await confirmValue(tempC))) {
+        await onSave({ tempC, takenAt: options.takenAt, comment: trimToNull(options.comment) });
+      }
+    },
+    { hasInputOutsideForm: isDishChanged },
+  );
 
   async function requestSkip(): Promise<void> {
     if (!submission.isPending && (!form.formState.isDirty || (await confirmDiscard()))) {

@@ -25,7 +25,7 @@ export default function ReadingOptions({ values, onChange }: ReadingOptionsProps
   const commentLabel = values.comment.trim() ? 'Modifier le commentaire' : 'Ajouter un commentaire';
 
   return (
-    <View className="-my-2 flex-row flex-wrap justify-center">
+    <View className="-mx-5 -my-2 flex-row flex-wrap justify-center">
       <Button
         label={isShortWindow ? 'Commentaire' : commentLabel}
         accessibilityLabel={commentLabel}

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -74,7 +75,9 @@ export default function RoundSummary({ title, items, onResume }: RoundSummaryPro
         </>
       }
     >
-      <EmptyState {...getOutcome(items, unreadItems.length)} />
+      <View>
+        <EmptyState {...getOutcome(items, unreadItems.length)} />
+      </View>
       <RowGroup>
         {unreadItems.map(({ equipment }) => (
           <ListRow

@@ -10,8 +10,8 @@ import DishSheet from './DishSheet';
 import ReadingForm from './ReadingForm';
 import { useCloseReadingForm } from './useCloseReadingForm';
 
-export default function ServiceReadingScreen({ navigation, route }: ScreenProps<'ServiceReading'>) {
-  const dish = route.params;
+export default function ServiceReadingScreen({ route }: ScreenProps<'ServiceReading'>) {
+  const [dish, setDish] = useState(route.params);
   const { addServiceReading } = useReadingCommands();
   const closeForm = useCloseReadingForm();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -20,17 +20,14 @@ export default function ServiceReadingScreen({ navigation, route }: ScreenProps<
       title={dish.product}
       subtitle={formatServiceType(dish.serviceType)}
       limits={getServiceLimits(dish.serviceType, useEstablishment())}
+      isDishChanged={dish.product !== route.params.product}
       trailing={
         <IconButton icon={Pencil} label="Changer de plat" onPress={() => setIsSheetOpen(true)} />
       }
       onSave={async input => closeForm(await addServiceReading(dish, input))}
     >
       {isSheetOpen && (
-        <DishSheet
-          initialDish={dish}
-          onConfirm={navigation.setParams}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <DishSheet initialDish={dish} onConfirm={setDish} onClose={() => setIsSheetOpen(false)} />
       )}
     </ReadingForm>
   );

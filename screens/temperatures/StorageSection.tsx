@@ -6,6 +6,7 @@ import type { StorageOverview } from '../../hooks/useStorageOverview';
 import { useIsManager } from '../../hooks/useUsers';
 import NoEquipmentState from '../equipment/NoEquipmentState';
 import EquipmentCard from './EquipmentCard';
+import NoRoundNotice from './NoRoundNotice';
 import RoundPrompt from './RoundPrompt';
 
 export default function StorageSection({ overview }: { overview: StorageOverview }) {
@@ -17,6 +18,7 @@ export default function StorageSection({ overview }: { overview: StorageOverview
   return (
     <>
       {overview.roundItems.length > 0 && <RoundPrompt overview={overview} />}
+      {!overview.round && <NoRoundNotice />}
       <Grid phoneColumnCount={2} tabletColumnCount={4}>
         {overview.items.map(item => (
           <EquipmentCard key={item.equipment.id} item={item} />

@@ -39,6 +39,17 @@ it('shows both values in the history after an edit', async () => {
   expect(screen.getByText('Température : 3,0 °C → 2,0 °C')).toBeOnTheScreen();
 });
 
+it('does not mark a reading that is saved unchanged', async () => {
+  await renderDetail();
+  await pressButton('Modifier');
+  await pressButton('Erreur de saisie');
+
+  await pressButton('Enregistrer');
+
+  expect(screen.getByText('Relevé de stockage')).toBeOnTheScreen();
+  expect(screen.queryByText('Modifié')).toBeNull();
+});
+
 it('asks for a corrective action when an edit makes the reading an alert', async () => {
   await renderDetail();
 
@@ -73,17 +84,31 @@ it('reports a reading that another phone has deleted', async () => {
   expect(screen.getByRole('heading', { name: 'Cette saisie a été supprimée' })).toBeOnTheScreen();
 });
 
-it('corrects the dish of a service reading', async () => {
-  const { server } = await renderApp({ tempReadings: [buildServiceReading()] });
+async function changeDish() {
+  const app = await renderApp({ tempReadings: [buildServiceReading()] });
   await openTab('Températures');
   await selectRadio('Service');
   await pressButton(/Blanquette de veau/);
   await pressButton('Modifier');
   await pressButton('Erreur de saisie');
-
   await pressButton('Changer de plat');
   await fillField('Plat', 'Bourguignon');
   await pressButton('Continuer');
+  return app;
+}
+
+it('asks before discarding a changed dish', async () => {
+  const { device } = await changeDish();
+  device.confirmationAnswer = false;
+
+  await pressButton('Fermer');
+
+  expect(screen.getByRole('heading', { name: 'Bourguignon' })).toBeOnTheScreen();
+});
+
+it('corrects the dish of a service reading', async () => {
+  const { server } = await changeDish();
+
   await pressButton('Enregistrer');
 
   expect(server.rows.tempReadings).toMatchObject([{ product: 'Bourguignon', tempC: 72 }]);

@@ -77,6 +77,18 @@ describe('kitchen log', () => {
     ]);
   });
 
+  it('lists the equipment that is out of service on a day', async () => {
+    await renderApp({
+      role: 'staff',
+      equipment: [fridge],
+      closures: [buildClosure({ equipmentId: fridge.id })],
+    });
+
+    await pressButton('0 relevé');
+
+    expect(screen.getByText('Hors service')).toBeOnTheScreen();
+  });
+
   it('opens the readings of a picked day', async () => {
     await renderLog();
 

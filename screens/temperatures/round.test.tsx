@@ -118,6 +118,12 @@ describe('grid', () => {
     );
   });
 
+  it('says that the kitchen is closed', async () => {
+    await renderGrid({ closures: [buildClosure()] });
+
+    expect(screen.getByText('Cuisine fermée aujourd’hui.')).toBeOnTheScreen();
+  });
+
   it('expects no reading on a closed day', async () => {
     await renderGrid({ closures: [buildClosure()] });
 

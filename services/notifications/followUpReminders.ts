@@ -48,7 +48,7 @@ export function listRecheckReminders(
   const anomalies = selectAnomalies(records, now, null).filter(
     anomaly => anomaly.openedAt < openedBefore,
   );
-  return selectOpenAnomalies(anomalies, records.rows).flatMap<Reminder>(
+  return selectOpenAnomalies(anomalies, records).flatMap<Reminder>(
     ({ anomaly: { id, equipmentId, description }, recheckDueAt }) => {
       if (recheckDueAt === null || equipmentId === null) {
         return [];

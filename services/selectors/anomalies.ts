@@ -9,6 +9,11 @@ import type { Anomaly, RowLists, TempReading } from '../api/types';
 import { isDeletedRow, mergeRows } from '../storage/rows';
 import { listTableOperations, type PendingOp } from '../sync/pendingOp';
 import { selectMissedCleaningDrafts } from './cleaning';
+import {
+  omitRemovedChangeActions,
+  selectChangeActionDeletions,
+  selectUnpairedCheckEdits,
+} from './oilChangeEffects';
 import { getSourceAnomaly } from './sourceAnomaly';
 
 export type AwaitedStep = 'action' | 'recheck' | 'manager';
@@ -21,7 +26,7 @@ export interface OpenAnomaly {
   recheckDueAt: Instant | null;
 }
 
-type ProgressTables = RowLists<'correctiveActions' | 'tempReadings' | 'equipment' | 'closures'>;
+type ProgressTables = RowLists<'tempReadings' | 'equipment' | 'closures'>;
 
 function buildDerivedAnomaly(draft: AnomalyDraft, userId: string | null, rows: RowLists): Anomaly {
   return {
@@ -47,7 +52,8 @@ function getOpenedAnomaly({ table, payload, before }: PendingOp, rows: RowLists)
 }
 
 /** Returns the anomalies as the server will hold them once it has applied the queue. */
-function applyQueue({ serverRows, queue, rows, allRows }: Records): Anomaly[] {
+function applyQueue(records: Records): Anomaly[] {
+  const { serverRows, queue, rows, allRows } = records;
   // An anomaly whose closing was refused is still open.
   const writes = listTableOperations(queue, 'anomalies').filter(
     ({ action, errorCode }) => action !== 'transition' || errorCode === null,
@@ -69,7 +75,7 @@ function applyQueue({ serverRows, queue, rows, allRows }: Records): Anomaly[] {
     }
   }
 
-  for (const operation of queue) {
+  for (const operation of [...queue, ...selectUnpairedCheckEdits(records)]) {
     const opened = getOpenedAnomaly(operation, allRows);
     if (opened && !anomaliesById.has(opened.id)) {
       anomaliesById.set(opened.id, opened);
@@ -77,9 +83,13 @@ function applyQueue({ serverRows, queue, rows, allRows }: Records): Anomaly[] {
       reopenUnlessClosedLater(opened.id, operation, opened);
     }
   }
-  for (const operation of listTableOperations(queue, 'correctiveActions')) {
+  const actions = omitRemovedChangeActions(rows.correctiveActions, records);
+  for (const operation of [
+    ...listTableOperations(queue, 'correctiveActions'),
+    ...selectChangeActionDeletions(records),
+  ]) {
     const { anomalyId } = operation.payload;
-    if (!rows.correctiveActions.some(action => action.anomalyId === anomalyId)) {
+    if (!actions.some(action => action.anomalyId === anomalyId)) {
       reopenUnlessClosedLater(anomalyId, operation);
     }
   }
@@ -139,8 +149,11 @@ function selectRecheckDueAt(anomaly: Anomaly, rows: ProgressTables): Instant | n
 }
 
 /** Returns the open ones among anomalies, in the same order, each with what it awaits. */
-export function selectOpenAnomalies(anomalies: Anomaly[], rows: ProgressTables): OpenAnomaly[] {
-  const idsWithAction = new Set(rows.correctiveActions.map(action => action.anomalyId));
+export function selectOpenAnomalies(anomalies: Anomaly[], records: Records): OpenAnomaly[] {
+  const { rows } = records;
+  const idsWithAction = new Set(
+    omitRemovedChangeActions(rows.correctiveActions, records).map(action => action.anomalyId),
+  );
   return anomalies
     .filter(anomaly => anomaly.status === 'open')
     .map(anomaly => {

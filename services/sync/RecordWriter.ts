@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import uuid from 'react-native-uuid';
 import type { Instant } from '../../domain/businessDay';
 import type { AppClock } from '../AppClock';
@@ -15,6 +16,11 @@ function buildOperation(change: RowChange, now: Instant): Omit<PendingOp, 'seque
     deletedAt: change.action === 'delete' ? createdAt : change.payload.deletedAt,
   };
   return { ...change, payload, id: uuid.v4(), createdAt, attempts: 0, errorCode: null };
+}
+
+/** Saving it would mark the record « Modifié » with no changed field in its history. */
+function isEmptyCorrection({ action, editReason, payload, before }: RowChange): boolean {
+  return action === 'edit' && editReason !== null && isEqual(payload, before);
 }
 
 /** The only way to change a synced row on the phone. */
@@ -43,7 +49,11 @@ export class RecordWriter {
   /** Resolves once changes are stored on the phone, atomically. It never waits for the network. */
   async saveChanges(changes: RowChange[]): Promise<void> {
     const now = this.clock.getNow();
-    await this.queue.addOperations(changes.map(change => buildOperation(change, now)));
+    await this.queue.addOperations(
+      changes
+        .filter(change => !isEmptyCorrection(change))
+        .map(change => buildOperation(change, now)),
+    );
     this.clock.publishNow();
     this.onSaved();
   }
