@@ -10,7 +10,7 @@ interface ExportProgressProps {
   onCancel: () => void;
 }
 
-/** « Annuler » is beside the bar, not where the export button was, so a double tap does not cancel. */
+/** « Annuler » is above the bar, not where the export button was, so a double tap does not cancel. */
 export default function ExportProgress({ percent, onCancel }: ExportProgressProps) {
   return (
     <View className="pb-7">

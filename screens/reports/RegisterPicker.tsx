@@ -33,6 +33,7 @@ export default function RegisterPicker({ value, onChange }: RegisterPickerProps)
               <IconSquare {...REGISTER_APPEARANCES[name]} />
               <AppText
                 variant="badge"
+                font="semibold"
                 color={name === value ? 'primary' : 'ink'}
                 isScaleLimited
                 className="text-center"

@@ -30,33 +30,15 @@ const INSPECTION_TITLE = 'Dossier d’inspection';
 const ANNEX_TITLE = 'Annexe';
 const ANNEX_CAPTION = 'Modifications, suppressions et annulations';
 
+/** A section without blocks has no page. */
 function layOutSection(
   title: string,
   caption: string,
   blocks: Block[],
   bodyHeightPx: number,
 ): Section {
-  const content =
-    blocks.length > 0 ? blocks : [buildParagraph('Aucun enregistrement sur cette période.')];
-  return {
-    title,
-    pageBodies: paginateBlocks([buildTitle(title, caption), ...content], bodyHeightPx),
-  };
-}
-
-function layOutRegister(
-  data: ReportData,
-  name: RegisterName,
-  notices: Block[],
-  bodyHeightPx: number,
-): Section {
-  const { title, formatContents, buildBlocks } = REGISTERS[name];
-  return layOutSection(
-    title,
-    formatContents(data),
-    [...notices, ...buildBlocks(data)],
-    bodyHeightPx,
-  );
+  const titledBlocks = blocks.length > 0 ? [buildTitle(title, caption), ...blocks] : [];
+  return { title, pageBodies: paginateBlocks(titledBlocks, bodyHeightPx) };
 }
 
 function layOutRegisterReport(
@@ -65,17 +47,19 @@ function layOutRegisterReport(
   notices: Block[],
   bodyHeightPx: number,
 ): Section[] {
-  const events = data.auditEvents.filter(event =>
-    REGISTERS[name].auditedTables.includes(event.recordType),
-  );
+  const { title, auditedTables, buildBlocks, formatContents } = REGISTERS[name];
+  const blocks = buildBlocks(data);
+  const content =
+    blocks.length > 0 ? blocks : [buildParagraph('Aucun enregistrement sur cette période.')];
+  const events = data.auditEvents.filter(event => auditedTables.includes(event.recordType));
   const annexBlocks = [
     ...buildAuditBlocks(data, events),
     ...(name === 'anomalies' ? buildWithdrawalBlocks(data) : []),
   ];
-  const register = layOutRegister(data, name, notices, bodyHeightPx);
-  return annexBlocks.length > 0
-    ? [register, layOutSection(ANNEX_TITLE, ANNEX_CAPTION, annexBlocks, bodyHeightPx)]
-    : [register];
+  return [
+    layOutSection(title, formatContents(data), [...notices, ...content], bodyHeightPx),
+    layOutSection(ANNEX_TITLE, ANNEX_CAPTION, annexBlocks, bodyHeightPx),
+  ];
 }
 
 async function layOutInspectionFile(
@@ -90,14 +74,21 @@ async function layOutInspectionFile(
 
   function addSection(section: Section, contents: string, findings: string[]): void {
     sections.push(section);
-    entries.push({ title: section.title, contents, findings, pageIndex });
+    entries.push({
+      title: section.title,
+      contents,
+      findings,
+      pageIndex: section.pageBodies.length > 0 ? pageIndex : null,
+    });
     pageIndex += section.pageBodies.length;
   }
 
   for (const [index, name] of REGISTER_NAMES.entries()) {
+    const { title, buildBlocks, formatContents } = REGISTERS[name];
+    const contents = formatContents(data);
     addSection(
-      layOutRegister(data, name, [], bodyHeightPx),
-      REGISTERS[name].formatContents(data),
+      layOutSection(title, contents, buildBlocks(data), bodyHeightPx),
+      contents,
       listFindings(data, name),
     );
     await onProgress((index + 1) / REGISTER_NAMES.length);

@@ -15,7 +15,7 @@ const TEXT_RULES = Object.entries(TEXT_STYLES).map(
     buildHtml`p.${style} { height: ${lineHeightPx}px; line-height: ${lineHeightPx}px; font-size: ${sizePx}px; font-weight: ${isBold ? 700 : 400}; }`,
 );
 
-/** Rules that take no space are outlines or pseudo-elements, so they leave the computed heights exact. */
+/** The rule under a row is a pseudo-element, so it leaves the computed heights exact. */
 export const STYLESHEET = buildHtml`
 @page { margin: 12mm; size: A4; }
 * { box-sizing: border-box; margin: 0; }

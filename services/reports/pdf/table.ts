@@ -45,6 +45,7 @@ interface CellLayout {
 
 /** The tallest row that fits on a page under a title and a chart. A taller one continues in another. */
 const MAX_ROW_LINE_COUNT = 36;
+const MIN_LAST_PAGE_GROUP_COUNT = 2;
 const HEADER_SPACE_PX = 5;
 
 function layOutCells(cells: Cell[], columns: Column[]): CellLayout[] {
@@ -119,12 +120,20 @@ export function buildTable({
     isKeptWithNext: true,
   };
   const continuationHeader = [buildHeading(`${title} (suite)`), header];
-  const lastKeptIndex = Math.min(keptGroupCount, groups.length) - 1;
+
+  function isKeptWithNextGroup(index: number): boolean {
+    const remainingCount = groups.length - 1 - index;
+    return (
+      remainingCount > 0 &&
+      (index + 1 < keptGroupCount || remainingCount < MIN_LAST_PAGE_GROUP_COUNT)
+    );
+  }
+
   const rows = groups.flatMap((group, index) =>
     buildRowGroup(group, columns).map(row => ({
       ...row,
       continuationHeader,
-      isKeptWithNext: row.isKeptWithNext || index < lastKeptIndex,
+      isKeptWithNext: row.isKeptWithNext || isKeptWithNextGroup(index),
     })),
   );
   return [buildHeading(title, caption), ...(chart ? [chart] : []), header, ...rows];

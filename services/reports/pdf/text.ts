@@ -16,7 +16,7 @@ export const TEXT_STYLES = {
   band: BOLD,
   columnTitle: { sizePx: 10, lineHeightPx: 13, isBold: true },
   heading: { sizePx: 16, lineHeightPx: 21, isBold: true },
-  figure: { sizePx: 20, lineHeightPx: 26, isBold: true },
+  figure: { sizePx: 18, lineHeightPx: 24, isBold: true },
   title: { sizePx: 26, lineHeightPx: 34, isBold: true },
 };
 

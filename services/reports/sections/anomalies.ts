@@ -1,11 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import type { Instant } from '../../../domain/businessDay';
 import { formatDateTime, formatTemperature } from '../../../domain/frenchFormat';
-import {
-  ANOMALY_SOURCE_LABELS,
-  ANOMALY_STATUS_LABELS,
-  CORRECTIVE_ACTION_LABELS,
-} from '../../../domain/frenchLabels';
+import { ANOMALY_STATUS_LABELS, CORRECTIVE_ACTION_LABELS } from '../../../domain/frenchLabels';
 import type { Anomaly } from '../../api/types';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Cell, type Column, type RowGroup } from '../pdf/table';
@@ -65,7 +61,7 @@ function listFollowUpSteps(data: ReportData, anomaly: Anomaly): Step[] {
 }
 
 function buildAnomalyGroup(data: ReportData, anomaly: Anomaly): RowGroup {
-  const { title, sourceType, status } = anomaly;
+  const { title, status } = anomaly;
   const opening: Step = {
     at: anomaly.openedAt,
     name: 'Constat',
@@ -75,7 +71,7 @@ function buildAnomalyGroup(data: ReportData, anomaly: Anomaly): RowGroup {
   const group: RowGroup = [
     [
       {
-        text: joinParts([ANOMALY_SOURCE_LABELS[sourceType], title]),
+        text: title,
         style: 'strong',
         columnSpan: 3,
       },

@@ -18,7 +18,7 @@ const PLAN_COLUMNS: Column[] = [
   { title: 'Zone', weight: 140 },
   { title: 'Tâche', weight: 190 },
   { title: 'Fréquence', weight: 180 },
-  { title: 'Produit, dosage, temps de contact', weight: 190 },
+  { title: 'Produit, dosage, durée', weight: 190 },
 ];
 
 const EXCEPTION_COLUMNS: Column[] = [
@@ -82,7 +82,7 @@ export function buildCleaningBlocks(data: ReportData): Block[] {
     task => normalizeSearchText(task.zone),
     task => normalizeSearchText(task.name),
   ]);
-  return [
+  const blocks = [
     ...buildTable({
       title: 'Plan de nettoyage',
       columns: PLAN_COLUMNS,
@@ -94,9 +94,7 @@ export function buildCleaningBlocks(data: ReportData): Block[] {
       columns: EXCEPTION_COLUMNS,
       groups: data.cleaningItems.flatMap(item => listExceptionGroups(data, item)),
     }),
-    ...buildClosureBlocks(
-      data,
-      data.rows.closures.filter(closure => closure.equipmentId === null),
-    ),
   ];
+  const closures = data.rows.closures.filter(closure => closure.equipmentId === null);
+  return blocks.length > 0 ? [...blocks, ...buildClosureBlocks(data, closures)] : [];
 }

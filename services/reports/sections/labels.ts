@@ -9,7 +9,7 @@ import type { ReportData } from '../reportData';
 import { formatMarks, getAuthorName, joinParts } from '../reportLabels';
 
 const LABELS_PER_ROW = 3;
-const PHOTO_HEIGHT_PX = 170;
+const PHOTO_HEIGHT_PX = 190;
 const BOX_WIDTHS = getBoxWidths(LABELS_PER_ROW);
 
 function layOutCaption(data: ReportData, label: LabelPhoto): Line[] {

@@ -32,7 +32,7 @@ import {
 import { buildTemperatureChartData } from '../../../utils/chartData';
 import { formatEquipmentSummary } from '../../../utils/temperatureLabels';
 import type { Equipment, TempReading } from '../../api/types';
-import { sortEquipment } from '../../selectors/temperatures';
+import { selectRoundSource, sortEquipment } from '../../selectors/temperatures';
 import type { Block } from '../pdf/blocks';
 import { buildChart } from '../pdf/chart';
 import { buildTable, type Cell, type Column, type RowGroup, type StyledCell } from '../pdf/table';
@@ -67,12 +67,8 @@ const GAP_CELLS: Record<RoundState, StyledCell> = {
 };
 const KEPT_DAY_COUNT = 14;
 
-export function listReportRounds({ schedule, rows, range, now }: ReportData): Round[] {
-  return listRoundProgressInRange(
-    { schedule, equipment: rows.equipment, readings: rows.tempReadings },
-    range,
-    now,
-  );
+export function listReportRounds({ rows, range, now }: ReportData): Round[] {
+  return listRoundProgressInRange(selectRoundSource(rows), range, now);
 }
 
 function getSlotId({ rounds }: EquipmentDay, reading: TempReading): Slot['id'] {

@@ -15,8 +15,8 @@ export interface ContentsEntry {
   title: string;
   contents: string;
   findings: string[];
-  /** The index of the section's first page among the pages that follow the summary. */
-  pageIndex: number;
+  /** The index of the section's first page among the pages that follow the summary; null without pages. */
+  pageIndex: number | null;
 }
 
 type Definition = [term: string, value: string | null];
@@ -123,7 +123,9 @@ export function buildSummaryBlocks(
           { text: title, style: 'strong' },
           contents,
           findings.join('\n') || '—',
-          { text: String(summaryPageCount + pageIndex + 1), style: 'strong' },
+          pageIndex === null
+            ? '—'
+            : { text: String(summaryPageCount + pageIndex + 1), style: 'strong' },
         ],
       ]),
     }),
