@@ -6,6 +6,7 @@ jest.mock('react-native-blob-util', () => ({
   fs: {
     dirs: { CacheDir: '/cache' },
     writeFile: jest.fn(),
+    appendFile: jest.fn(),
     exists: jest.fn(),
     unlink: jest.fn(),
     mv: jest.fn(),
@@ -17,7 +18,15 @@ jest.mock('react-native-html-to-pdf', () => ({
 
 it('writes text to a plain path and returns its URL', async () => {
   expect(await documents.writeTextFile('releves.csv', 'a;b')).toBe('file:///cache/releves.csv');
-  expect(BlobUtil.fs.writeFile).toHaveBeenCalledWith('/cache/releves.csv', 'a;b', 'utf8');
+  expect(BlobUtil.fs.appendFile).toHaveBeenCalledWith('/cache/releves.csv', 'a;b', 'utf8');
+});
+
+it('writes a leading BOM as bytes, once', async () => {
+  await documents.writeTextFile('releves.csv', '\ufeffé');
+
+  const [, content, encoding] = BlobUtil.fs.writeFile.mock.lastCall;
+  expect([...Buffer.from(content, encoding)]).toEqual([0xef, 0xbb, 0xbf]);
+  expect(BlobUtil.fs.appendFile).toHaveBeenLastCalledWith('/cache/releves.csv', 'é', 'utf8');
 });
 
 it('prints on white A4 pages', async () => {

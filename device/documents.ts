@@ -9,6 +9,8 @@ export interface Documents {
 }
 
 const A4_POINTS = { width: 595, height: 842, padding: 34 };
+const BOM = '\ufeff';
+const BOM_BASE64 = '77u/';
 
 function getCachePath(fileName: string): string {
   return `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
@@ -17,7 +19,10 @@ function getCachePath(fileName: string): string {
 export const documents: Documents = {
   async writeTextFile(fileName, content) {
     const path = getCachePath(fileName);
-    await BlobUtil.fs.writeFile(path, content, 'utf8');
+    // The conversion to an iOS string can drop a leading BOM, so the BOM is written as bytes.
+    const hasBom = content.startsWith(BOM);
+    await BlobUtil.fs.writeFile(path, hasBom ? BOM_BASE64 : '', 'base64');
+    await BlobUtil.fs.appendFile(path, hasBom ? content.slice(1) : content, 'utf8');
     return `file://${path}`;
   },
   async writePdfFile(fileName, html) {
