@@ -31,6 +31,17 @@ it.each([
   expect(results).toEqual([expectedValue]);
 });
 
+it('keeps the props of the open Android dialog when its parent renders again', () => {
+  const { picker } = renderPicker('android', 'date');
+  const initialProps = picker.props;
+
+  screen.rerender(
+    <DateTimePicker mode="date" value="2027-01-08" onConfirm={() => {}} onDismiss={() => {}} />,
+  );
+
+  expect(picker.props).toEqual(initialProps);
+});
+
 it('reports a dismissal on Android', () => {
   const { results, picker } = renderPicker('android', 'date');
 
