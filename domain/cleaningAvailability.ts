@@ -9,7 +9,7 @@ import type { Recurrence } from './cleaningSchedule';
 import type { CleaningFrequency } from './enums';
 
 export const EARLY_DAY_COUNT = 3;
-const PER_SERVICE_EARLY_MINUTES = 180;
+export const PER_SERVICE_EARLY_MINUTES = 180;
 
 interface DueTime {
   dueDate: IsoDate;

@@ -76,7 +76,7 @@ export default function CleaningPlanScreen({ navigation }: ScreenProps<'Cleaning
           <Banner tone="neutral" icon={Lock} message="Seul un responsable peut modifier le plan." />
         )}
       </ListScreen>
-      {renamedZone !== null && (
+      {isManager && renamedZone !== null && (
         <ZoneRenameSheet zone={renamedZone} onClose={() => setRenamedZone(null)} />
       )}
     </>

@@ -13,6 +13,7 @@ import { useRowsWithDeleted } from '../../hooks/useRows';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDatePattern, formatLongDate } from '../../utils/dateLabels';
+import RefusedOperationBanner from '../records/RefusedOperationBanner';
 import ItemRowContent from './ItemRowContent';
 import ScheduleBanner from './ScheduleBanner';
 import TaskActions from './TaskActions';
@@ -62,6 +63,7 @@ export default function CleaningTaskDetailScreen({
         </LoadBoundary>
       }
     >
+      <RefusedOperationBanner table="cleaningTasks" recordId={taskId} />
       {isInPlan ? (
         <ScheduleBanner task={task} />
       ) : (

@@ -3,11 +3,17 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import { useCleaningTask } from '../../hooks/useCleaningTasks';
+import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
+import ManagerOnlyScreen from '../settings/ManagerOnlyScreen';
 import TaskForm from './TaskForm';
 
 export default function CleaningTaskFormScreen({ route }: ScreenProps<'CleaningTaskForm'>) {
   const task = useCleaningTask(route.params?.taskId);
+  const isManager = useIsManager();
+  if (!isManager) {
+    return <ManagerOnlyScreen title="Plan de nettoyage" />;
+  }
   if (route.params && !task) {
     return (
       <Screen header={<StackHeader isForm title="Modifier la tâche" />}>

@@ -18,13 +18,16 @@ import { useCleaningTaskCommands, useCleaningTasks } from '../../hooks/useCleani
 import { useSchedule } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useNow } from '../../hooks/useNow';
+import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import { normalizeSearchText } from '../../utils/text';
+import ManagerOnlyScreen from '../settings/ManagerOnlyScreen';
 import TemplateZone from './TemplateZone';
 
 export default function CleaningTemplateScreen({ navigation }: ScreenProps<'CleaningTemplate'>) {
   // Read once, so the list does not empty while the screen closes after the save.
   const [existingTasks] = useState(useCleaningTasks());
+  const isManager = useIsManager();
   const { addTasks } = useCleaningTaskCommands();
   const form = useForm<{ excludedNames: string[] }>({ defaultValues: { excludedNames: [] } });
   const excludedNames = form.watch('excludedNames');
@@ -48,6 +51,9 @@ export default function CleaningTemplateScreen({ navigation }: ScreenProps<'Clea
     form.setValue('excludedNames', names, { shouldDirty: true });
   }
 
+  if (!isManager) {
+    return <ManagerOnlyScreen title="Modèle de plan" />;
+  }
   const header = <StackHeader isForm title="Modèle de plan" />;
   if (offeredTasks.length === 0) {
     return (

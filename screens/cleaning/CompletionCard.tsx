@@ -26,7 +26,7 @@ export default function CompletionCard({ items }: { items: DisplayedItem[] }) {
           <AppText variant="heading" color="surface">
             {completionPercent === null
               ? 'Pas encore de résultat'
-              : `${formatCount(inTimeCount, 'tâche faite', 'tâches faites')} à temps`}
+              : `${formatCount(inTimeCount, 'tâche faite', 'tâches faites')} à temps`}
           </AppText>
           <AppText variant="caption" color="surface">
             {formatMisses(missedCount, lateCount)}

@@ -3,41 +3,72 @@ import { useState, type ReactNode } from 'react';
 import ListScreen from '../../components/ListScreen';
 import SectionHeader from '../../components/SectionHeader';
 import type { IsoDate } from '../../domain/businessDay';
+import { canUndoEntry } from '../../domain/cleaningStatus';
+import { formatTime } from '../../domain/frenchFormat';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useNow, useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
+import { useCurrentUser } from '../../hooks/useUsers';
 import { isRemainingItem, type DisplayedItem } from '../../services/selectors/cleaningResults';
 import OccurrenceRow from './OccurrenceRow';
 import OccurrenceSheet from './OccurrenceSheet';
 import ZoneHeader from './ZoneHeader';
 import { orderByZone } from './zones';
 
-const EARLY_SECTION_TITLE = 'Pour prendre de l’avance';
-
 interface DayPlanListProps {
   date: IsoDate;
-  /** The items that are due after date are listed last, in their own section. */
+  /** Ordered by dueAt. It may end with items that are due after date and can be done early. */
   items: DisplayedItem[];
   isRemainingOnly?: boolean;
   header: ReactNode;
   children: ReactNode;
 }
 
-/** A screen with the tasks of one day, grouped by zone. */
+/** A screen with the tasks of one day by zone. Today's unavailable tasks follow, by meal service. */
 export default function DayPlanList({
   date,
   items,
   isRemainingOnly,
   ...screenProps
 }: DayPlanListProps) {
+  const now = useNow();
+  const isToday = date === useToday();
+  const timeZone = useTimeZone();
+  const user = useCurrentUser();
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const openItem = items.find(item => item.id === openItemId);
   const [earlyItems, dayItems] = partition(items, item => item.dueDate > date);
-  const orderedItems = [...orderByZone(dayItems), ...earlyItems];
+  const [unavailableItems, zoneItems] = partition(
+    dayItems,
+    item => isToday && item.isPending && item.availableAt > now,
+  );
+  const orderedItems = [...orderByZone(zoneItems), ...unavailableItems, ...earlyItems];
+
+  // If a ticked row left at once, the second tap of a double tap would tick the next task.
+  function isRemainingOrUndoable(item: DisplayedItem): boolean {
+    return (
+      isRemainingItem(item) || (item.record !== null && canUndoEntry(item.record, user.id, now))
+    );
+  }
+
+  function getSectionTitle(item: DisplayedItem): string {
+    if (unavailableItems.includes(item)) {
+      return `Service du ${item.mealServiceName}`;
+    }
+    return earlyItems.includes(item) ? 'Pour prendre de l’avance' : item.zone;
+  }
 
   function renderSectionHeader(title: string) {
-    return title === EARLY_SECTION_TITLE ? (
-      <SectionHeader title={title} />
-    ) : (
-      <ZoneHeader key={title} zone={title} items={dayItems.filter(item => item.zone === title)} />
+    const sectionItems = zoneItems.filter(item => item.zone === title);
+    if (sectionItems.length > 0) {
+      return <ZoneHeader key={title} zone={title} items={sectionItems} />;
+    }
+    const availableAt = unavailableItems.find(item => getSectionTitle(item) === title)?.availableAt;
+    return (
+      <SectionHeader
+        title={title}
+        caption={availableAt && `à partir de ${formatTime(availableAt, timeZone)}`}
+      />
     );
   }
 
@@ -46,11 +77,18 @@ export default function DayPlanList({
       <ListScreen
         {...screenProps}
         refresh={usePullToRefresh()}
-        items={isRemainingOnly ? orderedItems.filter(isRemainingItem) : orderedItems}
+        items={isRemainingOnly ? orderedItems.filter(isRemainingOrUndoable) : orderedItems}
         getKey={item => item.id}
-        getSectionTitle={item => (item.dueDate > date ? EARLY_SECTION_TITLE : item.zone)}
+        getSectionTitle={getSectionTitle}
         renderSectionHeader={renderSectionHeader}
-        renderRow={item => <OccurrenceRow key={item.id} item={item} onOpen={setOpenItemId} />}
+        renderRow={item => (
+          <OccurrenceRow
+            key={item.id}
+            item={item}
+            showsZone={!zoneItems.includes(item)}
+            onOpen={setOpenItemId}
+          />
+        )}
       />
       {openItem && (
         <OccurrenceSheet hasDetailLink item={openItem} onClose={() => setOpenItemId(null)} />

@@ -1,5 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
@@ -14,28 +14,32 @@ import {
 } from '../../services/selectors/cleaningResults';
 import RecordMarks from '../records/RecordMarks';
 import { getItemAppearance } from './cleaningAppearance';
-import { formatItemSummary } from './itemLabels';
+import { formatItemSummary, formatSummaryWithZone } from './itemLabels';
 import StatusCircle from './StatusCircle';
 
-/** A longer title needs the whole row, so the badge goes under it. */
+/** A longer or enlarged title needs the whole row, so the badge goes under it. */
 const MAX_SHORT_TITLE_LENGTH = 22;
 
 interface ItemRowContentProps {
   item: DisplayedItem;
   title: string;
+  /** For a row that is not listed under its zone. */
+  showsZone?: boolean;
   onPress?: () => void;
 }
 
 /** The status, summary and marks of item, in a day's plan or a task's history. */
-export default function ItemRowContent({ item, title, onPress }: ItemRowContentProps) {
+export default function ItemRowContent({ item, title, showsZone, onPress }: ItemRowContentProps) {
   const now = useNow();
   const timeZone = useTimeZone();
+  const { fontScale } = useWindowDimensions();
   const { record } = item;
   const authorName = useUserNames()(record?.userId ?? null);
   const isAlert = isRemainingItem(item) && now > item.dueAt && !item.isUnconfirmed;
   const { label, tone } = getItemAppearance(item);
   const badge = isUndoneMiss(item) ? <Badge label={label} tone={tone} /> : undefined;
-  const isTitleShort = title.length <= MAX_SHORT_TITLE_LENGTH;
+  const formatSummary = showsZone ? formatSummaryWithZone : formatItemSummary;
+  const isBadgeBesideTitle = title.length <= MAX_SHORT_TITLE_LENGTH && fontScale <= 1;
   // An unsent tick gets an icon, because a badge would move the next rows between two taps.
   const isUnsentEntry =
     useRowOperation('cleaningRecords', item.id)?.errorCode === null && record?.editedAt === null;
@@ -56,12 +60,12 @@ export default function ItemRowContent({ item, title, onPress }: ItemRowContentP
         </View>
       }
       title={title}
-      subtitle={formatItemSummary(item, { now, timeZone, authorName })}
+      subtitle={formatSummary(item, { now, timeZone, authorName })}
       subtitleColor={isAlert ? 'danger' : 'muted'}
-      trailing={isTitleShort ? badge : undefined}
+      trailing={isBadgeBesideTitle ? badge : undefined}
       onPress={onPress}
     >
-      {badge && !isTitleShort && <View className="mt-1 flex-row">{badge}</View>}
+      {badge && !isBadgeBesideTitle && <View className="mt-1 flex-row">{badge}</View>}
       {record && !isUnsentEntry && (
         <RecordMarks table="cleaningRecords" record={record} recordedAt={record.doneAt} />
       )}

@@ -16,11 +16,12 @@ import ItemRowContent from './ItemRowContent';
 
 interface OccurrenceRowProps {
   item: DisplayedItem;
+  showsZone: boolean;
   onOpen: (itemId: string) => void;
 }
 
 /** A tap ticks a task that can be done now, and opens the sheet of any other. */
-function OccurrenceRow({ item, onOpen }: OccurrenceRowProps) {
+function OccurrenceRow({ item, showsZone, onOpen }: OccurrenceRowProps) {
   const { clock } = useAppServices();
   const { recordItems } = useCleaningCommands();
   const { runCommand, errorMessage } = useCommand(() => recordItems([item]));
@@ -34,7 +35,7 @@ function OccurrenceRow({ item, onOpen }: OccurrenceRowProps) {
           onPress={() => (canTickItem(item, clock.getNow()) ? runCommand() : onOpen(item.id))}
           className="flex-1 active:opacity-60"
         >
-          <ItemRowContent item={item} title={item.taskName} />
+          <ItemRowContent item={item} title={item.taskName} showsZone={showsZone} />
         </Pressable>
         {!isUndoneMiss(item) && (
           <View className="-mr-3">

@@ -5,6 +5,7 @@ import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import type { CleaningTask } from '../../services/api/types';
 import { formatRecurrence } from '../../utils/cleaningLabels';
+import RecordMarks from '../records/RecordMarks';
 import { useNextDueLabel } from './useNextDueLabel';
 
 export default function PlanTaskRow({ task }: { task: CleaningTask }) {
@@ -23,6 +24,7 @@ export default function PlanTaskRow({ task }: { task: CleaningTask }) {
       ) : (
         <Badge tone="neutral" icon={Pause} label="En pause" className="mt-1 self-start" />
       )}
+      <RecordMarks table="cleaningTasks" record={{ ...task, editedAt: null }} />
     </ListRow>
   );
 }

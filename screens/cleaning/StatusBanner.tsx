@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useUserNames } from '../../hooks/useUsers';
 import { isUndoneMiss, type DisplayedItem } from '../../services/selectors/cleaningResults';
 import { getItemAppearance } from './cleaningAppearance';
-import { formatDayAndTime } from './itemLabels';
+import { formatDay, formatDayAndTime } from './itemLabels';
 
 function formatNextStep(item: DisplayedItem, now: Instant, timeZone: string): string | null {
   if (item.isUnconfirmed) {
@@ -14,7 +14,7 @@ function formatNextStep(item: DisplayedItem, now: Instant, timeZone: string): st
   }
   if (item.isPending) {
     return item.availableAt > now
-      ? `Vous pourrez la valider dès ${formatDayAndTime(item.availableAt, now, timeZone)}.`
+      ? `Vous pourrez la valider ${formatDay(item.availableAt, now, timeZone)} à partir de ${formatTime(item.availableAt, timeZone)}.`
       : `Elle sera manquée après ${formatTime(item.deadline, timeZone)}.`;
   }
   return isUndoneMiss(item)
@@ -33,6 +33,7 @@ export default function StatusBanner({ item }: { item: DisplayedItem }) {
     record?.doneAt &&
       `Par ${getUserName(record.userId)}, ${formatDayAndTime(record.doneAt, now, timeZone)}.`,
     record?.reason && `Motif : « ${record.reason} ».`,
+    record?.comment && `Commentaire : « ${record.comment} ».`,
     formatNextStep(item, now, timeZone),
   ];
   return (

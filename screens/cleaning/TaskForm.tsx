@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
 import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
@@ -15,6 +14,7 @@ import { useCleaningTaskCommands, useCleaningTasks } from '../../hooks/useCleani
 import { useSchedule } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useNow } from '../../hooks/useNow';
+import { useSyncedForm } from '../../hooks/useSyncedForm';
 import type { CleaningTask } from '../../services/api/types';
 import { listSuggestions } from '../../utils/suggestions';
 import RecurrenceFields from './RecurrenceFields';
@@ -37,7 +37,7 @@ export default function TaskForm({ task }: { task: CleaningTask | undefined }) {
   const otherTasks = useCleaningTasks().filter(other => other.id !== task?.id);
   const { addTasks, editTasks } = useCleaningTaskCommands();
   const closingTime = getClosingTime(getCalendarAt(useSchedule(), now));
-  const form = useForm({ defaultValues: getTaskFormValues(task, closingTime) });
+  const form = useSyncedForm(getTaskFormValues(task, closingTime));
   const values = form.watch();
   const fields = { ...toTaskFields(values, otherTasks), active: task?.active ?? true };
   const scheduleVersions = getScheduleVersions(task?.scheduleVersions ?? [], fields, now);

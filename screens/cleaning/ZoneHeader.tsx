@@ -9,8 +9,8 @@ import { useCommand } from '../../hooks/useCommand';
 import { useNow } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useServices';
 import {
-  canTickItem,
   getCleaningProgress,
+  listBatchItems,
   type DisplayedItem,
 } from '../../services/selectors/cleaningResults';
 import { joinWithAnd } from '../../utils/text';
@@ -24,14 +24,16 @@ export default function ZoneHeader({ zone, items }: ZoneHeaderProps) {
   const now = useNow();
   const { dialogs } = useDevice();
   const { recordItems } = useCleaningCommands();
-  const { doneCount, totalCount } = getCleaningProgress(items);
-  const dueItems = items.filter(item => canTickItem(item, now));
+  const { doneCount, remainingCount, totalCount } = getCleaningProgress(items);
+  const dueItems = listBatchItems(items, now);
+  const isWholeZone = dueItems.length === remainingCount;
+  const confirmLabel = `Valider les ${dueItems.length} tâches`;
 
   const { runCommand, errorMessage } = useCommand(async () => {
     const isConfirmed = await dialogs.requestConfirmation({
-      title: `${zone} : tout est fait ?`,
+      title: `${zone} : ces tâches sont faites ?`,
       message: `${joinWithAnd(dueItems.map(item => `« ${item.taskName} »`))}.`,
-      confirmLabel: `Valider les ${dueItems.length} tâches`,
+      confirmLabel,
     });
     if (isConfirmed) {
       await recordItems(dueItems);
@@ -48,14 +50,14 @@ export default function ZoneHeader({ zone, items }: ZoneHeaderProps) {
             // The negative margin keeps the rows in place when the button disappears.
             <Pressable
               role="button"
-              aria-label={`Tout valider, ${zone}`}
+              aria-label={`${isWholeZone ? 'Tout valider' : confirmLabel}, ${zone}`}
               onPress={() => runCommand()}
               className="-my-3 min-h-12 justify-center active:opacity-60"
             >
               <View className="flex-row items-center gap-1 rounded-full bg-primary px-3 py-1.5">
                 <Icon icon={CheckCheck} color="surface" size={16} />
                 <AppText variant="label" color="surface" isScaleLimited>
-                  Tout
+                  {isWholeZone ? 'Tout' : `Les ${dueItems.length}`}
                 </AppText>
               </View>
             </Pressable>

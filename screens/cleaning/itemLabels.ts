@@ -1,3 +1,4 @@
+import lowerFirst from 'lodash/lowerFirst';
 import {
   getBusinessDate,
   getElapsedMinutes,
@@ -16,13 +17,14 @@ interface ItemContext {
   authorName: string;
 }
 
-/** Formats `demain à 10 h` or `lundi 11 janvier à 23 h`, by calendar date. */
+/** Formats `demain` or `lundi 11 janvier`, by calendar date. */
+export function formatDay(instant: Instant, now: Instant, timeZone: string): string {
+  return formatRelativeDate(getWallClock(instant, timeZone).date, getWallClock(now, timeZone).date);
+}
+
+/** Formats `demain à 10 h`. */
 export function formatDayAndTime(instant: Instant, now: Instant, timeZone: string): string {
-  const day = formatRelativeDate(
-    getWallClock(instant, timeZone).date,
-    getWallClock(now, timeZone).date,
-  );
-  return `${day} à ${formatTime(instant, timeZone)}`;
+  return `${formatDay(instant, now, timeZone)} à ${formatTime(instant, timeZone)}`;
 }
 
 /** Formats `à 9 h 05`, preceded by the date when instant is outside the business day dueDate. */
@@ -61,6 +63,12 @@ export function formatItemSummary(item: DisplayedItem, context: ItemContext): st
   return status === 'not_done' && !item.isPending
     ? reasonLabel
     : `${formatDueLabel(item, context)} · ${reasonLabel}`;
+}
+
+/** Formats `Plonge · prévue à 23 h`. */
+export function formatSummaryWithZone(item: DisplayedItem, context: ItemContext): string {
+  const summary = formatItemSummary({ ...item, mealServiceName: null }, context);
+  return `${item.zone} · ${lowerFirst(summary)}`;
 }
 
 /** Formats `7 tâches faites sur 13`. */

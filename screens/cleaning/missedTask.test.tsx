@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { getCleaningAnomaly } from '../../domain/cleaningAnomaly';
+import { buildAnomaly } from '../../test-utils/factories/anomalies';
 import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { openTab, pressButton, toggleCheckbox } from '../../test-utils/interactions';
 import { renderCleaningTab } from '../../test-utils/renderCleaningTab';
@@ -23,6 +25,21 @@ it('shows a task due at 10:00 as missed at 12:01, offline, with one anomaly', as
   await setOnline(false);
 
   await setNow(AFTER_DEADLINE);
+
+  expect(screen.getByRole('checkbox', { name: /Trancheuse/ })).toHaveTextContent(/Manquée/);
+  await openAnomalyList();
+  expect(screen.getAllByRole('button', { name: /Nettoyage manqué/ })).toHaveLength(1);
+});
+
+it('shows one anomaly when the server’s miss and anomaly arrive by sync', async () => {
+  const { setNow, receiveRows } = await renderCleaningTab({ cleaningTasks: [task] });
+  const miss = buildCleaningRecord(task, { status: 'missed' });
+  await setNow(AFTER_DEADLINE);
+
+  await receiveRows({
+    cleaningRecords: [miss],
+    anomalies: [buildAnomaly({ ...getCleaningAnomaly(miss), userId: null })],
+  });
 
   expect(screen.getByRole('checkbox', { name: /Trancheuse/ })).toHaveTextContent(/Manquée/);
   await openAnomalyList();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCleaningTask } from '../../test-utils/factories/cleaning';
+import { buildUser } from '../../test-utils/factories/establishment';
 import {
   fillField,
   pickDateTime,
@@ -56,6 +57,31 @@ describe('the task form', () => {
       name: 'Hachoir',
       zone: 'Préparation froide',
     });
+  });
+
+  it('keeps the zone that a colleague renamed while it was open', async () => {
+    const { server, receiveRows } = await openPlan();
+    await pressButton(/Trancheuse/);
+    await pressButton('Modifier la tâche');
+    await fillField('Dosage', '20 mL');
+    const [task] = server.rows.cleaningTasks;
+
+    await receiveRows({ cleaningTasks: [{ ...task, zone: 'Garde-manger' }] });
+    await pressButton('Enregistrer');
+
+    expect(server.findRow('cleaningTasks', task.id)).toMatchObject({
+      zone: 'Garde-manger',
+      dose: '20 mL',
+    });
+  });
+
+  it('cannot be saved by a manager who is demoted while it is open', async () => {
+    const { receiveRows } = await fillNewTask();
+
+    await receiveRows({ users: [{ ...buildUser('manager'), role: 'staff' }] });
+
+    expect(screen.getByText('Réservé aux responsables')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Enregistrer' })).toBeNull();
   });
 
   it('states the schedule and the first due date', async () => {

@@ -40,12 +40,32 @@ describe('ticking', () => {
     ]);
   });
 
+  it('leaves the evening’s tasks out when a zone is ticked after lunch', async () => {
+    const { server } = await renderCleaningTab({
+      cleaningTasks: [
+        perServiceTask,
+        buildCleaningTask({ dueTime: '15:30' }),
+        buildCleaningTask({ name: 'Sols', dueTime: '23:00' }),
+      ],
+      now: '2027-01-08T13:50:00.000Z',
+    });
+
+    await pressButton('Valider les 2 tâches, Préparation froide');
+
+    expect(server.rows.cleaningRecords.map(record => record.taskName)).toEqual([
+      'Plans de travail',
+      'Trancheuse',
+    ]);
+  });
+
   it('says from when a task can be done', async () => {
     await renderCleaningTab({ cleaningTasks: [perServiceTask] });
 
-    await toggleCheckbox(/service du midi/);
+    await toggleCheckbox(/Préparation froide · prévue à 15 h/);
 
-    expect(screen.getByText(/Vous pourrez la valider dès aujourd’hui à 12 h/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Vous pourrez la valider aujourd’hui à partir de 12 h/),
+    ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Marquer comme faite' })).toBeNull();
   });
 
@@ -53,7 +73,7 @@ describe('ticking', () => {
     const mondayTask = buildCleaningTask({ frequency: 'weekly', weekdays: [1] });
     const { server } = await renderCleaningTab({ cleaningTasks: [mondayTask] });
 
-    await toggleCheckbox(/Prévue lundi 11 janvier/);
+    await toggleCheckbox(/prévue lundi 11 janvier/);
 
     expect(server.rows.cleaningRecords).toMatchObject([{ dueDate: '2027-01-11', status: 'done' }]);
   });
@@ -91,6 +111,16 @@ describe('the sheet of a task', () => {
     expect(server.rows.cleaningRecords).toMatchObject([
       { status: 'done', comment: 'Lame à affûter' },
     ]);
+  });
+
+  it('shows the comment of a colleague', async () => {
+    const { receiveRows } = await openSheet();
+
+    await receiveRows({
+      cleaningRecords: [buildCleaningRecord(task, { comment: 'Lame à affûter' })],
+    });
+
+    expect(screen.getByText(/Lame à affûter/)).toBeOnTheScreen();
   });
 
   it('requires a reason for « Non faite »', async () => {
@@ -137,6 +167,30 @@ describe('the list', () => {
     await selectRadio('À faire (1)');
 
     expect(screen.getByRole('checkbox')).toHaveTextContent(/Lave-mains/);
+  });
+
+  it.each([
+    [0, 2],
+    [6, 1],
+  ])('%i minutes after a tick, lists %i rows under « À faire »', async (minuteCount, rowCount) => {
+    const { advanceMinutes } = await renderCleaningTab({ cleaningTasks: [task, secondTask] });
+    await selectRadio('À faire (2)');
+    await toggleCheckbox(/Lave-mains/);
+
+    await advanceMinutes(minuteCount);
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(rowCount);
+  });
+
+  it('lists a task that cannot be done yet under its meal service, after the zones', async () => {
+    await renderCleaningTab({ cleaningTasks: [perServiceTask], now: '2027-01-08T13:00:00.000Z' });
+
+    expect(screen.getAllByRole('heading').map(heading => heading.props.children)).toEqual([
+      'Nettoyage',
+      'Préparation froide',
+      'Service du soir',
+    ]);
+    expect(screen.getByText('à partir de 20 h')).toBeOnTheScreen();
   });
 
   it('says when everything is done', async () => {

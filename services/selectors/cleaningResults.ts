@@ -1,7 +1,13 @@
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 import takeWhile from 'lodash/takeWhile';
-import type { DateRange, Instant, IsoDate } from '../../domain/businessDay';
+import {
+  addMinutesToInstant,
+  type DateRange,
+  type Instant,
+  type IsoDate,
+} from '../../domain/businessDay';
+import { PER_SERVICE_EARLY_MINUTES } from '../../domain/cleaningAvailability';
 import { getRecordedOccurrence, isUnrecordedMiss } from '../../domain/cleaningPlan';
 import type { CleaningRecord } from '../api/types';
 import { canPhoneReportMiss, type CleaningItem } from './cleaning';
@@ -54,6 +60,14 @@ export function isRemainingItem(item: CleaningItem): boolean {
 
 export function canTickItem(item: CleaningItem, now: Instant): boolean {
   return item.isPending && item.availableAt <= now;
+}
+
+/** Returns the items that one action ticks. After lunch it leaves out the evening's daily tasks. */
+export function listBatchItems(items: CleaningItem[], now: Instant): CleaningItem[] {
+  const tickableItems = items.filter(item => canTickItem(item, now));
+  const latestDueAt = addMinutesToInstant(now, PER_SERVICE_EARLY_MINUTES);
+  const imminentItems = tickableItems.filter(item => item.dueAt <= latestDueAt);
+  return imminentItems.length > 0 ? imminentItems : tickableItems;
 }
 
 /** A task done late counts as done. A settled « Non faite » is left out of totalCount. */
