@@ -1,3 +1,4 @@
+import { drawLabelJpeg } from '../../dev/demo/labelImages';
 import { getAnomalyId } from '../../domain/anomaly';
 import { buildAnomaly, buildCorrectiveAction } from '../../test-utils/factories/anomalies';
 import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
@@ -7,7 +8,7 @@ import { buildEquipment, buildReading } from '../../test-utils/factories/tempera
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
 import { openAnomaly, openAnomalyList, submitAction } from '../steps/anomalies';
 import { submitKeypad, submitReading } from '../steps/temperatures';
-import { drawLabelJpeg, takePhoto } from '../steps/traceability';
+import { takePhoto } from '../steps/traceability';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pushRows, type TestEnvironment } from '../support/TestEnvironment';
@@ -56,7 +57,7 @@ async function createTeamWithAnomalies(environment: TestEnvironment) {
   return { manager, staff };
 }
 
-test('anomalies on the manager’s phone', async ({ browser, environment }) => {
+test('anomalies on the manager’s phone', async ({ environment }) => {
   const { manager } = await createTeamWithAnomalies(environment);
   const phone = await environment.openPhone(manager);
   await openAnomalyList(phone);
@@ -87,7 +88,7 @@ test('anomalies on the manager’s phone', async ({ browser, environment }) => {
   await phone.pressButton('Porte refermée');
   await phone.pressButton('Thermostat réglé');
   await captureScreen(phone, 'anomalies-action-sheet');
-  await takePhoto(phone, 'Ajouter une photo', await drawLabelJpeg(browser, 'Bon d’intervention'));
+  await takePhoto(phone, 'Ajouter une photo', await drawLabelJpeg('Bon d’intervention'));
   await phone.getButton('Ajouter une photo').waitFor({ state: 'hidden' });
   await phone.pressButton('Enregistrer l’action');
   await environment.setNow('2027-01-08T08:14:00.000Z');

@@ -105,6 +105,8 @@ test('first use and the template', async ({ environment }) => {
 test('today and the task sheet', async ({ environment }) => {
   const { phone } = await openKitchen(environment);
   await captureScreen(phone, 'cleaning-today');
+  await phone.getHeading('Plonge').evaluate(element => element.scrollIntoView());
+  await captureScreen(phone, 'cleaning-today-later');
   await pressCheckbox(phone, 'Planches');
   await captureScreen(phone, 'cleaning-sheet-unavailable');
   await phone.pressButton('Fermer le panneau');
@@ -162,6 +164,17 @@ test('the plan editor', async ({ environment }) => {
   await phone.selectRadio('Chaque semaine');
   await phone.pressButton('Enregistrer');
   await captureScreen(phone, 'cleaning-task-form-errors');
+});
+
+test('a role that changes while the task form is open', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await environment.setRole(manager, staff, 'manager');
+  const phone = await environment.openPhone(staff);
+  await phone.openTab('Nettoyage');
+  await phone.pressButton('Créer une tâche');
+  await environment.setRole(manager, staff, 'staff');
+  await phone.getHeading('Réservé aux responsables').waitFor();
+  await captureScreen(phone, 'cleaning-task-form-demoted');
 });
 
 test('the history and a missed task', async ({ environment }) => {

@@ -96,12 +96,7 @@ test('staff', async ({ environment }) => {
 
 test('queue and sign-out', async ({ environment }) => {
   const { manager, staff } = await environment.createTeam();
-  function setRole(role: string) {
-    return manager.pushOperations([
-      { table: 'users', payload: { ...staff.session.user, role }, createdAt: environment.getNow() },
-    ]);
-  }
-  await setRole('manager');
+  await environment.setRole(manager, staff, 'manager');
   const phone = await environment.openPhone(staff);
   await openSettings(phone, /^File d’attente/);
   await captureScreen(phone, 'settings-queue-empty');
@@ -122,7 +117,7 @@ test('queue and sign-out', async ({ environment }) => {
   await phone.getText('Nom enregistré').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'settings-queue-offline');
 
-  await setRole('staff');
+  await environment.setRole(manager, staff, 'staff');
   await phone.setOnline(true);
   await phone.getHeading('En échec').waitFor();
   await captureScreen(phone, 'settings-queue-failed');

@@ -1,16 +1,15 @@
-import type { Browser } from '@playwright/test';
 import type { ApiClient } from '../../dev/ApiClient';
-import { formatDate } from '../../domain/frenchFormat';
+import { drawLabelImage, drawLabelJpeg } from '../../dev/demo/labelImages';
 import { buildLabel, buildReception, buildSupplier } from '../../test-utils/factories/traceability';
-import { drawLabelJpeg, openModule, takePhoto } from '../steps/traceability';
+import { openModule, takePhoto } from '../steps/traceability';
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { pushRows } from '../support/TestEnvironment';
 
 const LONG_NAME = 'Coopérative des maraîchers et fruitiers de la vallée du Rhône';
 
-async function pushRecords(browser: Browser, client: ApiClient) {
+async function pushRecords(client: ApiClient) {
   const butcher = buildSupplier({ contact: 'Luc Morel, 06 39 98 12 34, commandes@morel.example' });
   const fishmonger = buildSupplier({ name: 'Marée du Nord', category: 'Marée' });
   const grower = buildSupplier({ name: LONG_NAME, category: 'Fruits et légumes' });
@@ -67,25 +66,14 @@ async function pushRecords(browser: Browser, client: ApiClient) {
     ...labels,
     buildLabel({ product: 'Fond brun', createdAt: '2027-01-08T07:10:00.000Z' }),
   ]);
-  for (const { photoKey, product, useBy } of labels) {
-    await uploadPhoto(
-      client,
-      photoKey,
-      await drawLabelJpeg(browser, product, [`À consommer jusqu’au ${formatDate(useBy)}`]),
-    );
+  for (const label of labels) {
+    await client.uploadPhoto(label.photoKey, await drawLabelImage(label));
   }
-  await uploadPhoto(
-    client,
-    'note',
-    await drawLabelJpeg(browser, 'Bon de livraison', ['Marée du Nord', 'Dos de cabillaud, 6 kg']),
-  );
-}
-
-function uploadPhoto(client: ApiClient, photoKey: string, jpeg: Buffer) {
-  const data = new FormData();
-  data.append('photoKey', photoKey);
-  data.append('file', new Blob([jpeg]));
-  return client.sendRequest({ method: 'POST', url: '/media', data });
+  const deliveryNote = await drawLabelJpeg('Bon de livraison', [
+    'Marée du Nord',
+    'Dos de cabillaud, 6 kg',
+  ]);
+  await client.uploadPhoto('note', deliveryNote);
 }
 
 function scrollToText(phone: Phone, text: string) {
@@ -117,9 +105,9 @@ test('first use of receptions, suppliers and labels', async ({ environment }) =>
   await captureScreen(phone, 'labels-camera-denied');
 });
 
-test('receptions and suppliers', async ({ browser, environment }) => {
+test('receptions and suppliers', async ({ environment }) => {
   const { manager, staff } = await environment.createTeam();
-  await pushRecords(browser, staff);
+  await pushRecords(staff);
   const phone = await environment.openPhone(manager);
   await openModule(phone, 'Réceptions');
   await captureScreen(phone, 'receptions-list');
@@ -150,15 +138,45 @@ test('receptions and suppliers', async ({ browser, environment }) => {
   await phone.pressButton('Retour');
   await phone.pressButton(/Givre/);
   await captureScreen(phone, 'suppliers-archived');
+  await phone.pressButton('Retour');
+  await phone.fillField('Rechercher', 'boulangerie');
+  await captureScreen(phone, 'suppliers-no-result');
 });
 
-test('labels and photos', async ({ browser, environment }) => {
+test('a reception saved offline, then deleted on another phone', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(staff, 'suppliers', [buildSupplier()]);
+  const phone = await environment.openPhone(staff);
+  await phone.setOnline(false);
+  await openModule(phone, 'Réceptions');
+  await phone.pressButton('Nouvelle réception');
+  await phone.pressButton('Boucherie Morel');
+  await phone.fillField('Température', '2,8');
+  await phone.fillField('Produit', 'Paleron');
+  await phone.pressButton('Enregistrer');
+  await captureScreen(phone, 'receptions-list-offline');
+  await phone.pressButton(/Paleron/);
+  await phone.setOnline(true);
+  await expect.poll(() => manager.pullRows('receptions')).toHaveLength(1);
+  const now = environment.getNow();
+  await manager.pushOperations(
+    (await manager.pullRows('receptions')).map(reception => ({
+      table: 'receptions',
+      payload: { ...reception, deletedAt: now },
+      createdAt: now,
+    })),
+  );
+  await phone.getHeading('Cette saisie a été supprimée').waitFor();
+  await captureScreen(phone, 'receptions-deleted');
+});
+
+test('labels and photos', async ({ environment }) => {
   const { staff } = await environment.createTeam();
-  await pushRecords(browser, staff);
+  await pushRecords(staff);
   const phone = await environment.openPhone(staff);
   await phone.page.route('**/media', route => route.fulfill({ status: 413 }));
   await openModule(phone, 'Étiquettes');
-  await takePhoto(phone, 'Nouvelle étiquette', await drawLabelJpeg(browser, 'Crème pâtissière'));
+  await takePhoto(phone, 'Nouvelle étiquette', await drawLabelJpeg('Crème pâtissière'));
   await phone.getText('Photo ajoutée').waitFor();
   await phone.fillField('Produit', 'Crème pâtissière');
   await phone.selectRadio('J+2');

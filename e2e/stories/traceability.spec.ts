@@ -1,7 +1,10 @@
+import { drawLabelJpeg } from '../../dev/demo/labelImages';
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
-import { drawLabelJpeg, openModule, takePhoto } from '../steps/traceability';
+import { openModule, takePhoto } from '../steps/traceability';
 import { expect, test } from '../support/fixtures';
 import { pushRows } from '../support/TestEnvironment';
+
+const CAMERA_PHOTO_WIDTH = 2400;
 
 test('a refused delivery asks for a corrective action and raises the refusal rate', async ({
   environment,
@@ -32,14 +35,17 @@ test('a refused delivery asks for a corrective action and raises the refusal rat
 });
 
 test('a label photographed offline survives a restart and opens on another phone', async ({
-  browser,
   environment,
 }) => {
   const { manager, staff } = await environment.createTeam();
   const phone = await environment.openPhone(staff);
   await phone.setOnline(false);
   await openModule(phone, 'Étiquettes');
-  await takePhoto(phone, 'Nouvelle étiquette', await drawLabelJpeg(browser, 'Crème pâtissière'));
+  await takePhoto(
+    phone,
+    'Nouvelle étiquette',
+    await drawLabelJpeg('Crème pâtissière', [], CAMERA_PHOTO_WIDTH),
+  );
   await expect(phone.getText('Photo ajoutée')).toBeVisible();
   await phone.fillField('Produit', 'Crème pâtissière');
   await phone.selectRadio('J+2');

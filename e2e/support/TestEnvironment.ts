@@ -3,6 +3,7 @@ import type { Browser } from '@playwright/test';
 import { ApiClient } from '../../dev/ApiClient';
 import type { DevServer } from '../../dev/DevServer';
 import { TEST_PASSWORD } from '../../dev/testLogins';
+import type { Role } from '../../domain/enums';
 import type { WritableTable } from '../../domain/tables';
 import { TEST_NOW } from '../../test-utils/factories/establishment';
 import { Phone } from './Phone';
@@ -51,6 +52,12 @@ export class TestEnvironment {
     const staff = await this.signUp({ displayName: 'Yanis', inviteCode });
     await this.server.setNow(this.getNow());
     return { manager, staff, inviteCode };
+  }
+
+  setRole(manager: ApiClient, member: ApiClient, role: Role) {
+    return manager.pushOperations([
+      { table: 'users', payload: { ...member.session.user, role }, createdAt: this.getNow() },
+    ]);
   }
 
   /** Opens the app in a new browser context, signed in as client when one is given. */
