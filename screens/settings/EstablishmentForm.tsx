@@ -1,5 +1,4 @@
 import Globe from 'lucide-react-native/icons/globe';
-import { useForm } from 'react-hook-form';
 import Banner from '../../components/Banner';
 import ChoiceChips from '../../components/ChoiceChips';
 import FormTextField from '../../components/form/FormTextField';
@@ -9,6 +8,7 @@ import SubmitButton from '../../components/SubmitButton';
 import { formatSiret, normalizeSiret, SIRET_PATTERN } from '../../domain/siret';
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useEstablishmentForm } from '../../hooks/useEstablishmentForm';
+import { useSyncedForm } from '../../hooks/useSyncedForm';
 import { trimToNull } from '../../utils/text';
 import { listTimeZoneChoices } from './timeZones';
 import UnsentChangeBanner from './UnsentChangeBanner';
@@ -19,13 +19,11 @@ function getSiretError(text: string): string | null {
 
 export default function EstablishmentForm() {
   const establishment = useEstablishment();
-  const form = useForm({
-    defaultValues: {
-      name: establishment.name,
-      address: establishment.address ?? '',
-      siret: formatSiret(establishment.siret ?? ''),
-      timezone: establishment.timezone,
-    },
+  const form = useSyncedForm({
+    name: establishment.name,
+    address: establishment.address ?? '',
+    siret: formatSiret(establishment.siret ?? ''),
+    timezone: establishment.timezone,
   });
   const timeZone = form.watch('timezone');
   const submission = useEstablishmentForm(form, values => ({

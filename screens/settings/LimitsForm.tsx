@@ -1,7 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import { Fragment } from 'react';
-import { useForm } from 'react-hook-form';
 import FormDecimalField from '../../components/form/FormDecimalField';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
@@ -11,6 +10,7 @@ import { formatThreshold } from '../../domain/frenchFormat';
 import { DEFAULT_ESTABLISHMENT_LIMITS } from '../../domain/temperature';
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useEstablishmentForm } from '../../hooks/useEstablishmentForm';
+import { useSyncedForm } from '../../hooks/useSyncedForm';
 import { formatDecimalInput, parseValidDecimal, TEMPERATURE_RANGE } from '../../utils/decimalInput';
 import { LIMIT_SECTIONS } from './limitSections';
 import UnsentChangeBanner from './UnsentChangeBanner';
@@ -20,9 +20,7 @@ const BOUND_LABELS = { min: 'minimum', max: 'maximum' };
 
 export default function LimitsForm() {
   const establishment = useEstablishment();
-  const form = useForm({
-    defaultValues: mapValues(pick(establishment, LIMIT_NAMES), formatDecimalInput),
-  });
+  const form = useSyncedForm(mapValues(pick(establishment, LIMIT_NAMES), formatDecimalInput));
   const submission = useEstablishmentForm(form, values => mapValues(values, parseValidDecimal));
 
   return (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildEstablishment } from '../../test-utils/factories/establishment';
 import { fillField, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 import { openSettings } from '../../test-utils/steps/settings';
@@ -39,6 +40,17 @@ it('saves one limit and keeps the others, negative ones included', async () => {
   expect(server.rows.establishments).toMatchObject([
     { chilledMaxC: 3.5, frozenMaxC: -18, hotServiceMinC: 63 },
   ]);
+});
+
+it('keeps the limit that a colleague changed while the form was open', async () => {
+  const { server, receiveRows } = await renderApp();
+  await openSettings(/^Limites/);
+  await fillField('Réfrigéré, maximum', '3,5');
+
+  await receiveRows({ establishments: [buildEstablishment({ frozenMaxC: -20 })] });
+  await pressButton('Enregistrer');
+
+  expect(server.rows.establishments).toMatchObject([{ chilledMaxC: 3.5, frozenMaxC: -20 }]);
 });
 
 it.each([/^Établissement/, /^Limites/, /^Fermetures/])(

@@ -12,8 +12,10 @@ import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import { useSupplierReceptions } from '../../hooks/useReceptions';
 import { useSupplier } from '../../hooks/useSuppliers';
+import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
 import ReceptionRow from '../receptions/ReceptionRow';
+import RefusedOperationBanner from '../records/RefusedOperationBanner';
 import RefusalRateCard from './RefusalRateCard';
 import SupplierActions from './SupplierActions';
 import SupplierContact from './SupplierContact';
@@ -22,6 +24,7 @@ export default function SupplierDetailScreen({ navigation, route }: ScreenProps<
   const { supplierId } = route.params;
   const supplier = useSupplier(supplierId);
   const history = useSupplierReceptions(supplierId);
+  const refresh = usePullToRefresh();
 
   if (!supplier) {
     return (
@@ -50,6 +53,7 @@ export default function SupplierDetailScreen({ navigation, route }: ScreenProps<
       items={history.rows}
       getKey={reception => reception.id}
       renderRow={reception => <ReceptionRow reception={reception} variant="supplier" />}
+      refresh={refresh}
       onEndReached={history.loadNextPage}
       placeholder={
         <LoadBoundary status={history}>
@@ -61,6 +65,7 @@ export default function SupplierDetailScreen({ navigation, route }: ScreenProps<
         </LoadBoundary>
       }
     >
+      <RefusedOperationBanner table="suppliers" recordId={supplierId} />
       {supplier.archived && (
         <Banner
           tone="neutral"

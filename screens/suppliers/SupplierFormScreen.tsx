@@ -1,4 +1,3 @@
-import { useForm } from 'react-hook-form';
 import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
@@ -7,10 +6,13 @@ import SuggestionChips from '../../components/SuggestionChips';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useSupplier, useSupplierCommands, useSuppliers } from '../../hooks/useSuppliers';
+import { useSyncedForm } from '../../hooks/useSyncedForm';
+import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import { findSupplierByName } from '../../services/selectors/suppliers';
 import { trimToNull } from '../../utils/text';
 import AuditHistory from '../records/AuditHistory';
+import ManagerOnlyScreen from '../settings/ManagerOnlyScreen';
 
 const COMMON_CATEGORIES = [
   'Viandes',
@@ -24,14 +26,13 @@ const COMMON_CATEGORIES = [
 export default function SupplierFormScreen({ route }: ScreenProps<'SupplierForm'>) {
   const { closeWithSuccess } = useSaveFeedback();
   const supplier = useSupplier(route.params?.supplierId);
+  const isManager = useIsManager();
   const otherSuppliers = useSuppliers().filter(({ id }) => id !== supplier?.id);
   const { addSupplier, editSupplier } = useSupplierCommands();
-  const form = useForm({
-    defaultValues: {
-      name: supplier?.name ?? '',
-      category: supplier?.category ?? '',
-      contact: supplier?.contact ?? '',
-    },
+  const form = useSyncedForm({
+    name: supplier?.name ?? '',
+    category: supplier?.category ?? '',
+    contact: supplier?.contact ?? '',
   });
 
   const submission = useFormSubmit(form, async ({ name, category, contact }) => {
@@ -50,6 +51,9 @@ export default function SupplierFormScreen({ route }: ScreenProps<'SupplierForm'
       : 'Un fournisseur porte déjà ce nom.';
   }
 
+  if (supplier && !isManager) {
+    return <ManagerOnlyScreen title="Modifier le fournisseur" />;
+  }
   return (
     <Screen
       header={

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildUser } from '../../test-utils/factories/establishment';
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
 import { fillField, openModule, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
@@ -39,6 +40,15 @@ describe('the supplier form', () => {
     await pressButton('Enregistrer');
 
     expect(screen.getByText('Un fournisseur porte déjà ce nom.')).toBeOnTheScreen();
+  });
+
+  it('cannot be saved by a manager who is demoted during an edit', async () => {
+    const { receiveRows } = await openSupplier();
+    await pressButton('Modifier');
+
+    await receiveRows({ users: [{ ...buildUser('manager'), role: 'staff' }] });
+
+    expect(screen.getByText('Réservé aux responsables')).toBeOnTheScreen();
   });
 
   it('lets a manager rename a supplier', async () => {
