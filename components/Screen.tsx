@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import type { Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import ScreenFrame, {
   getColumnClass,
@@ -10,14 +11,16 @@ import ScreenFrame, {
 
 interface ScreenProps extends ScreenFrameProps {
   refresh?: PullToRefresh;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling screen whose children are stacked with the standard gap. */
-export default function Screen({ children, refresh, ...frameProps }: ScreenProps) {
+export default function Screen({ children, refresh, scrollRef, ...frameProps }: ScreenProps) {
   const paddingBottom = useContentBottomPadding(Boolean(frameProps.footer));
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        ref={scrollRef}
         contentContainerClassName="grow"
         keyboardShouldPersistTaps="handled"
         refreshControl={renderRefreshControl(refresh)}

@@ -15,6 +15,16 @@ describe('createSearchPredicate', () => {
     'LT-4471 b',
     '4471',
     'lot 4471',
+    'Lot n° 4471',
+    'N° de lot : 4471',
+    'oeufs LT-4471',
+    'Vendredi 8 janvier',
+    'le 8 janvier',
+    'DLC 01/02',
+    '2027-01-08',
+    '2027/1/8',
+    '08012027',
+    '080127',
     '08/01/2027',
     '8/1/27',
     '8/1',
@@ -28,10 +38,20 @@ describe('createSearchPredicate', () => {
     expect(createSearchPredicate(typedText)(fields)).toBe(true);
   });
 
-  it.each(['veau', '4472', '-', '.*', '18/01/2027', '1/8/27', '8/1/26', '8/11', '8 juin', '8/13'])(
-    'does not match %j',
-    typedText => {
-      expect(createSearchPredicate(typedText)(fields)).toBe(false);
-    },
-  );
+  it.each([
+    'veau',
+    '4472',
+    'veau 4471',
+    '2027-08-01',
+    '-',
+    '.*',
+    '18/01/2027',
+    '1/8/27',
+    '8/1/26',
+    '8/11',
+    '8 juin',
+    '8/13',
+  ])('does not match %j', typedText => {
+    expect(createSearchPredicate(typedText)(fields)).toBe(false);
+  });
 });

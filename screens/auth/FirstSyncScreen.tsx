@@ -1,7 +1,9 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ActivityIndicator } from 'react-native';
 import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
@@ -15,10 +17,18 @@ export default function FirstSyncScreen() {
   const { session } = useAppServices();
   const { isRefreshing, onRefresh } = usePullToRefresh();
   const pulledRowCount = useSyncState(state => state.pulledRowCount);
+  const hasUnreadableRows = useSyncState(state => state.hasUnreadableRows);
   const lastError = useSyncState(state => state.lastError);
 
   return (
     <Screen>
+      {hasUnreadableRows && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message="Des données de ce téléphone sont illisibles et doivent être téléchargées à nouveau. Vos saisies en attente sont conservées."
+        />
+      )}
       {lastError ? (
         <EmptyState
           icon={CloudOff}

@@ -54,7 +54,7 @@ export default function ClosureListScreen({ navigation }: ScreenProps<'ClosureLi
           icon={CalendarOff}
           tone={hasClosureEnded(closure, today) ? 'neutral' : 'warning'}
           title={closure.reason ?? 'Fermeture'}
-          subtitle={`${formatClosureDates(closure)} · ${formatClosureDuration(closure)}`}
+          subtitle={`${formatClosureDates(closure)}\n${formatClosureDuration(closure)}`}
           onPress={
             isManager
               ? () => navigation.navigate('ClosureForm', { closureId: closure.id })

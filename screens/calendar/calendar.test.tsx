@@ -90,7 +90,7 @@ describe('closures', () => {
     await pressButton('Enregistrer');
 
     expect(screen.getByRole('button', { name: /^Congés/ })).toHaveTextContent(
-      /Du 02\/08\/2027 au 22\/08\/2027 · 21 jours/,
+      /Du 02\/08\/2027 au 22\/08\/2027\s21 jours/,
     );
   });
 

@@ -5,8 +5,18 @@ import LoadBoundary from '../../components/LoadBoundary';
 import StackHeader from '../../components/StackHeader';
 import { useLotRecords } from '../../hooks/useLotRecords';
 import type { ScreenProps } from '../../navigation/types';
+import type { Reception } from '../../services/api/types';
+import { normalizeLot } from '../../utils/traceabilitySearch';
 import ReceptionRow from '../receptions/ReceptionRow';
 import LabelRow from './LabelRow';
+
+/** During a recall, the other products of a delivery must not look concerned. */
+function keepLotItems(reception: Reception, lot: string): Reception {
+  return {
+    ...reception,
+    items: reception.items.filter(item => normalizeLot(item.lot) === normalizeLot(lot)),
+  };
+}
 
 export default function LotScreen({ route }: ScreenProps<'Lot'>) {
   const { lot } = route.params;
@@ -20,7 +30,7 @@ export default function LotScreen({ route }: ScreenProps<'Lot'>) {
       getSectionTitle={record => ('items' in record ? 'Réceptions' : 'Étiquettes')}
       renderRow={record =>
         'items' in record ? (
-          <ReceptionRow reception={record} variant="lot" />
+          <ReceptionRow reception={keepLotItems(record, lot)} variant="lot" />
         ) : (
           <LabelRow label={record} />
         )

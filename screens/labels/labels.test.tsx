@@ -245,3 +245,12 @@ describe('a saved label', () => {
     expect(screen.queryByText('Metro')).toBeNull();
   });
 });
+
+it('finds a label by the day under which it is listed', async () => {
+  await renderApp({ labelPhotos: [buildLabel({ producedOn: '2027-01-02' })] });
+  await openModule(/^Étiquettes/);
+
+  await fillField('Rechercher', '8 janvier');
+
+  expect(screen.getByText('Blanquette de veau')).toBeOnTheScreen();
+});

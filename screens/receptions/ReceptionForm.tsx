@@ -1,6 +1,7 @@
-import { useController, useForm } from 'react-hook-form';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { Keyboard, type ScrollView } from 'react-native';
 import Button from '../../components/Button';
-import ChoiceChips from '../../components/ChoiceChips';
 import Field from '../../components/Field';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
@@ -8,8 +9,6 @@ import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import SwitchRow from '../../components/SwitchRow';
-import { RECEPTION_CATEGORIES } from '../../domain/enums';
-import { RECEPTION_CATEGORY_LABELS } from '../../domain/frenchLabels';
 import { getReceptionMaxC } from '../../domain/reception';
 import { getReceptionAnomaly } from '../../domain/receptionAnomaly';
 import { useEstablishment } from '../../hooks/useEstablishment';
@@ -24,19 +23,13 @@ import type { Reception } from '../../services/api/types';
 import PhotoField from '../photos/PhotoField';
 import RecordTimeField from '../records/RecordTimeField';
 import DecisionFields from './DecisionFields';
+import DeliveryFields from './DeliveryFields';
 import DeliveryTemperatureField from './DeliveryTemperatureField';
 import ItemFields from './ItemFields';
-import { CATEGORY_ICONS } from './receptionAppearance';
 import { getInitialValues, NO_SUPPLIER, toReceptionInput } from './receptionFormValues';
-import SupplierField from './SupplierField';
+import { useRecentReceptions } from './useRecentReceptions';
 
 const SAVED_MESSAGE = 'Réception enregistrée';
-const CATEGORY_CHOICES = RECEPTION_CATEGORIES.map(category => ({
-  value: category,
-  label: RECEPTION_CATEGORY_LABELS[category],
-  icon: CATEGORY_ICONS[category],
-}));
-
 export default function ReceptionForm({
   navigation,
   route,
@@ -49,22 +42,30 @@ export default function ReceptionForm({
   const supplierId = reception?.supplierId ?? route.params?.supplierId;
   const supplierName = useSupplierName(supplierId);
   const initialSupplier = supplierId ? { id: supplierId, name: supplierName } : NO_SUPPLIER;
-  const form = useForm({ defaultValues: getInitialValues(initialSupplier, reception) });
+  const recentReceptions = useRecentReceptions();
+  const form = useForm({
+    defaultValues: getInitialValues(initialSupplier, reception, recentReceptions),
+  });
   const draft = useFormDraft(`reception/${reception?.id ?? 'new'}`, form);
 
   const { control } = form;
-  const { field: category } = useController({
-    control,
-    name: 'category',
-    rules: { deps: 'tempC' },
-  });
+  const category = useWatch({ control, name: 'category' });
   const { field: packagingOk } = useController({ control, name: 'packagingOk' });
   const { field: vehicleOk } = useController({ control, name: 'vehicleOk' });
   const { field: notePhotoKey } = useController({ control, name: 'notePhotoKey' });
   const maxC =
-    category.value === reception?.category
-      ? reception.maxC
-      : getReceptionMaxC(category.value, establishment);
+    category === reception?.category ? reception.maxC : getReceptionMaxC(category, establishment);
+  const scrollRef = useRef<ScrollView>(null);
+  const { errors, submitCount } = form.formState;
+
+  // A failed submit scrolls only to a text field, and the decision is two screens below the top.
+  const revealMissingDecision = useEffectEvent(() => {
+    if (errors.decision && Object.keys(errors).length === 1) {
+      Keyboard.dismiss();
+      scrollRef.current?.scrollToEnd();
+    }
+  });
+  useEffect(() => revealMissingDecision(), [submitCount]);
 
   function continueWithSupplier(savedSupplierId: string, anomalyId: string | undefined): void {
     navigation.replace('ReceptionForm', { supplierId: savedSupplierId });
@@ -93,18 +94,13 @@ export default function ReceptionForm({
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <StackHeader isForm title={reception ? 'Modifier la réception' : 'Nouvelle réception'} />
       }
       footer={<SubmitButton label="Enregistrer" submission={submission} />}
     >
-      <SupplierField control={control} />
-      <ChoiceChips
-        label="Catégorie"
-        choices={CATEGORY_CHOICES}
-        value={category.value}
-        onChange={category.onChange}
-      />
+      <DeliveryFields form={form} isNew={!reception} />
       <DeliveryTemperatureField control={control} maxC={maxC} />
       <SectionHeader title="Produits reçus" />
       <ItemFields form={form} />

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
@@ -14,8 +15,18 @@ import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useSuppliers } from '../../hooks/useSuppliers';
 import { findSupplierByName, searchSuppliers } from '../../services/selectors/suppliers';
 import { NO_SUPPLIER, type ReceptionFormValues } from './receptionFormValues';
+import { useRecentReceptions } from './useRecentReceptions';
 
-export default function SupplierField({ control }: { control: Control<ReceptionFormValues> }) {
+const MAX_OFFERED_SUPPLIER_COUNT = 8;
+
+interface SupplierFieldProps {
+  control: Control<ReceptionFormValues>;
+  /** supplierId is null for a new supplier. */
+  onSelect: (supplierId: string | null) => void;
+}
+
+export default function SupplierField({ control, onSelect }: SupplierFieldProps) {
+  const recentSupplierIds = new Set(useRecentReceptions().map(reception => reception.supplierId));
   const suppliers = useSuppliers();
   const { value: query, onChange: setQuery } = useController({
     control,
@@ -29,13 +40,25 @@ export default function SupplierField({ control }: { control: Control<ReceptionF
   const typedName = query.trim();
   const namedSupplier = findSupplierByName(suppliers, typedName);
   // An archived supplier is offered under its full name, so that nobody adds it a second time.
-  const offeredNames = searchSuppliers(suppliers, query)
+  const offeredNames = sortBy(
+    searchSuppliers(suppliers, query),
+    ({ id }) => !recentSupplierIds.has(id),
+  )
     .filter(supplier => !supplier.archived || supplier === namedSupplier)
+    .slice(0, MAX_OFFERED_SUPPLIER_COUNT)
     .map(supplier => supplier.name);
 
   function selectName(name: string): void {
-    field.onChange({ id: findSupplierByName(suppliers, name)?.id ?? null, name });
+    const id = findSupplierByName(suppliers, name)?.id ?? null;
+    field.onChange({ id, name });
     setQuery('');
+    onSelect(id);
+  }
+
+  function selectUnambiguousName(): void {
+    if (namedSupplier && offeredNames.length === 1) {
+      selectName(namedSupplier.name);
+    }
   }
 
   if (field.value.name !== '') {
@@ -73,6 +96,7 @@ export default function SupplierField({ control }: { control: Control<ReceptionF
         maxLength={MAX_NAME_LENGTH}
         value={query}
         onChangeText={setQuery}
+        onBlur={selectUnambiguousName}
         error={fieldState.error?.message}
       />
       <SuggestionChips suggestions={[...new Set(offeredNames)]} onSelect={selectName} />

@@ -23,15 +23,32 @@ export interface ReceptionFormValues {
 export const NO_SUPPLIER: SupplierChoice = { id: null, name: '' };
 export const EMPTY_ITEM = { productName: '', lot: '', useBy: '' };
 
+/** recentReceptions must be ordered newest first. */
+export function getLastCategory(
+  recentReceptions: Reception[],
+  supplierId: string | null,
+): ReceptionCategory {
+  return (
+    recentReceptions.find(reception => reception.supplierId === supplierId)?.category ?? 'chilled'
+  );
+}
+
+/** Frozen goods start with the minus sign set. */
+export function getBlankTemperature(category: ReceptionCategory): string {
+  return category === 'frozen' ? '−' : '';
+}
+
 export function getInitialValues(
   supplier: SupplierChoice,
   reception: Reception | undefined,
+  recentReceptions: Reception[],
 ): ReceptionFormValues {
+  const category = reception?.category ?? getLastCategory(recentReceptions, supplier.id);
   return {
     supplier,
     supplierQuery: '',
-    category: reception?.category ?? 'chilled',
-    tempC: formatDecimalInput(reception?.tempC ?? null),
+    category,
+    tempC: reception ? formatDecimalInput(reception.tempC) : getBlankTemperature(category),
     items: reception?.items.map(({ productName, lot, useBy }) => ({
       productName,
       lot: lot ?? '',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
 import {
   fillField,
@@ -88,6 +88,36 @@ describe('the reception form', () => {
     await pressButton('Enregistrer');
 
     expect(server.rows.receptions[0].items).toMatchObject([{ productName: 'Paleron' }]);
+  });
+
+  it('selects a supplier whose whole name is typed', async () => {
+    await openReceptions();
+    await pressButton('Nouvelle réception');
+
+    await fillField('Fournisseur', 'boucherie morel ');
+    fireEvent(screen.getByLabelText('Fournisseur'), 'blur');
+
+    expect(await screen.findByRole('button', { name: 'Changer de fournisseur' })).toBeOnTheScreen();
+  });
+
+  it('takes the category of the supplier’s last delivery, with the sign of frozen goods', async () => {
+    await openReceptions({ receptions: [{ ...pastReception, category: 'frozen' }] });
+    await pressButton('Nouvelle réception');
+
+    await pressButton('Boucherie Morel');
+
+    expect(screen.getByRole('radio', { name: 'Surgelé' })).toBeChecked();
+    expect(screen.getByLabelText('Température')).toHaveDisplayValue('−');
+  });
+
+  it('keeps a category that was chosen before the supplier', async () => {
+    await openReceptions({ receptions: [pastReception] });
+    await pressButton('Nouvelle réception');
+    await selectRadio('Sec');
+
+    await pressButton('Boucherie Morel');
+
+    expect(screen.getByRole('radio', { name: 'Sec' })).toBeChecked();
   });
 
   it('adds a supplier in place', async () => {
@@ -216,6 +246,19 @@ describe('a saved reception', () => {
     await pressButton('Enregistrer');
 
     expect(screen.getByRole('heading', { name: 'Action corrective' })).toBeOnTheScreen();
+  });
+
+  it('shows only the products of a lot on that lot’s screen', async () => {
+    const items = [
+      { productName: 'Paleron', lot: 'L-42' },
+      { productName: 'Bavette', lot: 'L43' },
+    ];
+    await openReceptions({ receptions: [buildReception(supplier, { items })] });
+    await pressButton(/Boucherie Morel/);
+
+    await pressButton(/^Paleron/);
+
+    expect(screen.getByText('08/01/2027 à 9 h · Paleron')).toBeOnTheScreen();
   });
 
   it('leaves the list when it is deleted', async () => {
