@@ -1,5 +1,7 @@
 import {
   DEFAULT_CALENDAR,
+  getCalendarAt,
+  hasClosureEnded,
   isOpenDay,
   isOutOfService,
   listMealServices,
@@ -98,6 +100,18 @@ it('orders a service that ends after midnight last', () => {
   expect(listEndTimes(buildSchedule({ calendars }), FRIDAY)).toEqual(['15:00', '00:30']);
 });
 
+it('orders services and rounds by time, whatever their stored order', () => {
+  const { effectiveFrom, mealServices, rounds } = DEFAULT_CALENDAR;
+  const schedule = buildSchedule({
+    calendars: [
+      { effectiveFrom, mealServices: [...mealServices].reverse(), rounds: [...rounds].reverse() },
+    ],
+  });
+
+  expect(listEndTimes(schedule, FRIDAY)).toEqual(['15:00', '23:00']);
+  expect(listRounds(schedule, FRIDAY).map(round => round.name)).toEqual(['matin', 'soir']);
+});
+
 describe('closed days', () => {
   it('has no round on a day without a service', () => {
     const calendars = [{ ...DEFAULT_CALENDAR, mealServices: [] }];
@@ -124,5 +138,30 @@ describe('closed days', () => {
     expect(isOutOfService(schedule, 'fridge', '2027-06-01')).toBe(true);
     expect(isOutOfService(schedule, 'freezer', '2027-06-01')).toBe(false);
     expect(isOpenDay(schedule, '2027-06-01')).toBe(true);
+  });
+});
+
+describe('getCalendarAt', () => {
+  it('returns the last calendar in effect, whatever the order of the rows', () => {
+    const calendars = ['10', '09', '08'].map(hour => ({
+      ...DEFAULT_CALENDAR,
+      effectiveFrom: `${FRIDAY}T${hour}:00:00.000Z`,
+    }));
+
+    expect(
+      getCalendarAt(buildSchedule({ calendars }), '2027-01-08T09:00:00.000Z').effectiveFrom,
+    ).toBe('2027-01-08T09:00:00.000Z');
+  });
+});
+
+describe('hasClosureEnded on Friday', () => {
+  it.each([
+    ['2027-01-07', true],
+    [FRIDAY, false],
+    [null, false],
+  ])('given the endDate %s returns %s', (endDate, expected) => {
+    expect(hasClosureEnded({ equipmentId: null, startDate: '2027-01-01', endDate }, FRIDAY)).toBe(
+      expected,
+    );
   });
 });

@@ -5,6 +5,7 @@ describe('formatCalendarSummary', () => {
   it.each([
     ['Tous les jours, midi et soir', WEEKDAYS, WEEKDAYS],
     ['Du mardi au dimanche, midi et soir', [2, 3, 4, 5, 6, 7], [2, 3, 4, 5, 6, 7]],
+    ['Du lundi au mercredi, midi', [1, 2, 3], []],
     ['Du lundi au vendredi, midi', [1, 2, 3, 4, 5], []],
     ['Du jeudi au lundi, soir', [], [1, 4, 5, 6, 7]],
     ['Du mardi au samedi, midi et soir selon le jour', [2, 3, 4, 5], [5, 6]],

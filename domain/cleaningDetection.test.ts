@@ -93,7 +93,8 @@ function getStateAt(scenario: Scenario, minute: number) {
   }));
   const closures = listPastEvents(scenario.closures).map(({ createdAt, dayCount }) => {
     const startDate = addDaysToDate(getBusinessDate(createdAt, timeZone), 1);
-    return { createdAt, equipmentId: null, startDate, endDate: addDaysToDate(startDate, dayCount) };
+    const endDate = addDaysToDate(startDate, dayCount);
+    return { createdAt, editedAt: null, equipmentId: null, startDate, endDate };
   });
   return { tasks, schedule: { timeZone, calendars, closures } };
 }

@@ -3,6 +3,7 @@ import { buildCalendar, buildClosure } from '../test-utils/factories/establishme
 import { DEFAULT_CALENDAR } from './calendar';
 import {
   listCleaningOccurrences,
+  parseDueDate,
   type CleaningSchedule,
   type ScheduledTask,
 } from './cleaningOccurrences';
@@ -137,4 +138,8 @@ describe('closed days', () => {
       [],
     );
   });
+});
+
+it.each(['task:2027-01-08', 'task:2027-01-08:lunch'])('reads the due date from the id %s', id => {
+  expect(parseDueDate(id)).toBe('2027-01-08');
 });

@@ -1,4 +1,4 @@
-import { getOccurrenceStatus, isSettlingReason } from './cleaningStatus';
+import { canUndoEntry, getOccurrenceStatus, isSettlingReason } from './cleaningStatus';
 
 function toInstant(time: string) {
   return new Date(`2027-01-08T${time}+01:00`).toISOString();
@@ -46,4 +46,16 @@ it.each([
   ['Pas hors service', false],
 ])('isSettlingReason(%j) is %s', (reason, expected) => {
   expect(isSettlingReason(reason)).toBe(expected);
+});
+
+describe('canUndoEntry for an entry made at 10:00', () => {
+  it.each([
+    ['author', '10:05:00', true],
+    ['author', '10:05:01', false],
+    ['colleague', '10:00:00', false],
+  ])('given the %s at %s returns %s', (userId, time, expected) => {
+    const record = { userId: 'author', createdAt: toInstant('10:00') };
+
+    expect(canUndoEntry(record, userId, toInstant(time))).toBe(expected);
+  });
 });

@@ -34,6 +34,30 @@ describe('evaluateCoolingCycle', () => {
 });
 
 describe('getCoolingAnomaly', () => {
+  it('returns null for a passing cycle', () => {
+    expect(getCoolingAnomaly(buildEndedCoolingCycle(), TEST_NOW)).toBeNull();
+  });
+
+  it.each([
+    [{ startTempC: 60 }, /: début à 60,0 °C \(minimum 63 °C\)$/],
+    [{ endTempC: 12 }, /: fin à 12,0 °C \(maximum 10 °C\)$/],
+    [{ endAt: '2027-01-08T10:10:00.000Z' }, /: durée de 2 h 10 \(maximum 2 h\)$/],
+    [{ endAt: null, endTempC: null }, /: aucun relevé de fin dans les 2 h$/],
+  ])('names the cause of a failure with %j', (fields, expected) => {
+    const anomaly = getCoolingAnomaly(buildEndedCoolingCycle(fields), '2027-01-09T08:00:00.000Z');
+
+    expect(anomaly?.description.replace(/\s/g, ' ')).toMatch(expected);
+  });
+
+  it.each([
+    ['2027-01-08T09:35:00.000Z', '2027-01-08T09:35:00.000Z'],
+    ['2027-01-08T10:10:00.000Z', '2027-01-08T10:00:00.000Z'],
+  ])('dates a failing end of %s at %s', (endAt, expected) => {
+    expect(
+      getCoolingAnomaly(buildEndedCoolingCycle({ endTempC: 12, endAt }), endAt)?.openedAt,
+    ).toBe(expected);
+  });
+
   it('dates an expiry at the deadline, whenever it is detected', () => {
     const anomaly = getCoolingAnomaly(buildCoolingCycle(), '2027-01-09T08:00:00.000Z');
 

@@ -1,7 +1,9 @@
 import {
+  areLimitsOrdered,
   DEFAULT_EQUIPMENT_LIMITS,
   DEFAULT_ESTABLISHMENT_LIMITS,
   evaluateTemperature,
+  FRIDGE_PRESETS,
   getDeviation,
   getServiceLimits,
   getStricterLimits,
@@ -22,6 +24,8 @@ describe('evaluateTemperature', () => {
     ['hot_holding', 63, 'ok'],
     ['hot_holding', 62.9, 'alert'],
     ['cooling_cell', -40, 'ok'],
+    ['fryer', 175, 'ok'],
+    ['fryer', 175.1, 'alert'],
   ] as const)('judges a %s at %d °C as %s', (kind, tempC, expected) => {
     expect(evaluateTemperature(tempC, DEFAULT_EQUIPMENT_LIMITS[kind])).toBe(expected);
   });
@@ -65,7 +69,32 @@ describe('getStricterLimits', () => {
     expect(getStricterLimits({ minC: 1, maxC: 8 }, fridge)).toEqual({ minC: 1, maxC: 4 });
   });
 
+  it('leaves a bound null when both sides lack it', () => {
+    const noLimits = { minC: null, maxC: null };
+
+    expect(getStricterLimits(noLimits, noLimits)).toEqual({ minC: null, maxC: null });
+  });
+
   it('does not treat a missing bound as zero', () => {
     expect(getStricterLimits({ minC: -30, maxC: null }, freezer)).toEqual({ minC: -30, maxC: -18 });
   });
+});
+
+describe('areLimitsOrdered', () => {
+  it.each([
+    [4, 4, true],
+    [4.1, 4, false],
+    [null, -18, true],
+    [63, null, true],
+  ])('given minC %s and maxC %s returns %s', (minC, maxC, expected) => {
+    expect(areLimitsOrdered({ minC, maxC })).toBe(expected);
+  });
+});
+
+it.each([
+  ['Poissons et viandes hachées', 0, 2],
+  ['Plats préparés', 0, 3],
+  ['Fruits et légumes', null, 8],
+])('presets a fridge for %s from %s to %s', (label, minC, maxC) => {
+  expect(FRIDGE_PRESETS).toContainEqual({ label, limits: { minC, maxC } });
 });
