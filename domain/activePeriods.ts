@@ -6,6 +6,13 @@ export interface ActivePeriod {
   until: Instant | null;
 }
 
+export function endPeriods<Period extends ActivePeriod>(
+  periods: Period[],
+  endedAt: Instant,
+): Period[] {
+  return periods.map(period => ({ ...period, until: period.until ?? endedAt }));
+}
+
 /** Returns periods after `active` is set at changedAt. Past periods never change. */
 export function getActivePeriods(
   periods: ActivePeriod[],
@@ -13,7 +20,7 @@ export function getActivePeriods(
   changedAt: Instant,
 ): ActivePeriod[] {
   if (!isActive) {
-    return periods.map(period => ({ ...period, until: period.until ?? changedAt }));
+    return endPeriods(periods, changedAt);
   }
   return periods.some(period => period.until === null)
     ? periods

@@ -1,17 +1,13 @@
 import { WEEKDAYS } from './businessDay';
 import type { Calendar } from './calendar';
 import { listOpenWeekdays } from './calendarRules';
+import { joinWithAnd } from './frenchFormat';
 
 const WEEKDAY_NAMES = ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'];
 const MIN_RANGE_DAY_COUNT = 3;
 
 function getWeekdayName(weekday: number): string | undefined {
   return WEEKDAY_NAMES[(weekday - 1) % WEEKDAYS.length];
-}
-
-/** Joins items as a French enumeration: `a, b et c`. */
-function joinWithAnd(items: string[]): string {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} et ${items.at(-1)}`;
 }
 
 /** A range of consecutive days can continue past Sunday: `Du jeudi au lundi`. */

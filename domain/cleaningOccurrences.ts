@@ -18,9 +18,9 @@ import { getAvailableAt } from './cleaningAvailability';
 import { isRecurrenceDate, MAX_DAY_OF_MONTH, type ScheduleVersion } from './cleaningSchedule';
 import { getCleaningDeadline } from './cleaningStatus';
 
-/** A Schedule whose closures have their time of declaration. */
+/** A Schedule whose closures have their time of declaration. An edit is a new declaration. */
 export interface CleaningSchedule extends Schedule {
-  closures: (Closure & { createdAt: Instant })[];
+  closures: (Closure & { createdAt: Instant; editedAt: Instant | null })[];
 }
 
 export interface ScheduledTask {
@@ -162,7 +162,7 @@ function createDayContext(schedule: CleaningSchedule, date: IsoDate): DayContext
     if (result === undefined) {
       const calendars = schedule.calendars.filter(({ effectiveFrom }) => effectiveFrom <= dueAt);
       const closures = schedule.closures.filter(
-        ({ createdAt }) => !declaredBy || createdAt <= declaredBy,
+        ({ createdAt, editedAt }) => !declaredBy || (editedAt ?? createdAt) <= declaredBy,
       );
       result = isOpenDay({ timeZone, calendars, closures }, dueDate);
       memoizedResults.set(key, result);

@@ -1,4 +1,4 @@
-import type { ActivePeriod } from './activePeriods';
+import { endPeriods, type ActivePeriod } from './activePeriods';
 import {
   addDaysToDate,
   getWeekday,
@@ -47,10 +47,7 @@ export function getScheduleVersions(
   if (task.active && openVersion && isSameRecurrence(openVersion, task)) {
     return versions;
   }
-  const endedVersions = versions.map(version => ({
-    ...version,
-    until: version.until ?? changedAt,
-  }));
+  const endedVersions = endPeriods(versions, changedAt);
   return task.active
     ? [...endedVersions, { ...normalizeRecurrence(task), from: changedAt, until: null }]
     : endedVersions;

@@ -1,5 +1,6 @@
 import { getBusinessMinute, WEEKDAYS, type WallTime } from './businessDay';
 import { DEFAULT_CALENDAR, type Calendar, type MealService } from './calendar';
+import { listOpenWeekdays } from './calendarRules';
 import { normalizeRecurrence, type Recurrence } from './cleaningSchedule';
 import type { CleaningFrequency } from './enums';
 
@@ -110,9 +111,7 @@ export function buildTemplateTasks(
   templateTasks: TemplateTask[],
   calendar: Calendar,
 ): CleaningTaskFields[] {
-  const openWeekdays = WEEKDAYS.filter(weekday =>
-    listMealServicesInUse(calendar).some(mealService => mealService.weekdays.includes(weekday)),
-  );
+  const openWeekdays = listOpenWeekdays(listMealServicesInUse(calendar));
   return templateTasks.map(task => {
     const index = templateTasks.filter(other => other.frequency === task.frequency).indexOf(task);
     const recurrence = normalizeRecurrence({

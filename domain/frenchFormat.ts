@@ -81,3 +81,8 @@ export function formatDuration(minuteCount: number): string {
   const minutes = minuteCount % minutesInHour;
   return minutes === 0 ? hours : `${hours}${NBSP}${String(minutes).padStart(2, '0')}`;
 }
+
+/** Joins items as a French enumeration: `a, b et c`. */
+export function joinWithAnd(items: string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} et ${items.at(-1)}`;
+}

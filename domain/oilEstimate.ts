@@ -1,5 +1,6 @@
 import type { Instant } from './businessDay';
 import { getBathStatus, hasPolarPct, POLAR_LIMIT_PCT, type OilBath } from './oil';
+import { getMean } from './statistics';
 
 const MIN_RISING_VALUE_COUNT = 3;
 
@@ -18,10 +19,6 @@ function listRisingMeasurements(bath: OilBath): Measurement[] {
     measurements.push({ timeMs: Date.parse(loggedAt), polarPct });
   }
   return measurements;
-}
-
-function getMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { getBusinessDate, type DateRange } from './businessDay';
 import { getBathAgeDays, splitOilBaths, type OilEntry, type PastOilBath } from './oil';
+import { getMean, getSum, roundToTenth } from './statistics';
 
 interface OilLog extends OilEntry {
   volumeLitres: number | null;
@@ -12,14 +13,6 @@ export interface OilStatistics<Log extends OilLog> {
   meanLifeDays: number | null;
   /** null when no change of the range has a volume. */
   changedLitres: number | null;
-}
-
-function getSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
 }
 
 /** logs holds the non-deleted logs of one fryer, from the last change before range onwards. */
@@ -38,7 +31,7 @@ export function getOilStatistics<Log extends OilLog>(
   const volumes = endedBaths.flatMap(bath => bath.endChange.volumeLitres ?? []);
   return {
     endedBaths,
-    meanLifeDays: durations.length > 0 ? roundToTenth(getSum(durations) / durations.length) : null,
+    meanLifeDays: durations.length > 0 ? roundToTenth(getMean(durations)) : null,
     changedLitres: volumes.length > 0 ? roundToTenth(getSum(volumes)) : null,
   };
 }

@@ -19,7 +19,7 @@ export function getReadingAnomaly(
   if (evaluateTemperature(reading.tempC, reading) === 'ok') {
     return null;
   }
-  const title = `${reading.product ?? equipmentName ?? 'Relevé'} à ${formatTemperature(reading.tempC)}`;
+  const title = `${equipmentName ?? reading.product ?? 'Relevé'} à ${formatTemperature(reading.tempC)}`;
   return {
     id: getAnomalyId('temperature', reading.id),
     sourceType: 'temperature',

@@ -1,5 +1,6 @@
 import type { Instant } from './businessDay';
 import type { ReadingStatus } from './enums';
+import { getMean, roundToTenth } from './statistics';
 
 const DRIFT_READING_COUNT = 5;
 const DRIFT_MARGIN_C = 1;
@@ -27,7 +28,7 @@ export function getReadingStats(readings: Reading[]): ReadingStats | null {
   const compliantCount = readings.filter(reading => reading.status === 'ok').length;
   return {
     minC: Math.min(...values),
-    meanC: values.reduce((sum, value) => sum + value) / values.length,
+    meanC: getMean(values),
     maxC: Math.max(...values),
     compliantPct: Math.floor((compliantCount * 100) / readings.length),
   };
@@ -44,6 +45,6 @@ export function getDriftStart(readings: Reading[], maxC: number | null): Instant
     return null;
   }
   const isRising = others.every(({ tempC }, index) => tempC > (others[index - 1] ?? first).tempC);
-  const marginC = Math.round((maxC - last.tempC) * 10) / 10;
+  const marginC = roundToTenth(maxC - last.tempC);
   return isRising && marginC <= DRIFT_MARGIN_C ? first.takenAt : null;
 }

@@ -1,10 +1,9 @@
 import type { Instant } from '../domain/businessDay';
 import { MAX_DAY_OF_MONTH, type Recurrence } from '../domain/cleaningSchedule';
 import type { OccurrenceStatus } from '../domain/cleaningStatus';
-import { formatWallTime } from '../domain/frenchFormat';
+import { formatWallTime, joinWithAnd } from '../domain/frenchFormat';
 import { CLEANING_FREQUENCY_LABELS, CLEANING_STATUS_LABELS } from '../domain/frenchLabels';
 import { formatWeekday } from './dateLabels';
-import { joinWithAnd } from './text';
 
 export const OCCURRENCE_STATUS_LABELS: Record<OccurrenceStatus, string> = {
   due: 'À faire',

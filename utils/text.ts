@@ -9,8 +9,3 @@ export function normalizeSearchText(text: string): string {
 export function trimToNull(text: string): string | null {
   return text.trim() || null;
 }
-
-/** Joins items as a French enumeration: `a, b et c`. */
-export function joinWithAnd(items: string[]): string {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} et ${items.at(-1)}`;
-}

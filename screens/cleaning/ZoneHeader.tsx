@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import ErrorBanner from '../../components/ErrorBanner';
 import Icon from '../../components/Icon';
 import SectionHeader from '../../components/SectionHeader';
+import { joinWithAnd } from '../../domain/frenchFormat';
 import { useCleaningCommands } from '../../hooks/useCleaningCommands';
 import { useCommand } from '../../hooks/useCommand';
 import { useNow } from '../../hooks/useNow';
@@ -13,7 +14,6 @@ import {
   listBatchItems,
   type DisplayedItem,
 } from '../../services/selectors/cleaningResults';
-import { joinWithAnd } from '../../utils/text';
 
 interface ZoneHeaderProps {
   zone: string;

@@ -5,6 +5,7 @@ import Banner from '../../components/Banner';
 import FormTextField from '../../components/form/FormTextField';
 import SuggestionChips from '../../components/SuggestionChips';
 import type { ReceptionDecision } from '../../domain/enums';
+import { joinWithAnd } from '../../domain/frenchFormat';
 import {
   getSuggestedDecision,
   listDeliveryDefects,
@@ -12,7 +13,6 @@ import {
 } from '../../domain/reception';
 import { useCalendarDate } from '../../hooks/useCalendarDate';
 import { parseDecimal } from '../../utils/decimalInput';
-import { joinWithAnd } from '../../utils/text';
 import DecisionPicker from './DecisionPicker';
 import type { ReceptionFormValues } from './receptionFormValues';
 

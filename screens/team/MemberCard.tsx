@@ -2,11 +2,13 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import { useIsManager } from '../../hooks/useUsers';
 import type { User } from '../../services/api/types';
 import MemberAvatar from './MemberAvatar';
 import { formatMemberStatus } from './memberLabels';
 
 export default function MemberCard({ member }: { member: User }) {
+  const isManager = useIsManager();
   return (
     <Card className="items-center">
       <MemberAvatar isLarge member={member} />
@@ -20,7 +22,10 @@ export default function MemberCard({ member }: { member: User }) {
           </AppText>
         )}
       </View>
-      <Badge tone={member.active ? 'primary' : 'neutral'} label={formatMemberStatus(member)} />
+      <Badge
+        tone={member.active ? 'primary' : 'neutral'}
+        label={formatMemberStatus(member, isManager)}
+      />
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { formatMemberStatus } from './memberLabels';
 export default function MemberRow({ member }: { member: User }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const status = formatMemberStatus(member);
+  const status = formatMemberStatus(member, user.role === 'manager');
   return (
     <ListRow
       leading={<MemberAvatar member={member} />}

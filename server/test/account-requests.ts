@@ -32,10 +32,3 @@ export function editMember(
 ) {
   return sender.pushRow('users', { ...member.user, ...fields }, createdAt);
 }
-
-/** Opens the client's event stream. The response's text() resolves once the server closes it. */
-export function openEventStream(server: TestServer, client: TestClient) {
-  return fetch(`${server.url}/events`, {
-    headers: { Authorization: `Bearer ${client.session.accessToken}` },
-  });
-}

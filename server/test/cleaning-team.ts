@@ -29,3 +29,11 @@ export async function createCleaningTeam(server: TestServer, taskFields: object 
 
   return { ...team, task, pushRecord, runJobsAt };
 }
+
+export async function listMissedDates(client: TestClient) {
+  const records = await client.pullRows('cleaningRecords');
+  return records
+    .filter(record => record.status === 'missed' && !record.deletedAt)
+    .map(record => record.dueDate)
+    .sort();
+}

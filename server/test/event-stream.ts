@@ -20,6 +20,18 @@ export async function openEventStream(
   const [response] = await once(get(`${server.url}/events`, { headers }), 'response');
   const eventNames = readEventNames(response);
   const readEvent = async () => (await eventNames.next()).value;
-  expect(await readEvent()).toBe('heartbeat');
-  return { readEvent };
+  async function readRemainingEvents() {
+    const remainingNames = [];
+    for await (const eventName of eventNames) {
+      remainingNames.push(eventName);
+    }
+    return remainingNames;
+  }
+  // The notification of an earlier write can precede the first heartbeat.
+  let eventName = await readEvent();
+  while (eventName === 'changed') {
+    eventName = await readEvent();
+  }
+  expect(eventName).toBe('heartbeat');
+  return { readEvent, readRemainingEvents };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import openapi from '../openapi.json';
-import { createKitchen, WRITABLE_TABLES } from './test-kitchen';
+import { createTestFixture, WRITABLE_TABLES } from './test-fixture';
 import { setUpTestServer } from './test-server';
 
 const RUN_COUNT = Number(process.env.INPUT_RUN_COUNT ?? 5);
@@ -34,7 +34,7 @@ function generateVariants(object: object) {
 }
 
 it.each(WRITABLE_TABLES)('POST /ops validates each generated operation on %s', async table => {
-  const { manager, createRow, pullRow, buildPayload } = await createKitchen(server);
+  const { manager, createRow, pullRow, buildPayload } = await createTestFixture(server);
   const row = await pullRow(table, (await createRow(table)).id);
   const newRow = { ...row, ...(await buildPayload(table)), revision: 0 };
   const operations = fc.oneof(

@@ -13,12 +13,15 @@ function decodeBody(source: string) {
 export class TestMailbox {
   /** Runs before each greeting. A test replaces it to delay or refuse connections. */
   acceptConnection = async () => {};
+  readonly refusedAddresses = new Set<string | null>();
   url!: string;
   private readonly messages: { to: string; html: string }[] = [];
   private readonly smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onConnect: (_session, callback) => this.acceptConnection().then(() => callback(), callback),
+    onRcptTo: ({ address }, _session, callback) =>
+      callback(this.refusedAddresses.has(address) ? new Error(`<${address}> is unknown`) : null),
     onData: async (stream, { envelope }, callback) => {
       const html = decodeBody(await text(stream));
       this.messages.push(...envelope.rcptTo.map(({ address }) => ({ to: address, html })));

@@ -62,6 +62,7 @@ function evaluateClosing(
   return {
     fields: { ...anomaly, status: 'closed', closedAt: writtenAt, closedBy: user.id },
     isTransition: true,
+    preservesUpdatedAt: true,
     isSuperseded: anomaly.status === 'closed',
   };
 }

@@ -1,3 +1,4 @@
+import { closeAnomaly } from '../../test/close-anomaly';
 import { buildAnomaly, buildCorrectiveAction } from '../../test/payloads/anomalies';
 import { buildEquipment, buildReading } from '../../test/payloads/temperatures';
 import { setUpTestServer, TEST_NOW } from '../../test/test-server';
@@ -157,6 +158,29 @@ describe('a manual report', () => {
     ]);
   });
 
+  it.each([
+    [{ equipmentId: 'unknown' }, 'UNKNOWN_REFERENCE'],
+    [{ status: 'withdrawn' }, 'OPERATION_NOT_ALLOWED'],
+  ])('is rejected with %j', async (fields, errorCode) => {
+    const { manager } = await server.createTeam();
+
+    expect(await manager.pushRow('anomalies', buildAnomaly(fields))).toMatchObject({ errorCode });
+  });
+
+  it.each([{ title: 'Souris', editReason: 'Précision' }, { deletedAt: TEST_NOW }])(
+    'accepts %j once it is closed',
+    async fields => {
+      const { manager, staff } = await server.createTeam();
+      const report = buildAnomaly();
+      await staff.pushRow('anomalies', report);
+      await closeAnomaly(manager, 'manual', report.sourceId);
+
+      const result = await staff.pushRow('anomalies', { ...report, status: 'closed', ...fields });
+
+      expect(result.status).toBe('applied');
+    },
+  );
+
   it('gets a default title', async () => {
     const { staff } = await server.createTeam();
 
@@ -183,12 +207,22 @@ describe('a manual report', () => {
     expect(result).toMatchObject({ status: 'rejected', errorCode: 'NOT_AUTHOR' });
   });
 
+  it('keeps an edit that was made offline before its closing', async () => {
+    const { manager, staff } = await server.createTeam();
+    const report = buildAnomaly();
+    await staff.pushRow('anomalies', report, '2027-01-08T07:00:00.000Z');
+    await closeAnomaly(manager, 'manual', report.sourceId);
+
+    await staff.pushRow('anomalies', { ...report, title: 'Souris' }, '2027-01-08T07:30:00.000Z');
+
+    expect(await staff.pullRows('anomalies')).toMatchObject([{ title: 'Souris' }]);
+  });
+
   it('stays closed when an edit of its open version arrives', async () => {
     const { manager, staff } = await server.createTeam();
     const report = buildAnomaly();
     await staff.pushRow('anomalies', report);
-    await manager.pushRow('correctiveActions', buildCorrectiveAction(report.id));
-    await manager.pushRow('anomalies', { ...report, status: 'closed' });
+    await closeAnomaly(manager, 'manual', report.sourceId);
 
     await staff.pushRow('anomalies', { ...report, title: 'Souris', editReason: 'Précision' });
 

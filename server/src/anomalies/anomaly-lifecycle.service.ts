@@ -1,6 +1,8 @@
 import type { AnomalyDraft } from '@domain/anomaly';
 import { OPEN_ANOMALY_STATE, reopenAnomaly } from '@domain/anomalyState';
+import type { Instant } from '@domain/businessDay';
 import { Injectable } from '@nestjs/common';
+import { Any, IsNull } from 'typeorm';
 import { AnomalyEmailsService } from '../notifications/anomaly-emails.service';
 import type { RowChange } from '../sync/table-handler';
 import type { WriteTransaction } from '../sync/write-transaction';
@@ -9,8 +11,24 @@ import { CorrectiveAction } from './entities/corrective-action.entity';
 
 const ANOMALIES = { table: 'anomalies', entity: Anomaly } as const;
 
-/** userId is the author of the source record, or null when a deadline opens the anomaly. */
-export type AuthoredDraft = AnomalyDraft & { userId: string | null };
+interface SourceRow {
+  /** The author of the source record, or null when a deadline opens the anomaly. */
+  userId: string | null;
+  editedAt: Instant | null;
+}
+
+type DraftBuilder<Row> = (row: Row) => AnomalyDraft | null;
+
+interface Opening {
+  draft: AnomalyDraft;
+  userId: string | null;
+  isEdit: boolean;
+}
+
+/** A manager can close an anomaly that their phone derived, before the server detects its cause. */
+function shouldReopen({ status, closedAt }: Anomaly, { draft, isEdit }: Opening): boolean {
+  return closedAt !== null && (status === 'withdrawn' || isEdit || closedAt < draft.openedAt);
+}
 
 /** The anomaly changes that the server makes on behalf of the source features. */
 @Injectable()
@@ -18,51 +36,43 @@ export class AnomalyLifecycleService {
   constructor(private readonly emails: AnomalyEmailsService) {}
 
   /** Opens or reopens the anomaly of each source row that became non-compliant. */
-  async openForChanges<Row extends { userId: string | null }>(
+  openAnomaliesForChanges<Row extends SourceRow>(
     transaction: WriteTransaction,
     changes: RowChange<Row>[],
-    getDraft: (row: Row) => AnomalyDraft | null,
+    getDraft: DraftBuilder<Row>,
   ): Promise<void> {
-    const drafts = changes.flatMap(({ before, after }) => {
+    const openingsById = new Map<string, Opening>();
+    for (const { before, after } of changes) {
       const draft = getDraft(after);
-      const wasCompliant = !before || getDraft(before) === null;
-      return draft && wasCompliant ? [{ ...draft, userId: after.userId }] : [];
-    });
-    const existingById = await this.createMissingAnomalies(transaction, drafts);
-    const reopenings = drafts.flatMap(draft => {
-      const before = existingById.get(draft.id);
-      return before && before.status !== 'open'
-        ? { before, after: reopenAnomaly(before, draft) }
-        : [];
-    });
-    await transaction.saveChanges(ANOMALIES, 'transition', reopenings);
-    await this.emails.enqueueEmails(
-      transaction,
-      reopenings.map(reopening => reopening.after.id),
-    );
+      if (draft && (!before || getDraft(before) === null)) {
+        const isEdit = before !== undefined && before.editedAt !== after.editedAt;
+        openingsById.set(draft.id, { draft, userId: after.userId, isEdit });
+      }
+    }
+    return this.saveOpenings(transaction, openingsById);
   }
 
-  /** Creates the anomalies that do not exist yet, and returns the ones that already did. */
-  async createMissingAnomalies(
+  /** Opens the anomaly of each non-compliant row that no stored write made so: a deadline or a superseded write. */
+  openAnomaliesForRows<Row extends SourceRow>(
     transaction: WriteTransaction,
-    drafts: AuthoredDraft[],
-  ): Promise<Map<string, Anomaly>> {
-    const existingById = await transaction.findRows(
+    rows: Row[],
+    getDraft: DraftBuilder<Row>,
+  ): Promise<void> {
+    const changes = rows.map(after => ({ before: undefined, after }));
+    return this.openAnomaliesForChanges(transaction, changes, getDraft);
+  }
+
+  /** Gives each anomaly the description of its draft, and leaves its status unchanged. */
+  async updateDescriptions(transaction: WriteTransaction, drafts: AnomalyDraft[]): Promise<void> {
+    const anomaliesById = await transaction.findRows(
       Anomaly,
       drafts.map(draft => draft.id),
     );
-    const creations = drafts
-      .filter(draft => !existingById.has(draft.id))
-      .map(draft => ({
-        before: undefined,
-        after: { ...transaction.createRowMetadata(draft.id), ...draft, ...OPEN_ANOMALY_STATE },
-      }));
-    await transaction.saveChanges(ANOMALIES, 'create', creations);
-    await this.emails.enqueueEmails(
-      transaction,
-      creations.map(creation => creation.after.id),
-    );
-    return existingById;
+    const changes = drafts.flatMap(({ id, description }) => {
+      const before = anomaliesById.get(id);
+      return before ? { before, after: { ...before, description } } : [];
+    });
+    await transaction.saveChanges(ANOMALIES, 'transition', changes);
   }
 
   /** Withdraws the open anomalies among anomalyIds that have no corrective action, and returns them. */
@@ -99,9 +109,34 @@ export class AnomalyLifecycleService {
     }
     const actions = await transaction
       .createQuery(CorrectiveAction)
-      .andWhere('row.anomalyId = ANY(:anomalyIds) AND row.deletedAt IS NULL', { anomalyIds })
+      .andWhere({ anomalyId: Any(anomalyIds), deletedAt: IsNull() })
       .getMany();
     return new Set(actions.map(action => action.anomalyId));
+  }
+
+  private async saveOpenings(
+    transaction: WriteTransaction,
+    openingsById: Map<string, Opening>,
+  ): Promise<void> {
+    const anomaliesById = await transaction.findRows(Anomaly, [...openingsById.keys()]);
+    const creations: RowChange<Anomaly>[] = [];
+    const reopenings: RowChange<Anomaly>[] = [];
+    for (const [id, opening] of openingsById) {
+      const { draft, userId } = opening;
+      const before = anomaliesById.get(id);
+      if (!before) {
+        const metadata = transaction.createRowMetadata(id);
+        creations.push({ before, after: { ...metadata, ...draft, ...OPEN_ANOMALY_STATE, userId } });
+      } else if (shouldReopen(before, opening)) {
+        reopenings.push({ before, after: reopenAnomaly(before, draft) });
+      }
+    }
+    await transaction.saveChanges(ANOMALIES, 'create', creations);
+    await transaction.saveChanges(ANOMALIES, 'transition', reopenings);
+    await this.emails.enqueueEmails(
+      transaction,
+      [...creations, ...reopenings].map(change => change.after.id),
+    );
   }
 
   private async findAnomaliesWithoutAction(

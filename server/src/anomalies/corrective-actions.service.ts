@@ -1,10 +1,9 @@
+import { isOilChangeAction } from '@domain/oilChangeAction';
 import { Injectable } from '@nestjs/common';
 import {
   HandlesTable,
   type RowChange,
-  type RowWrite,
   type TableHandler,
-  type WriteDecision,
   type WriteEvaluator,
 } from '../sync/table-handler';
 import { assertCanEdit, capInstant } from '../sync/write-rules';
@@ -13,31 +12,14 @@ import { AnomalyLifecycleService } from './anomaly-lifecycle.service';
 import { CorrectiveActionPayloadDto } from './dto/corrective-action-payload.dto';
 import { CorrectiveAction } from './entities/corrective-action.entity';
 
-type ActionContent = Pick<CorrectiveAction, 'type' | 'description' | 'photoKey' | 'at'>;
-
-/**
- * An oil change and a late cleaning create their action under a natural id, so several phones can
- * create the same row. Returns the decision for such a repeat, or null for any other write.
- */
-function evaluateRepeatedCreation(
-  { payload, current, user, writtenAt }: RowWrite<CorrectiveAction, CorrectiveActionPayloadDto>,
-  content: ActionContent,
-): WriteDecision<CorrectiveAction> | null {
-  if (!current || payload.editedAt !== null || payload.editReason || payload.deletedAt) {
-    return null;
-  }
-  const fields = { ...content, anomalyId: current.anomalyId, userId: user.id };
-  if (current.deletedAt !== null) {
-    // The work was done again after the deletion, unless this creation is older than the deletion.
-    return { fields, isTransition: true, restoresRow: writtenAt >= current.deletedAt };
-  }
-  const isUnchanged =
-    content.type === current.type &&
-    content.description === current.description &&
-    content.photoKey === current.photoKey;
-  return isUnchanged || current.userId !== user.id
-    ? { fields, isTransition: true, isSuperseded: true }
-    : null;
+/** The action of an oil change has a natural id, so several phones can create the same row. */
+function isRepeatedCreation(
+  payload: CorrectiveActionPayloadDto,
+  current: CorrectiveAction,
+): boolean {
+  return (
+    isOilChangeAction(current) && !payload.revision && !payload.editReason && !payload.deletedAt
+  );
 }
 
 @Injectable()
@@ -56,21 +38,26 @@ export class CorrectiveActionsService implements TableHandler<
     transaction: WriteTransaction,
   ): WriteEvaluator<CorrectiveAction, CorrectiveActionPayloadDto> {
     return write => {
-      const { payload, current, user } = write;
-      const { type, description, photoKey = null } = payload;
-      const content = { type, description, photoKey, at: capInstant(payload.at, transaction.now) };
-      const repeatDecision = evaluateRepeatedCreation(write, content);
-      if (repeatDecision) {
-        return repeatDecision;
+      const { payload, current, user, writtenAt } = write;
+      const fields = {
+        anomalyId: current?.anomalyId ?? payload.anomalyId,
+        type: payload.type,
+        description: payload.description,
+        photoKey: payload.photoKey ?? null,
+        at: capInstant(payload.at, transaction.now),
+      };
+      if (current && isRepeatedCreation(payload, current)) {
+        // A creation that follows the deletion stands for a new oil change.
+        const restoresRow = current.deletedAt !== null && writtenAt >= current.deletedAt;
+        return {
+          fields: { ...fields, userId: user.id },
+          isTransition: true,
+          restoresRow,
+          isSuperseded: !restoresRow,
+        };
       }
       assertCanEdit(write);
-      return {
-        fields: {
-          ...content,
-          anomalyId: current?.anomalyId ?? payload.anomalyId,
-          userId: current?.userId ?? user.id,
-        },
-      };
+      return { fields: { ...fields, userId: current?.userId ?? user.id } };
     };
   }
 

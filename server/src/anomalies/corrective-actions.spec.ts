@@ -6,7 +6,7 @@ const EDIT = { description: 'Porte refermée', editReason: 'Erreur de saisie' };
 
 async function createTeamWithAction(authorRole: 'manager' | 'staff' = 'staff') {
   const team = await server.createTeam();
-  const action = buildCorrectiveAction('cleaning:task:2027-01-08', { editedAt: null });
+  const action = buildCorrectiveAction('oil:check', { id: 'oil:check:change:0' });
   await team[authorRole].pushRow('correctiveActions', action, TEST_NOW);
   return { ...team, action };
 }
@@ -39,10 +39,38 @@ describe('a corrective action', () => {
     expect(await staff.pullRows('correctiveActions')).toMatchObject([
       {
         description: 'Porte refermée',
-        anomalyId: 'cleaning:task:2027-01-08',
+        anomalyId: 'oil:check',
         userId: staff.user.id,
       },
     ]);
+  });
+
+  it.each(['random-id', 'oil:check:change:0'])(
+    'with id %s is edited from a pulled row without editReason',
+    async id => {
+      const { manager, staff } = await server.createTeam();
+      await staff.pushRow('correctiveActions', buildCorrectiveAction('oil:check', { id }));
+      const [action] = await manager.pullRows('correctiveActions');
+
+      await manager.pushRow('correctiveActions', { ...action, description: 'Porte refermée' });
+
+      expect(await staff.pullRows('correctiveActions')).toMatchObject([
+        { description: 'Porte refermée' },
+      ]);
+    },
+  );
+
+  it('is not restored by an edit that follows its deletion', async () => {
+    const { staff } = await server.createTeam();
+    const action = buildCorrectiveAction('manual:1', { editedAt: null });
+    await staff.pushRow('correctiveActions', { ...action, deletedAt: TEST_NOW });
+
+    const result = await staff.pushRow('correctiveActions', {
+      ...action,
+      description: 'Porte refermée',
+    });
+
+    expect(result.status).toBe('superseded');
   });
 
   it.each([
@@ -61,7 +89,7 @@ describe('a corrective action', () => {
   );
 });
 
-describe('a repeated creation', () => {
+describe('a repeated creation of the action of an oil change', () => {
   it('is superseded when it comes from another user', async () => {
     const { manager, staff, action } = await createTeamWithAction('manager');
 

@@ -2,6 +2,7 @@ import { requestPull, requestSignIn, startSecondSession } from '../../test/accou
 import { buildReading } from '../../test/payloads/temperatures';
 import type { TestClient } from '../../test/test-client';
 import { setUpTestServer, TEST_PASSWORD } from '../../test/test-server';
+import { RefreshToken } from './entities/refresh-token.entity';
 
 const server = setUpTestServer();
 
@@ -29,6 +30,16 @@ describe('POST /account/password', () => {
 
     expect((await requestPull(secondSession)).status).toBe(401);
     expect((await requestPull(staff)).status).toBe(200);
+  });
+
+  it('is audited', async () => {
+    const { manager, staff } = await server.createTeam();
+
+    await requestChange(staff);
+
+    expect(await manager.pullRows('auditEntries')).toMatchObject([
+      { recordId: staff.user.id, reason: 'Mot de passe modifié' },
+    ]);
   });
 
   it('rejects a wrong current password', async () => {
@@ -71,6 +82,16 @@ describe('POST /account/deletion', () => {
     );
     expect(entries).toHaveLength(2);
     expect(JSON.stringify(entries)).not.toContain('@example.com');
+  });
+
+  it('leaves no refresh token in the database', async () => {
+    const { staff } = await server.createTeam();
+
+    await requestDeletion(staff);
+
+    expect(await server.dataSource.manager.countBy(RefreshToken, { userId: staff.user.id })).toBe(
+      0,
+    );
   });
 
   it('keeps the records', async () => {

@@ -2,15 +2,19 @@ import { createSecretKey } from 'node:crypto';
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { Environment } from '../config/environment';
 import { EstablishmentsModule } from '../establishments/establishments.module';
 import { MailModule } from '../mail/mail.module';
 import { SyncModule } from '../sync/sync.module';
+import { User } from '../users/entities/user.entity';
 import { AccountController } from './account.controller';
 import { AccountService } from './account.service';
 import { AuthController } from './auth.controller';
 import { AuthGuard } from './auth.guard';
 import { AuthService } from './auth.service';
+import { Credential } from './entities/credential.entity';
+import { ResetCode } from './entities/reset-code.entity';
 import { PasswordResetController } from './password-reset.controller';
 import { PasswordResetService } from './password-reset.service';
 import { ResetCodesService } from './reset-codes.service';
@@ -18,6 +22,7 @@ import { TokensService } from './tokens.service';
 
 @Module({
   imports: [
+    TypeOrmModule.forFeature([Credential, ResetCode, User]),
     JwtModule.registerAsync({
       inject: [Environment],
       useFactory: (environment: Environment) => ({

@@ -1,7 +1,8 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { hash, verify } from 'argon2';
-import { EntityManager, QueryFailedError } from 'typeorm';
+import { DataSource, QueryFailedError, Repository, type EntityManager } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { Environment } from '../config/environment';
 import { EstablishmentsService } from '../establishments/establishments.service';
@@ -16,7 +17,9 @@ import { TokensService } from './tokens.service';
 @Injectable()
 export class AuthService {
   constructor(
-    private readonly manager: EntityManager,
+    @InjectRepository(User) private readonly users: Repository<User>,
+    @InjectRepository(Credential) private readonly credentials: Repository<Credential>,
+    private readonly dataSource: DataSource,
     private readonly transactions: TransactionsService,
     private readonly establishments: EstablishmentsService,
     private readonly inviteCodes: InviteCodesService,
@@ -27,7 +30,7 @@ export class AuthService {
   async signUp(dto: SignUpDto): Promise<SessionDto> {
     const passwordHash = await hash(dto.password);
     try {
-      const user = await this.manager.transaction(manager =>
+      const user = await this.dataSource.transaction(manager =>
         this.createAccount(manager, dto, passwordHash),
       );
       return await this.tokens.startSession({ userId: user.id, passwordHash });
@@ -43,8 +46,8 @@ export class AuthService {
   }
 
   async signIn({ email, password }: SignInDto): Promise<SessionDto> {
-    const user = await this.manager.findOneBy(User, { email });
-    const credential = user && (await this.manager.findOneBy(Credential, { userId: user.id }));
+    const user = await this.users.findOneBy({ email });
+    const credential = user && (await this.credentials.findOneBy({ userId: user.id }));
     if (!credential || !(await verify(credential.passwordHash, password))) {
       throw new ApiError('INVALID_CREDENTIALS', 'email and password match no account');
     }

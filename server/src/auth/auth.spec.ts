@@ -1,10 +1,10 @@
 import {
-  openEventStream,
   requestPull,
   requestRefresh,
   requestSignIn,
   startSecondSession,
 } from '../../test/account-requests';
+import { openEventStream } from '../../test/event-stream';
 import { setUpTestServer, TEST_PASSWORD } from '../../test/test-server';
 
 const server = setUpTestServer();
@@ -132,7 +132,7 @@ describe('POST /auth/logout', () => {
 
     await requestSignOut(manager.session);
 
-    expect(await stream.text()).toContain('event: close');
+    expect(await stream.readRemainingEvents()).toContain('close');
   });
 
   it('keeps the other sessions of the user', async () => {

@@ -1,10 +1,11 @@
 import { join } from 'node:path';
 import { formatResetCode } from '@domain/credentials';
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { hash } from 'argon2';
-import { EntityManager } from 'typeorm';
+import { Repository } from 'typeorm';
 import { ApiError } from '../common/api-error';
-import { MailService } from '../mail/mail.service';
+import { MailService, type TemplatedMessage } from '../mail/mail.service';
 import { TransactionsService } from '../sync/transactions.service';
 import { User } from '../users/entities/user.entity';
 import { auditAccountEvent } from './account-audit';
@@ -16,10 +17,21 @@ import { RESET_CODE_LIFETIME_MINUTES, ResetCodesService } from './reset-codes.se
 import { revokeAccess } from './revoke-access';
 import { TokensService } from './tokens.service';
 
+function buildResetMessage(email: string, code: string): TemplatedMessage {
+  return {
+    to: email,
+    subject: 'Votre code Impec',
+    templatePath: join(__dirname, 'templates/reset-code.hbs'),
+    context: { code: formatResetCode(code), lifetimeMinutes: RESET_CODE_LIFETIME_MINUTES },
+  };
+}
+
 @Injectable()
 export class PasswordResetService {
+  private readonly logger = new Logger(PasswordResetService.name);
+
   constructor(
-    private readonly manager: EntityManager,
+    @InjectRepository(User) private readonly users: Repository<User>,
     private readonly transactions: TransactionsService,
     private readonly resetCodes: ResetCodesService,
     private readonly tokens: TokensService,
@@ -30,24 +42,19 @@ export class PasswordResetService {
     if (!this.mail.isEnabled) {
       return { isMailEnabled: false };
     }
-    const user = await this.manager.findOneBy(User, { email, active: true });
+    const user = await this.users.findOneBy({ email, active: true });
     const resetCode = user && (await this.resetCodes.issueForMail(user));
     if (resetCode) {
-      await this.mail.sendTemplate({
-        to: email,
-        subject: 'Votre code Impec',
-        templatePath: join(__dirname, 'templates/reset-code.hbs'),
-        context: {
-          code: formatResetCode(resetCode.code),
-          lifetimeMinutes: RESET_CODE_LIFETIME_MINUTES,
-        },
+      // An error response would reveal that the account exists.
+      await this.mail.sendTemplate(buildResetMessage(email, resetCode.code)).catch(error => {
+        this.logger.warn(`Reset code of user ${user.id} was not sent: ${String(error)}`);
       });
     }
     return { isMailEnabled: true };
   }
 
   async resetPassword({ email, code, newPassword }: PasswordResetDto): Promise<SessionDto> {
-    const user = await this.manager.findOneBy(User, { email, active: true });
+    const user = await this.users.findOneBy({ email, active: true });
     const resetCode = user && (await this.resetCodes.findValidCode(user, code));
     if (!user || !resetCode) {
       throw new ApiError('INVALID_RESET_CODE', 'email and code match no unexpired reset code');

@@ -1,11 +1,11 @@
 import {
   editMember,
-  openEventStream,
   requestPull,
   requestRefresh,
   requestReset,
   requestSignIn,
 } from '../../test/account-requests';
+import { openEventStream } from '../../test/event-stream';
 import type { TestClient } from '../../test/test-client';
 import { setUpTestServer } from '../../test/test-server';
 import { ResetCodesService } from './reset-codes.service';
@@ -44,7 +44,7 @@ describe('POST /auth/reset-password', () => {
 
     expect((await requestPull(staff)).status).toBe(401);
     expect((await requestRefresh(server, staff.session.refreshToken)).status).toBe(401);
-    expect(await stream.text()).toContain('event: close');
+    expect(await stream.readRemainingEvents()).toContain('close');
   });
 
   it('audits who issued the code and who used it', async () => {
@@ -123,6 +123,12 @@ describe('POST /auth/reset-mail', () => {
 });
 
 describe('issueAsOperator', () => {
+  it('names an address that matches no account', async () => {
+    await expect(
+      server.app.get(ResetCodesService).issueAsOperator('unknown@example.com'),
+    ).rejects.toThrow('email unknown@example.com matches no active account');
+  });
+
   it('issues a code for a manager', async () => {
     const manager = await server.signUp({
       email: 'owner@example.com',

@@ -1,8 +1,9 @@
 import { addMinutesToInstant } from '@domain/businessDay';
 import { RESET_CODE_LENGTH } from '@domain/credentials';
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { hash, verify } from 'argon2';
-import { EntityManager, MoreThan } from 'typeorm';
+import { MoreThan, Repository, type EntityManager } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { generateCode } from '../common/random-code';
@@ -19,7 +20,8 @@ const MIN_MAIL_INTERVAL_MINUTES = 1;
 @Injectable()
 export class ResetCodesService {
   constructor(
-    private readonly manager: EntityManager,
+    @InjectRepository(User) private readonly users: Repository<User>,
+    @InjectRepository(ResetCode) private readonly resetCodes: Repository<ResetCode>,
     private readonly transactions: TransactionsService,
     private readonly clock: Clock,
   ) {}
@@ -27,7 +29,7 @@ export class ResetCodesService {
   /** A code gives its issuer access to the account, so a manager cannot issue one for a manager. */
   async issueForStaff(issuer: User, userId: string): Promise<ResetCodeDto> {
     assertManager(issuer);
-    const user = await this.manager.findOneBy(User, {
+    const user = await this.users.findOneBy({
       id: userId,
       establishmentId: issuer.establishmentId,
     });
@@ -41,7 +43,7 @@ export class ResetCodesService {
   }
 
   async issueAsOperator(email: string): Promise<ResetCodeDto> {
-    const user = await this.manager.findOneBy(User, { email, active: true });
+    const user = await this.users.findOneBy({ email, active: true });
     if (!user) {
       throw new ApiError('NOT_FOUND', `email ${email} matches no active account`);
     }
@@ -53,7 +55,7 @@ export class ResetCodesService {
     const recentCodes = await this.listRecentCodes(user, MIN_MAIL_INTERVAL_MINUTES);
     return recentCodes.some(({ channel }) => channel === 'email')
       ? null
-      : this.storeNewCode(this.manager, user, 'email');
+      : this.storeNewCode(this.resetCodes.manager, user, 'email');
   }
 
   async findValidCode(user: User, code: string): Promise<ResetCode | null> {
@@ -66,7 +68,7 @@ export class ResetCodesService {
   }
 
   private listRecentCodes(user: User, maxAgeMinutes: number): Promise<ResetCode[]> {
-    return this.manager.findBy(ResetCode, {
+    return this.resetCodes.findBy({
       userId: user.id,
       createdAt: MoreThan(addMinutesToInstant(this.clock.getNow(), -maxAgeMinutes)),
     });

@@ -1,3 +1,4 @@
+import { Logger } from '@nestjs/common';
 import { requestReset } from '../../test/account-requests';
 import type { TestClient } from '../../test/test-client';
 import { TestMailbox } from '../../test/test-mailbox';
@@ -56,5 +57,29 @@ describe('POST /auth/reset-mail with SMTP_URL', () => {
 
     expect(response.body).toEqual({ isMailEnabled: true });
     expect(mailbox.listMessages('unknown@example.com')).toEqual([]);
+  });
+});
+
+describe('a recipient that the mail server refuses', () => {
+  async function requestRefusedMail() {
+    const { user } = await server.signUp({ establishmentName: 'Le Comptoir' });
+    const warnings: unknown[] = [];
+    jest.spyOn(Logger.prototype, 'warn').mockImplementationOnce(message => warnings.push(message));
+    mailbox.refusedAddresses.add(user.email);
+    return { response: await requestMail(user.email), user, warnings };
+  }
+
+  it('gets the same response as an unknown address', async () => {
+    const { response } = await requestRefusedMail();
+
+    expect(response.body).toEqual({ isMailEnabled: true });
+  });
+
+  it('is logged by user id, without the address', async () => {
+    const { user, warnings } = await requestRefusedMail();
+
+    expect(warnings).toEqual([
+      `Reset code of user ${user.id} was not sent: Error: SMTP delivery failed: EENVELOPE 550`,
+    ]);
   });
 });

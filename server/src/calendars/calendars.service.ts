@@ -1,8 +1,15 @@
 import { getRoundViolation, hasOpenWeekday } from '@domain/calendarRules';
 import { Injectable } from '@nestjs/common';
+import { MissWithdrawalService } from '../cleaning/miss-withdrawal.service';
 import { ApiError } from '../common/api-error';
-import { HandlesTable, type TableHandler, type WriteEvaluator } from '../sync/table-handler';
+import {
+  HandlesTable,
+  type RowChange,
+  type TableHandler,
+  type WriteEvaluator,
+} from '../sync/table-handler';
 import { assertManager } from '../sync/write-rules';
+import type { WriteTransaction } from '../sync/write-transaction';
 import type { RoundDto } from './dto/calendar-entry.dto';
 import { CalendarPayloadDto } from './dto/calendar-payload.dto';
 import { Calendar } from './entities/calendar.entity';
@@ -32,6 +39,8 @@ export class CalendarsService implements TableHandler<Calendar, CalendarPayloadD
   readonly entity = Calendar;
   readonly payloadClass = CalendarPayloadDto;
 
+  constructor(private readonly missWithdrawal: MissWithdrawalService) {}
+
   createEvaluator(): WriteEvaluator<Calendar, CalendarPayloadDto> {
     return ({ payload, current, user, writtenAt }) => {
       assertManager(user);
@@ -54,5 +63,14 @@ export class CalendarsService implements TableHandler<Calendar, CalendarPayloadD
         },
       };
     };
+  }
+
+  async applySideEffects(
+    transaction: WriteTransaction,
+    changes: RowChange<Calendar>[],
+  ): Promise<void> {
+    for (const { after: calendar } of changes) {
+      await this.missWithdrawal.withdrawCancelledMisses(transaction, calendar.effectiveFrom);
+    }
   }
 }

@@ -57,3 +57,12 @@ describe('calendars operations', () => {
     );
   });
 });
+
+it('keeps an effectiveFrom that is in the future', async () => {
+  const { manager } = await server.createTeam();
+  const effectiveFrom = '2027-02-01T03:00:00.000Z';
+
+  await manager.pushRow('calendars', { ...DEFAULT_CALENDAR, id: 'calendar', effectiveFrom });
+
+  expect(await manager.pullRows('calendars')).toMatchObject([{ effectiveFrom }]);
+});

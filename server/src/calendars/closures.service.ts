@@ -1,5 +1,6 @@
 import { getBusinessDate, type IsoDate } from '@domain/businessDay';
 import { Injectable } from '@nestjs/common';
+import { rewindCheckpointToDates } from '../cleaning/checkpoints';
 import { MissWithdrawalService } from '../cleaning/miss-withdrawal.service';
 import { ApiError } from '../common/api-error';
 import { Equipment } from '../equipment/entities/equipment.entity';
@@ -105,13 +106,19 @@ export class ClosuresService implements TableHandler<Closure, ClosurePayloadDto>
     changes: RowChange<Closure>[],
   ): Promise<void> {
     const today = getBusinessDate(transaction.now, transaction.establishment.timezone);
-    for (const { after: closure } of changes) {
-      if (closure.equipmentId === null && closure.deletedAt === null) {
+    const establishmentChanges = changes.filter(change => change.after.equipmentId === null);
+    for (const { after: closure } of establishmentChanges) {
+      if (closure.deletedAt === null) {
         await this.missWithdrawal.withdrawMisses(transaction, {
           from: closure.startDate,
           to: closure.endDate ?? today,
         });
       }
     }
+    // An edit can reopen dates that the stored closure no longer names.
+    await rewindCheckpointToDates(
+      transaction,
+      establishmentChanges.flatMap(change => change.before?.startDate ?? []),
+    );
   }
 }

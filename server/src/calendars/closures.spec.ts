@@ -27,6 +27,19 @@ describe('closure of the establishment', () => {
     expect((await staff.pushRow('closures', closure)).errorCode).toBe('MANAGER_REQUIRED');
   });
 
+  it('rejects a staff member’s deletion that claims an equipmentId', async () => {
+    const { manager, staff } = await server.createTeam();
+    await manager.pushRow('closures', closure);
+
+    const result = await staff.pushRow('closures', {
+      ...closure,
+      equipmentId: 'fridge',
+      deletedAt: TEST_NOW,
+    });
+
+    expect(result.errorCode).toBe('MANAGER_REQUIRED');
+  });
+
   it('rejects an end before its start', async () => {
     const { manager } = await server.createTeam();
 
@@ -82,6 +95,22 @@ describe('closure of equipment', () => {
     expect(await staff.pullRows('closures')).toMatchObject([
       { startDate: '2027-01-08', userId: staff.user.id },
     ]);
+  });
+
+  it('keeps the dates that a manager chooses', async () => {
+    const { manager } = await createTeamWithFridge();
+
+    await manager.pushRow('closures', { ...outage, startDate: '2027-01-01' });
+
+    expect(await manager.pullRows('closures')).toMatchObject([{ startDate: '2027-01-01' }]);
+  });
+
+  it('rejects a staff member who creates it with an endDate', async () => {
+    const { staff } = await createTeamWithFridge();
+
+    const result = await staff.pushRow('closures', { ...outage, endDate: '2027-01-31' });
+
+    expect(result.errorCode).toBe('MANAGER_REQUIRED');
   });
 
   it('rejects unknown equipment', async () => {

@@ -1,9 +1,9 @@
-import type { Instant } from '@domain/businessDay';
+import { getBusinessDayStart, type Instant, type IsoDate } from '@domain/businessDay';
 import { upsertRows } from '../database/bulk-write';
 import { capInstant } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { CleaningCheckpoint } from './entities/cleaning-checkpoint.entity';
-import type { StoredSchedule } from './stored-schedule';
+import { loadSchedule, type StoredSchedule } from './stored-schedule';
 
 /**
  * Returns the stored nextCheckAt, moved back to cover the schedule changes made since it was saved.
@@ -42,4 +42,20 @@ export async function rewindCheckpoint(
 ): Promise<void> {
   const nextCheckAt = await loadNextCheckAt(transaction, schedule);
   await saveCheckpoint(transaction, schedule, capInstant(nextCheckAt ?? deadline, deadline));
+}
+
+/** Makes missed-task detection examine the earliest of dates, if any, and every later date. */
+export async function rewindCheckpointToDates(
+  transaction: WriteTransaction,
+  dates: IsoDate[],
+): Promise<void> {
+  const [firstDate] = dates.toSorted();
+  if (firstDate) {
+    const schedule = await loadSchedule(transaction);
+    await rewindCheckpoint(
+      transaction,
+      schedule,
+      getBusinessDayStart(firstDate, schedule.timeZone),
+    );
+  }
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { getAnomalyId } from '@domain/anomaly';
-import { getBusinessDayStart } from '@domain/businessDay';
 import { getCleaningAnomaly, getLateCleaningAction } from '@domain/cleaningAnomaly';
 import { isFinalRecord } from '@domain/cleaningPlan';
 import { isLateEntry } from '@domain/recordRules';
 import { Injectable } from '@nestjs/common';
 import { AnomalyLifecycleService } from '../anomalies/anomaly-lifecycle.service';
 import { CorrectiveAction } from '../anomalies/entities/corrective-action.entity';
+import { listLastVersions } from '../sync/last-versions';
 import {
   HandlesTable,
   type RowChange,
@@ -15,11 +15,11 @@ import {
 } from '../sync/table-handler';
 import { getReferencedRow } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { rewindCheckpoint } from './checkpoints';
-import { decideRecordWrite } from './decide-record-write';
+import { rewindCheckpointToDates } from './checkpoints';
 import { CleaningRecordPayloadDto } from './dto/cleaning-record-payload.dto';
 import { CleaningRecord } from './entities/cleaning-record.entity';
 import { CleaningTask } from './entities/cleaning-task.entity';
+import { evaluateRecordWrite } from './evaluate-record-write';
 import { assertAvailable, buildRecordFields, getPayloadSnapshot } from './record-fields';
 import { loadSchedule } from './stored-schedule';
 
@@ -63,7 +63,7 @@ export class CleaningRecordsService implements TableHandler<
         transaction.now,
       );
       assertAvailable(entry, task, schedule.timeZone);
-      return decideRecordWrite(write, entry, transaction.now);
+      return evaluateRecordWrite(write, entry, transaction.now);
     };
   }
 
@@ -72,11 +72,11 @@ export class CleaningRecordsService implements TableHandler<
     changes: RowChange<CleaningRecord>[],
   ): Promise<void> {
     // A batch can tick a task and undo it, so only the last version of each record has effects.
-    const records = [...new Map(changes.map(({ after }) => [after.id, after])).values()];
+    const records = listLastVersions(changes.map(change => change.after));
     const keptRecords = records.filter(record => record.deletedAt === null);
     const refutedIds = new Set(changes.filter(isMissRefuted).map(change => change.after.id));
 
-    await this.anomalies.openForChanges(transaction, changes, getCleaningAnomaly);
+    await this.anomalies.openAnomaliesForChanges(transaction, changes, getCleaningAnomaly);
     await this.anomalies.withdrawAnomalies(
       transaction,
       keptRecords
@@ -86,15 +86,10 @@ export class CleaningRecordsService implements TableHandler<
     await this.addMissingLateActions(transaction, keptRecords);
 
     // These occurrences can still become missed, even if the job has already examined them.
-    const [firstUndecidedDate] = records
+    const undecidedDates = records
       .filter(record => record.deletedAt !== null || !isFinalRecord(record))
-      .map(record => record.dueDate)
-      .sort();
-    if (firstUndecidedDate) {
-      const schedule = await loadSchedule(transaction);
-      const dayStart = getBusinessDayStart(firstUndecidedDate, schedule.timeZone);
-      await rewindCheckpoint(transaction, schedule, dayStart);
-    }
+      .map(record => record.dueDate);
+    await rewindCheckpointToDates(transaction, undecidedDates);
   }
 
   /** The app sends the `recleaned` action before the record. This covers edits and imports. */

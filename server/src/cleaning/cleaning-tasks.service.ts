@@ -8,6 +8,7 @@ import {
 } from '@domain/cleaningSchedule';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
+import { listLastVersions } from '../sync/last-versions';
 import {
   HandlesTable,
   type RowChange,
@@ -44,7 +45,7 @@ export class CleaningTasksService implements TableHandler<CleaningTask, Cleaning
   readonly entity = CleaningTask;
   readonly payloadClass = CleaningTaskPayloadDto;
 
-  constructor(private readonly withdrawals: MissWithdrawalService) {}
+  constructor(private readonly missWithdrawal: MissWithdrawalService) {}
 
   createEvaluator(
     transaction: WriteTransaction,
@@ -78,12 +79,12 @@ export class CleaningTasksService implements TableHandler<CleaningTask, Cleaning
     if (changes.length === 0) {
       return;
     }
-    const tasks = [...new Map(changes.map(({ after }) => [after.id, after])).values()];
+    const tasks = listLastVersions(changes.map(change => change.after));
     const changedAt = changes
       .map(({ after }) => after.updatedAt ?? after.createdAt)
       .reduce(capInstant);
+    await this.missWithdrawal.withdrawCancelledMisses(transaction, changedAt);
     const schedule = await loadSchedule(transaction);
-    await this.withdrawals.withdrawCancelledMisses(transaction, tasks, schedule, changedAt);
     const { nextCheckAt } = getDetectionStep(tasks, schedule, changedAt, changedAt);
     await rewindCheckpoint(transaction, schedule, nextCheckAt);
   }

@@ -51,3 +51,20 @@ it('keeps the former schedule of a rescheduled task whatever the payload says', 
     { dueTime: '16:00', from: changedAt, until: null },
   ]);
 });
+
+it.each([
+  [{ weekdays: undefined }, [1, 3]],
+  [{ frequency: 'daily', weekdays: [] }, []],
+])(
+  'stores the weekdays of a Monday and Wednesday task edited with %j',
+  async (fields, weekdays) => {
+    const { manager, task } = await createCleaningTeam(server, {
+      frequency: 'weekly',
+      weekdays: [1, 3],
+    });
+
+    await manager.pushRow('cleaningTasks', { ...task, ...fields });
+
+    expect(await manager.pullRows('cleaningTasks')).toMatchObject([{ weekdays }]);
+  },
+);

@@ -111,10 +111,10 @@ export class MissDetectionService {
       'create',
       misses.map(miss => ({ before: recordsById.get(miss.id), after: miss })),
     );
-    // The deadline opens the anomaly, so it has no author, and a withdrawn one is reopened.
-    await this.anomalies.openForChanges(
+    // The deadline opens the anomaly, so it has no author.
+    await this.anomalies.openAnomaliesForRows(
       transaction,
-      misses.map(miss => ({ before: undefined, after: { ...miss, userId: null } })),
+      misses.map(miss => ({ ...miss, userId: null })),
       getCleaningAnomaly,
     );
   }

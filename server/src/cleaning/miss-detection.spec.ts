@@ -1,8 +1,8 @@
 import { listDates } from '@domain/businessDay';
 import { Logger } from '@nestjs/common';
-import { createCleaningTeam, getParisInstant } from '../../test/cleaning-team';
+import { createCleaningTeam, getParisInstant, listMissedDates } from '../../test/cleaning-team';
+import { closeAnomaly } from '../../test/close-anomaly';
 import { buildCleaningRecord, buildCleaningTask } from '../../test/payloads/cleaning';
-import type { TestClient } from '../../test/test-client';
 import { setUpTestServer, TEST_NOW, TestServer } from '../../test/test-server';
 import { CleaningCheckpoint } from './entities/cleaning-checkpoint.entity';
 
@@ -10,18 +10,6 @@ const server = setUpTestServer();
 
 // Without a checkpoint, the establishments of earlier tests are not examined again.
 afterEach(() => server.dataSource.manager.clear(CleaningCheckpoint));
-
-async function listMissedDates(client: TestClient) {
-  const records = await client.pullRows('cleaningRecords');
-  return records
-    .filter(record => record.status === 'missed' && !record.deletedAt)
-    .map(record => record.dueDate)
-    .sort();
-}
-
-function buildClosure(startDate: string, endDate: string) {
-  return { id: 'closure', startDate, endDate };
-}
 
 describe('missed-task detection', () => {
   it('records nothing before the deadline', async () => {
@@ -59,6 +47,22 @@ describe('missed-task detection', () => {
     expect(await staff.pullRows('cleaningRecords')).toMatchObject([{ status, reason }]);
   });
 
+  it('records the miss of a tick that was corrected to not done offline, before its deadline', async () => {
+    const { staff, pushRecord, runJobsAt } = await createCleaningTeam(server);
+    await runJobsAt('09:01');
+    await pushRecord(staff, '09:40');
+    await runJobsAt('14:00');
+    await pushRecord(staff, '09:50', {
+      status: 'not_done',
+      reason: 'Manque de temps',
+      editReason: 'Erreur de saisie',
+    });
+
+    await runJobsAt('14:01');
+
+    expect(await listMissedDates(staff)).toEqual(['2027-01-08']);
+  });
+
   it('records a miss once the record of a past occurrence is deleted', async () => {
     const { manager, pushRecord, runJobsAt } = await createCleaningTeam(server);
     await pushRecord(manager, '09:50');
@@ -89,6 +93,42 @@ describe('missed-task detection', () => {
     await manager.pushRow('cleaningTasks', { ...task, active: false }, getParisInstant('11:00'));
 
     expect(await listMissedDates(manager)).toEqual(['2027-01-08']);
+  });
+
+  it.each([
+    [{ dueTime: '16:00' }, '09:30', []],
+    [{ deletedAt: TEST_NOW }, '11:00', ['2027-01-08']],
+  ])('given %j made offline at %s leaves the misses %j', async (fields, time, expected) => {
+    const { manager, task, runJobsAt } = await createCleaningTeam(server);
+    await runJobsAt('14:00');
+
+    await manager.pushRow('cleaningTasks', { ...task, ...fields }, getParisInstant(time));
+
+    expect(await listMissedDates(manager)).toEqual(expected);
+  });
+
+  it('withdraws the miss of a weekday that had been closed offline', async () => {
+    const { manager, runJobsAt } = await createCleaningTeam(server);
+    const mealServices = [{ id: 'lunch', name: 'midi', endTime: '15:00', weekdays: [5] }];
+    await runJobsAt('14:00', '2027-01-09');
+
+    await manager.pushRow(
+      'calendars',
+      { id: 'calendar', mealServices, rounds: [] },
+      getParisInstant('11:00'),
+    );
+
+    expect(await listMissedDates(manager)).toEqual(['2027-01-08']);
+  });
+
+  it('does not reopen an anomaly that a manager closed before the miss was recorded', async () => {
+    const { manager, task, runJobsAt } = await createCleaningTeam(server);
+    server.clock.setNow(getParisInstant('13:00'));
+    await closeAnomaly(manager, 'cleaning', `${task.id}:2027-01-08`);
+
+    await runJobsAt('13:01');
+
+    expect(await manager.pullRows('anomalies')).toMatchObject([{ status: 'closed' }]);
   });
 
   it('follows a meal service that is moved earlier', async () => {
@@ -156,47 +196,5 @@ describe('missed-task detection', () => {
     await runJobsAt('13:00');
 
     expect(await listMissedDates(manager)).toEqual(['2027-01-08']);
-  });
-});
-
-describe('a closure', () => {
-  it('of 21 days opens no anomaly', async () => {
-    const { manager, runJobsAt } = await createCleaningTeam(server);
-    await manager.pushRow('closures', buildClosure('2027-01-08', '2027-01-28'));
-
-    await runJobsAt('09:00', '2027-01-29');
-
-    expect(await manager.pullRows('anomalies')).toEqual([]);
-  });
-
-  it('declared afterwards withdraws the misses that nobody acted on', async () => {
-    const { manager, pushRecord, runJobsAt } = await createCleaningTeam(server);
-    await pushRecord(manager, '14:00');
-    await runJobsAt('13:00', '2027-01-11');
-
-    await manager.pushRow('closures', buildClosure('2027-01-08', '2027-01-10'));
-    await server.runJobs();
-
-    expect(await listMissedDates(manager)).toEqual(['2027-01-08', '2027-01-11']);
-    const anomalies = await manager.pullRows('anomalies');
-    expect(anomalies.map(anomaly => anomaly.status)).toEqual([
-      'open',
-      'open',
-      'withdrawn',
-      'withdrawn',
-    ]);
-  });
-
-  it('that is deleted restores the misses that it withdrew', async () => {
-    const { manager, runJobsAt } = await createCleaningTeam(server);
-    const closure = buildClosure('2027-01-08', '2027-01-08');
-    await runJobsAt('13:00');
-    await manager.pushRow('closures', closure);
-    await runJobsAt('09:00', '2027-01-09');
-
-    await manager.pushRow('closures', { ...closure, deletedAt: server.clock.getNow() });
-    await server.runJobs();
-
-    expect(await manager.pullRows('anomalies')).toMatchObject([{ status: 'open' }]);
   });
 });

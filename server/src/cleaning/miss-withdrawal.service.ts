@@ -1,20 +1,26 @@
 import { getAnomalyId } from '@domain/anomaly';
 import { getBusinessDate, type DateRange, type Instant } from '@domain/businessDay';
-import { listCleaningOccurrences, type CleaningSchedule } from '@domain/cleaningOccurrences';
+import { listCleaningOccurrences } from '@domain/cleaningOccurrences';
 import { Injectable } from '@nestjs/common';
+import { Between, IsNull } from 'typeorm';
 import { AnomalyLifecycleService } from '../anomalies/anomaly-lifecycle.service';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { CleaningRecord } from './entities/cleaning-record.entity';
-import type { CleaningTask } from './entities/cleaning-task.entity';
+import { CleaningTask } from './entities/cleaning-task.entity';
+import { loadSchedule } from './stored-schedule';
 
 function findUndoneMisses(
   transaction: WriteTransaction,
-  range: DateRange,
+  { from, to }: DateRange,
 ): Promise<CleaningRecord[]> {
   return transaction
     .createQuery(CleaningRecord)
-    .andWhere('row.dueDate BETWEEN :from AND :to', range)
-    .andWhere("row.status = 'missed' AND row.doneAt IS NULL AND row.deletedAt IS NULL")
+    .andWhere({
+      dueDate: Between(from, to),
+      status: 'missed',
+      doneAt: IsNull(),
+      deletedAt: IsNull(),
+    })
     .getMany();
 }
 
@@ -28,20 +34,21 @@ export class MissWithdrawalService {
     await this.withdrawRecords(transaction, await findUndoneMisses(transaction, range));
   }
 
-  /** Withdraws the misses that a change to tasks, made offline at changedAt, had already cancelled. */
-  async withdrawCancelledMisses(
-    transaction: WriteTransaction,
-    tasks: CleaningTask[],
-    schedule: CleaningSchedule,
-    changedAt: Instant,
-  ): Promise<void> {
+  /** Withdraws the misses that a change of a task or calendar, made offline at changedAt, had cancelled. */
+  async withdrawCancelledMisses(transaction: WriteTransaction, changedAt: Instant): Promise<void> {
+    const { timezone } = transaction.establishment;
     const misses = await findUndoneMisses(transaction, {
-      from: getBusinessDate(changedAt, schedule.timeZone),
-      to: getBusinessDate(transaction.now, schedule.timeZone),
+      from: getBusinessDate(changedAt, timezone),
+      to: getBusinessDate(transaction.now, timezone),
     });
+    const schedule = await loadSchedule(transaction);
+    const tasksById = await transaction.findRows(
+      CleaningTask,
+      misses.map(miss => miss.taskId),
+    );
 
     function isCancelled({ id, taskId, dueDate, dueAt }: CleaningRecord): boolean {
-      const task = tasks.find(candidate => candidate.id === taskId);
+      const task = tasksById.get(taskId);
       if (!task || dueAt < changedAt) {
         return false;
       }

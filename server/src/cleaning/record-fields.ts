@@ -52,9 +52,9 @@ export function buildRecordFields(
   { userId, createdAt }: Pick<CleaningRecord, 'userId' | 'createdAt'>,
   now: Instant,
 ): RecordFields {
-  const { payload } = write;
+  const { payload, current, writtenAt } = write;
   const doneAt = getDoneAt(write, now);
-  const reason = payload.reason?.trim() || null;
+  const reason = payload.reason?.trim() ?? null;
   if (payload.status === 'not_done' && reason === null) {
     throw new ApiError('REASON_REQUIRED', 'reason is required when status is not_done');
   }
@@ -64,10 +64,12 @@ export function buildRecordFields(
     throw new ApiError('INVALID_INPUT', `status cannot be missed before the deadline ${deadline}`);
   }
   const entry = { doneAt, reason, createdAt };
+  // Only the job turns not_done into missed, because a closure may have cancelled the occurrence.
+  const isMissRecorded = current?.status === 'missed' && current.deletedAt === null;
   return {
     ...snapshot,
     ...entry,
-    status: getEntryStatus(snapshot.dueAt, entry, now),
+    status: getEntryStatus(snapshot.dueAt, entry, isMissRecorded ? now : writtenAt),
     comment: payload.comment ?? null,
     userId: isDetectedMiss ? null : userId,
   };

@@ -2,15 +2,18 @@ import { formatResetCode, normalizeEmail } from '@domain/credentials';
 import { Module } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { ResetCode } from '../auth/entities/reset-code.entity';
 import { ResetCodesService } from '../auth/reset-codes.service';
 import { CommonModule } from '../common/common.module';
 import { Environment } from '../config/environment';
 import { getDataSourceOptions } from '../database/data-source-options';
 import { SyncModule } from '../sync/sync.module';
+import { User } from '../users/entities/user.entity';
 
 /** Leaves out the HTTP server and the scheduled jobs of AppModule. */
 @Module({
   imports: [
+    TypeOrmModule.forFeature([ResetCode, User]),
     CommonModule,
     SyncModule,
     TypeOrmModule.forRootAsync({

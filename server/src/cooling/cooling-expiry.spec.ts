@@ -1,3 +1,4 @@
+import { closeAnomaly } from '../../test/close-anomaly';
 import {
   addCycleEnd,
   buildCoolingCycle,
@@ -57,6 +58,16 @@ describe('the expiry job', () => {
     expect(transitions).toHaveLength(1);
   });
 
+  it('is not undone by an edit of the product', async () => {
+    const { staff, cycle } = await createExpiredCycle();
+
+    await staff.pushRow('coolingCycles', { ...cycle, product: 'Navarin' });
+
+    expect(await staff.pullRows('coolingCycles')).toMatchObject([
+      { product: 'Navarin', status: 'failed' },
+    ]);
+  });
+
   it('ignores a deleted cycle', async () => {
     const { staff, cycle } = await createTeamWithCycle(server, 180);
     await staff.pushRow('coolingCycles', { ...cycle, deletedAt: TEST_NOW });
@@ -85,6 +96,27 @@ describe('an end that arrives after the expiry', () => {
     expect(await staff.pullRows('anomalies')).toMatchObject([{ status: 'open' }]);
   });
 
+  it('keeps the anomaly open when the start was a late entry', async () => {
+    const { staff } = await server.createTeam();
+    const cycle = buildCoolingCycle();
+    server.clock.setNow(getCycleTime(180));
+    await staff.pushRow('coolingCycles', cycle, getCycleTime(16));
+    await server.runJobs();
+
+    await staff.pushRow('coolingCycles', addCycleEnd(cycle, 8, 95), getCycleTime(95));
+
+    expect(await staff.pullRows('anomalies')).toMatchObject([{ status: 'open' }]);
+  });
+
+  it('gives the anomaly its actual cause when it was too warm within the deadline', async () => {
+    const { staff, cycle } = await createExpiredCycle();
+
+    await staff.pushRow('coolingCycles', addCycleEnd(cycle, 12, 95), getCycleTime(95));
+
+    const [{ description }] = await staff.pullRows('anomalies');
+    expect(description).toMatch(/: fin à 12,0\s°C \(maximum 10\s°C\)$/);
+  });
+
   it('is stored with no second anomaly when it fails', async () => {
     const { staff, cycle } = await createExpiredCycle();
 
@@ -109,4 +141,26 @@ it('opens no anomaly for a passing cycle whose start and end sync hours later', 
 
   expect(await staff.pullRows('coolingCycles')).toMatchObject([{ status: 'ok' }]);
   expect(await staff.pullRows('anomalies')).toEqual([]);
+});
+
+describe('the closed anomaly of an expired cycle', () => {
+  it('stays closed when a late end arrives before the job has run', async () => {
+    const { manager, cycle } = await createTeamWithCycle(server, 180);
+    await closeAnomaly(manager, 'cooling', cycle.id);
+
+    await manager.pushRow('coolingCycles', addCycleEnd(cycle, 6, 180));
+
+    expect(await manager.pullRows('anomalies')).toMatchObject([{ status: 'closed' }]);
+  });
+
+  it('reopens when the cycle expires again after its start is corrected', async () => {
+    const { manager, cycle } = await createExpiredCycle();
+    await manager.pushRow('coolingCycles', { ...cycle, startAt: getCycleTime(120) });
+    await closeAnomaly(manager, 'cooling', cycle.id);
+    server.clock.setNow(getCycleTime(241));
+
+    await server.runJobs();
+
+    expect(await manager.pullRows('anomalies')).toMatchObject([{ status: 'open' }]);
+  });
 });

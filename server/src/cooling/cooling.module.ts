@@ -1,8 +1,13 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { AnomaliesModule } from '../anomalies/anomalies.module';
 import { SyncModule } from '../sync/sync.module';
-import { CoolingExpiryJob } from './cooling-expiry.job';
+import { CoolingExpiryService } from './cooling-expiry.service';
 import { CoolingService } from './cooling.service';
+import { CoolingCycle } from './entities/cooling-cycle.entity';
 
-@Module({ imports: [AnomaliesModule, SyncModule], providers: [CoolingService, CoolingExpiryJob] })
+@Module({
+  imports: [TypeOrmModule.forFeature([CoolingCycle]), AnomaliesModule, SyncModule],
+  providers: [CoolingService, CoolingExpiryService],
+})
 export class CoolingModule {}

@@ -12,21 +12,27 @@ import {
   type WriteEvaluator,
 } from '../sync/table-handler';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { evaluateCycleWrite } from './cooling-writes';
 import { CoolingCyclePayloadDto } from './dto/cooling-cycle-payload.dto';
 import { CoolingCycle } from './entities/cooling-cycle.entity';
+import { evaluateCycleWrite } from './evaluate-cycle-write';
 
-/** Returns true when a passing end, entered on time, reaches a cycle that had exceeded its deadline. */
-function isExpiryOverridden({ before, after }: RowChange<CoolingCycle>, now: Instant): boolean {
-  if (!before || after.endAt === null || after.endEnteredAt === null) {
-    return false;
-  }
+function isDeadlineExceeded(cycle: CoolingCycle, now: Instant): boolean {
+  return evaluateCoolingCycle(cycle, now).causes.includes('deadline_exceeded');
+}
+
+/** An edit keeps endEnteredAt, so it is not an end. */
+function isEndOfExpiredCycle({ before, after }: RowChange<CoolingCycle>, now: Instant): boolean {
   return (
-    after.status === 'ok' &&
+    before !== undefined &&
     after.endEnteredAt !== before.endEnteredAt &&
-    evaluateCoolingCycle(before, now).causes.includes('deadline_exceeded') &&
-    !isLateEntry(after.startAt, after.createdAt) &&
-    !isLateEntry(after.endAt, after.endEnteredAt)
+    isDeadlineExceeded(before, now)
+  );
+}
+
+function hasLateEntry({ startAt, createdAt, endAt, endEnteredAt }: CoolingCycle): boolean {
+  return (
+    isLateEntry(startAt, createdAt) ||
+    (endAt !== null && endEnteredAt !== null && isLateEntry(endAt, endEnteredAt))
   );
 }
 
@@ -48,15 +54,30 @@ export class CoolingService implements TableHandler<CoolingCycle, CoolingCyclePa
   async applySideEffects(
     transaction: WriteTransaction,
     changes: RowChange<CoolingCycle>[],
+    supersededRows: CoolingCycle[],
   ): Promise<void> {
-    await this.anomalies.openForChanges(transaction, changes, cycle =>
-      cycle.status === 'failed' ? getCoolingAnomaly(cycle, transaction.now) : null,
+    const { now } = transaction;
+    const getDraft = (cycle: CoolingCycle) =>
+      cycle.status === 'failed' ? getCoolingAnomaly(cycle, now) : null;
+    await this.anomalies.openAnomaliesForChanges(transaction, changes, getDraft);
+    // A superseded end that is late only shows that its sender had not received the first one.
+    await this.anomalies.openAnomaliesForRows(
+      transaction,
+      supersededRows.filter(cycle => !isDeadlineExceeded(cycle, now)),
+      getDraft,
+    );
+    const endedCycles = changes
+      .filter(change => isEndOfExpiredCycle(change, now))
+      .map(change => change.after);
+    await this.anomalies.updateDescriptions(
+      transaction,
+      endedCycles.flatMap(cycle => getDraft(cycle) ?? []),
     );
     await this.anomalies.withdrawAnomalies(
       transaction,
-      changes
-        .filter(change => isExpiryOverridden(change, transaction.now))
-        .map(change => getAnomalyId('cooling', change.after.id)),
+      endedCycles
+        .filter(cycle => cycle.status === 'ok' && !hasLateEntry(cycle))
+        .map(cycle => getAnomalyId('cooling', cycle.id)),
     );
   }
 }

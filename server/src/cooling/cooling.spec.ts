@@ -34,6 +34,30 @@ describe('the end of a cycle', () => {
     ]);
   });
 
+  it('is superseded when a colleague has ended the cycle at the same endAt', async () => {
+    const { manager, staff, cycle } = await createTeamWithCycle(server, 95);
+    await staff.pushRow('coolingCycles', addCycleEnd(cycle, 8, 95));
+
+    const result = await manager.pushRow('coolingCycles', {
+      ...addCycleEnd(cycle, 9, 95),
+      endedBy: manager.user.id,
+    });
+
+    expect(result.status).toBe('superseded');
+  });
+
+  it('does not let staff delete a cycle that they did not start', async () => {
+    const { establishment, cycle } = await createTeamWithCycle(server, 95);
+    const colleague = await server.signUp({ inviteCode: establishment.inviteCode });
+
+    const result = await colleague.pushRow('coolingCycles', {
+      ...addCycleEnd(cycle, 8, 95),
+      deletedAt: getCycleTime(95),
+    });
+
+    expect(result.errorCode).toBe('NOT_AUTHOR');
+  });
+
   it('is rejected before the start', async () => {
     const { staff, cycle } = await createTeamWithCycle(server, 95);
 
@@ -47,7 +71,10 @@ describe('the end of a cycle', () => {
 
     const result = await staff.pushRow('coolingCycles', { ...cycle, endAt: getCycleTime(95) });
 
-    expect(result.errorCode).toBe('INVALID_INPUT');
+    expect(result).toMatchObject({
+      errorCode: 'INVALID_INPUT',
+      message: 'endAt and endTempC must be both set or both null',
+    });
   });
 
   it.each([
@@ -109,6 +136,27 @@ describe('an edit of a cycle', () => {
     const result = await colleague.pushRow('coolingCycles', { ...cycle, ...CORRECTION });
 
     expect(result.errorCode).toBe('NOT_AUTHOR');
+  });
+
+  it('is rejected when it moves the start after the end', async () => {
+    const { staff, cycle } = await createTeamWithCycle(server, 110);
+    await staff.pushRow('coolingCycles', addCycleEnd(cycle, 8, 95));
+
+    const result = await staff.pushRow('coolingCycles', { ...cycle, startAt: getCycleTime(96) });
+
+    expect(result.errorCode).toBe('END_BEFORE_START');
+  });
+
+  it('corrects the end of a pulled row without editReason', async () => {
+    const { manager, staff, cycle } = await createTeamWithCycle(server, 130);
+    await staff.pushRow('coolingCycles', addCycleEnd(cycle, 8, 95));
+    const [pulledCycle] = await manager.pullRows('coolingCycles');
+
+    await manager.pushRow('coolingCycles', addCycleEnd(pulledCycle, 8, 125));
+
+    expect(await staff.pullRows('coolingCycles')).toMatchObject([
+      { status: 'failed', endedBy: staff.user.id },
+    ]);
   });
 
   it('leaves the anomaly open when it corrects a failing end to a passing one', async () => {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { getDatabaseUrl } from '../../dev/databases';
 import { buildJpeg } from '../../test/payloads/traceability';
 import { setUpTemporaryDatabases } from '../../test/temporary-databases';
-import { createKitchen, WRITABLE_TABLES } from '../../test/test-kitchen';
+import { createTestFixture, WRITABLE_TABLES } from '../../test/test-fixture';
 import type { TestServer } from '../../test/test-server';
 import { createBackup, restoreBackup } from './backups';
 
@@ -19,11 +19,11 @@ beforeEach(async () => {
 
 afterEach(() => rm(directory, { recursive: true }));
 
-/** Backs up a kitchen that has a photo and a row in each table. */
-async function backUpKitchen() {
+/** Backs up a fixture that has a photo and a row in each table. */
+async function backUpFixture() {
   const databaseUrl = await createDatabase();
   const server = await startInstance(databaseUrl);
-  const { manager, createRow } = await createKitchen(server);
+  const { manager, createRow } = await createTestFixture(server);
   for (const table of WRITABLE_TABLES) {
     await createRow(table);
   }
@@ -49,7 +49,7 @@ async function readAllTables({ dataSource }: TestServer) {
 }
 
 it('restores every table and photo', async () => {
-  const { server } = await backUpKitchen();
+  const { server } = await backUpFixture();
 
   const restoredTables = await readAllTables(await startRestoredInstance());
 
@@ -58,7 +58,7 @@ it('restores every table and photo', async () => {
 });
 
 it('gives each restore of one backup its own restoreId', async () => {
-  const { server, manager } = await backUpKitchen();
+  const { server, manager } = await backUpFixture();
   const restoreIds = new Set();
 
   for (const instance of [server, await startRestoredInstance(), await startRestoredInstance()]) {
@@ -73,13 +73,13 @@ it('gives each restore of one backup its own restoreId', async () => {
 });
 
 it('refuses to restore into a database that is not empty', async () => {
-  const { databaseUrl } = await backUpKitchen();
+  const { databaseUrl } = await backUpFixture();
 
   await expect(restoreBackup(databaseUrl, filePath)).rejects.toThrow('must be empty');
 });
 
 it('leaves the database empty when the backup is truncated', async () => {
-  const { databaseUrl } = await backUpKitchen();
+  const { databaseUrl } = await backUpFixture();
   const targetUrl = await createDatabase();
   await truncate(filePath, (await stat(filePath)).size - 100);
 

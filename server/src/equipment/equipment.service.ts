@@ -28,11 +28,7 @@ export class EquipmentService implements TableHandler<Equipment, EquipmentPayloa
         );
       }
       const sortOrder = payload.sortOrder ?? current?.sortOrder ?? 0;
-      const activePeriods = getActivePeriods(
-        current?.activePeriods ?? [],
-        active && !payload.deletedAt,
-        writtenAt,
-      );
+      const activePeriods = getActivePeriods(current?.activePeriods ?? [], active, writtenAt);
       return { fields: { name, kind, minC, maxC, active, sortOrder, activePeriods } };
     };
   }

@@ -47,7 +47,7 @@ export class LabelsService implements TableHandler<LabelPhoto, LabelPhotoPayload
   async markUploaded(transaction: WriteTransaction, photoKey: string): Promise<void> {
     const labels = await transaction
       .createQuery(LabelPhoto)
-      .andWhere("row.photoKey = :photoKey AND row.uploadState <> 'uploaded'", { photoKey })
+      .andWhere({ photoKey, uploadState: 'pending' })
       .getMany();
     const changes = labels.map((before): RowChange<LabelPhoto> => ({
       before,

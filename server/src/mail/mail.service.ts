@@ -2,11 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { Injectable } from '@nestjs/common';
 import Handlebars from 'handlebars';
 import { createTransport, type Transporter } from 'nodemailer';
+import type SMTPConnection from 'nodemailer/lib/smtp-connection';
 import { Environment } from '../config/environment';
 
 const SMTP_TIMEOUT_MS = 15_000;
 
-interface TemplatedMessage {
+export interface TemplatedMessage {
   to: string;
   subject: string;
   /** Absolute path of a Handlebars template that produces the HTML body. */
@@ -42,10 +43,11 @@ export class MailService {
       throw new Error('sendTemplate requires SMTP_URL');
     }
     const renderHtml = Handlebars.compile(await readFile(templatePath, 'utf8'), { strict: true });
-    await this.transporter.sendMail({
-      to: { name: '', address: to },
-      subject,
-      html: renderHtml(context),
-    });
+    await this.transporter
+      .sendMail({ to: { name: '', address: to }, subject, html: renderHtml(context) })
+      .catch(({ code, responseCode }: SMTPConnection.SMTPError) => {
+        // The original message quotes the recipient's address, and callers log the error.
+        throw new Error(`SMTP delivery failed: ${code} ${responseCode ?? 'with no response'}`);
+      });
   }
 }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { EntityManager } from 'typeorm';
+import { InjectRepository } from '@nestjs/typeorm';
+import { Repository } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { LabelsService } from '../labels/labels.service';
@@ -21,7 +22,7 @@ function assertJpeg(content: Buffer): void {
 @Injectable()
 export class MediaService {
   constructor(
-    private readonly manager: EntityManager,
+    @InjectRepository(Photo) private readonly photos: Repository<Photo>,
     private readonly transactions: TransactionsService,
     private readonly labels: LabelsService,
     private readonly clock: Clock,
@@ -36,10 +37,9 @@ export class MediaService {
     assertJpeg(content);
     const photoKey = requestedKey ?? createHash('sha256').update(content).digest('hex');
     // The insert commits before the establishment's lock is taken, so it delays no other write.
-    await this.manager
+    await this.photos
       .createQueryBuilder()
       .insert()
-      .into(Photo)
       .values({ establishmentId, id: photoKey, content, createdAt: this.clock.getNow() })
       .orIgnore()
       .execute();
@@ -50,7 +50,7 @@ export class MediaService {
   }
 
   async readPhoto(establishmentId: string, photoKey: string): Promise<Buffer> {
-    const photo = await this.manager.findOne(Photo, {
+    const photo = await this.photos.findOne({
       select: { id: true, content: true },
       where: { establishmentId, id: photoKey },
     });

@@ -3,7 +3,7 @@ import { formatCount, formatDateTime } from '@domain/frenchFormat';
 import { ANOMALY_SOURCE_LABELS } from '@domain/frenchLabels';
 import { Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { DataSource, type EntityManager } from 'typeorm';
+import { Any, DataSource, IsNull, type EntityManager } from 'typeorm';
 import { Anomaly } from '../anomalies/entities/anomaly.entity';
 import { Establishment } from '../establishments/entities/establishment.entity';
 import { MailService } from '../mail/mail.service';
@@ -45,9 +45,7 @@ async function dequeueAnomalies(manager: EntityManager, user: User): Promise<Ano
     .returning(['anomalyId'])
     .execute();
   return createScopedQuery(manager, Anomaly, user.establishmentId)
-    .andWhere(`row.id = ANY(:ids) AND row.status = 'open' AND row.deletedAt IS NULL`, {
-      ids: rows.map(row => row.anomalyId),
-    })
+    .andWhere({ id: Any(rows.map(row => row.anomalyId)), status: 'open', deletedAt: IsNull() })
     .orderBy('row.openedAt')
     .getMany();
 }

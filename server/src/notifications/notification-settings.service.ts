@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { EntityManager } from 'typeorm';
+import { InjectRepository } from '@nestjs/typeorm';
+import { Repository } from 'typeorm';
 import { MailService } from '../mail/mail.service';
 import { assertManager } from '../sync/write-rules';
 import type { User } from '../users/entities/user.entity';
@@ -12,12 +13,13 @@ import { NotificationSetting } from './entities/notification-setting.entity';
 @Injectable()
 export class NotificationSettingsService {
   constructor(
-    private readonly manager: EntityManager,
+    @InjectRepository(NotificationSetting)
+    private readonly settings: Repository<NotificationSetting>,
     private readonly mail: MailService,
   ) {}
 
   async getSettings(user: User): Promise<NotificationSettingsDto> {
-    const setting = await this.manager.findOneBy(NotificationSetting, { userId: user.id });
+    const setting = await this.settings.findOneBy({ userId: user.id });
     return {
       isEmailEnabled: user.role === 'manager' && (setting?.isEmailEnabled ?? true),
       isEmailAvailable: this.mail.isEnabled,
@@ -29,7 +31,7 @@ export class NotificationSettingsService {
     { isEmailEnabled }: UpdateNotificationSettingsDto,
   ): Promise<NotificationSettingsDto> {
     assertManager(user);
-    await this.manager.upsert(NotificationSetting, { userId: user.id, isEmailEnabled }, ['userId']);
+    await this.settings.upsert({ userId: user.id, isEmailEnabled }, ['userId']);
     return this.getSettings(user);
   }
 }

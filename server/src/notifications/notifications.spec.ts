@@ -1,3 +1,4 @@
+import { editMember } from '../../test/account-requests';
 import { buildAnomaly, buildCorrectiveAction } from '../../test/payloads/anomalies';
 import { buildEquipment, buildReading } from '../../test/payloads/temperatures';
 import { TestMailbox } from '../../test/test-mailbox';
@@ -46,6 +47,39 @@ describe('anomaly e-mails', () => {
     await server.runJobs();
 
     expect(mailbox.listMessages(staff.user.email)).toEqual([]);
+  });
+
+  it('sends nothing to a manager who was deactivated after the anomaly opened', async () => {
+    const { manager, staff } = await server.createTeam();
+    await editMember(manager, staff, { role: 'manager' });
+    await manager.pushRow('anomalies', buildAnomaly());
+    await editMember(staff, manager, { active: false });
+
+    await server.runJobs();
+
+    expect(mailbox.listMessages(manager.user.email)).toEqual([]);
+  });
+
+  it('sends nothing to a manager who was demoted after the anomaly opened', async () => {
+    const { manager, staff } = await createTeamWithAlerts();
+    await editMember(manager, staff, { role: 'manager' });
+    await editMember(staff, manager, { role: 'staff' });
+
+    await server.runJobs();
+
+    expect(mailbox.listMessages(manager.user.email)).toEqual([]);
+  });
+
+  it('sends no second message when a report is edited', async () => {
+    const { manager } = await server.createTeam();
+    const report = buildAnomaly();
+    await manager.pushRow('anomalies', report);
+    await server.runJobs();
+
+    await manager.pushRow('anomalies', { ...report, title: 'Souris' });
+    await server.runJobs();
+
+    expect(mailbox.listMessages(manager.user.email)).toHaveLength(1);
   });
 
   it('sends nothing to a manager who turned e-mail off', async () => {

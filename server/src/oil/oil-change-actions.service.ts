@@ -5,6 +5,7 @@ import {
   listMissingChangeActions,
 } from '@domain/oilChangeAction';
 import { Injectable } from '@nestjs/common';
+import { Any, IsNull, MoreThanOrEqual } from 'typeorm';
 import { AnomalyLifecycleService } from '../anomalies/anomaly-lifecycle.service';
 import { Anomaly } from '../anomalies/entities/anomaly.entity';
 import { CorrectiveAction } from '../anomalies/entities/corrective-action.entity';
@@ -16,7 +17,7 @@ const CORRECTIVE_ACTIONS = { table: 'correctiveActions', entity: CorrectiveActio
 function findOilChangesFrom(transaction: WriteTransaction, from: Instant): Promise<OilLog[]> {
   return transaction
     .createQuery(OilLog)
-    .andWhere(`row.type = 'change' AND row.deletedAt IS NULL AND row.loggedAt >= :from`, { from })
+    .andWhere({ type: 'change', loggedAt: MoreThanOrEqual(from), deletedAt: IsNull() })
     .getMany();
 }
 
@@ -29,8 +30,7 @@ export class OilChangeActionsService {
   async addMissingActions(transaction: WriteTransaction, fryerIds: string[]): Promise<void> {
     const openAnomalies = await transaction
       .createQuery(Anomaly)
-      .andWhere(`row.sourceType = 'oil' AND row.status = 'open'`)
-      .andWhere('row.equipmentId = ANY(:fryerIds)', { fryerIds })
+      .andWhere({ sourceType: 'oil', status: 'open', equipmentId: Any(fryerIds) })
       .orderBy('row.openedAt')
       .getMany();
     const [oldestAnomaly] = openAnomalies;
@@ -40,7 +40,7 @@ export class OilChangeActionsService {
     const oilChanges = await findOilChangesFrom(transaction, oldestAnomaly.openedAt);
     const actions = await transaction
       .createQuery(CorrectiveAction)
-      .andWhere('row.anomalyId = ANY(:ids)', { ids: openAnomalies.map(anomaly => anomaly.id) })
+      .andWhere({ anomalyId: Any(openAnomalies.map(anomaly => anomaly.id)) })
       .getMany();
     const creations = listMissingChangeActions(openAnomalies, oilChanges, actions).map(action => ({
       before: undefined,
@@ -56,7 +56,7 @@ export class OilChangeActionsService {
   async updateActionsAt(transaction: WriteTransaction, at: Instant): Promise<void> {
     const actions = await transaction
       .createQuery(CorrectiveAction)
-      .andWhere('row.at = :at AND row.deletedAt IS NULL', { at })
+      .andWhere({ at, deletedAt: IsNull() })
       .getMany();
     const anomaliesById = await transaction.findRows(
       Anomaly,

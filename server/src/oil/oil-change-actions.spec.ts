@@ -68,7 +68,7 @@ describe('an oil change', () => {
 
     const results = await staff.pushOperations([
       staff.buildOperation('oilLogs', buildOilChange(fryer.id)),
-      staff.buildOperation('correctiveActions', { ...action, at: TEST_NOW }),
+      staff.buildOperation('correctiveActions', { ...action, revision: 0, at: TEST_NOW }),
     ]);
 
     expect(results.map(result => result.status)).toEqual(['applied', 'superseded']);

@@ -1,6 +1,7 @@
 import { getOilAnomaly } from '@domain/oilAnomaly';
 import { getStricterLimits } from '@domain/temperature';
 import { Injectable } from '@nestjs/common';
+import { IsNull } from 'typeorm';
 import { AnomalyLifecycleService } from '../anomalies/anomaly-lifecycle.service';
 import { ApiError } from '../common/api-error';
 import { Equipment } from '../equipment/entities/equipment.entity';
@@ -98,48 +99,39 @@ export class OilService implements TableHandler<OilLog, OilLogPayloadDto> {
   async applySideEffects(
     transaction: WriteTransaction,
     changes: RowChange<OilLog>[],
-  ): Promise<void> {
-    await this.openAnomalies(transaction, changes);
-    for (const oilChange of listDisplacedOilChanges(changes)) {
-      await this.clearOilChangedFlag(transaction, oilChange);
-      await this.changeActions.updateActionsAt(transaction, oilChange.loggedAt);
-    }
-    await this.changeActions.addMissingActions(
-      transaction,
-      changes.map(change => change.after.fryerId),
-    );
-  }
-
-  private async openAnomalies(
-    transaction: WriteTransaction,
-    changes: RowChange<OilLog>[],
+    supersededRows: OilLog[],
   ): Promise<void> {
     const fryersById = await transaction.findRows(
       Equipment,
-      changes.map(change => change.after.fryerId),
+      [...changes.map(change => change.after), ...supersededRows].map(log => log.fryerId),
     );
-    await this.anomalies.openForChanges(transaction, changes, log =>
-      getOilAnomaly(log, fryersById.get(log.fryerId)?.name),
-    );
+    const getDraft = (log: OilLog) => getOilAnomaly(log, fryersById.get(log.fryerId)?.name);
+    await this.anomalies.openAnomaliesForChanges(transaction, changes, getDraft);
+    await this.anomalies.openAnomaliesForRows(transaction, supersededRows, getDraft);
+    for (const oilChange of listDisplacedOilChanges(changes)) {
+      const checkChanges = await this.clearOilChangedFlag(transaction, oilChange);
+      await this.anomalies.openAnomaliesForChanges(transaction, checkChanges, getDraft);
+      await this.changeActions.updateActionsAt(transaction, oilChange.loggedAt);
+    }
+    await this.changeActions.addMissingActions(transaction, [...fryersById.keys()]);
   }
 
-  /** A check that loses the change saved with it becomes a check with no change, and opens its anomaly. */
+  /** A check that loses the change saved with it becomes a check with no change. */
   private async clearOilChangedFlag(
     transaction: WriteTransaction,
     { fryerId, loggedAt }: OilLog,
-  ): Promise<void> {
+  ): Promise<RowChange<OilLog>[]> {
     const logs = await transaction
       .createQuery(OilLog)
-      .andWhere('row.fryerId = :fryerId AND row.loggedAt = :loggedAt', { fryerId, loggedAt })
-      .andWhere('row.deletedAt IS NULL')
+      .andWhere({ fryerId, loggedAt, deletedAt: IsNull() })
       .getMany();
     if (logs.some(log => log.type === 'change')) {
-      return;
+      return [];
     }
     const changes = logs
       .filter(check => check.isOilChanged)
       .map(before => ({ before, after: { ...before, isOilChanged: false } }));
     await transaction.saveChanges(this, 'transition', changes);
-    await this.openAnomalies(transaction, changes);
+    return changes;
   }
 }

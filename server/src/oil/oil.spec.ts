@@ -97,6 +97,15 @@ describe('oil anomalies', () => {
     expect(await staff.pullRows('anomalies')).toEqual([]);
   });
 
+  it('does not open when a duplicate of the change saved with a check is deleted', async () => {
+    const { staff, change } = await createCheckWithChange();
+    await staff.pushRow('oilLogs', { ...change, id: 'duplicate' });
+
+    await staff.pushRow('oilLogs', { ...change, id: 'duplicate', deletedAt: TEST_NOW });
+
+    expect(await staff.pullRows('anomalies')).toEqual([]);
+  });
+
   it('opens when the change saved with a failing check is deleted', async () => {
     const { staff, check, change } = await createCheckWithChange();
 

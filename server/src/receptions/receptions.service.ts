@@ -1,3 +1,4 @@
+import type { ReceptionCategory } from '@domain/enums';
 import { getReceptionMaxC, isTemperatureRequired } from '@domain/reception';
 import { getReceptionAnomaly } from '@domain/receptionAnomaly';
 import { getStricterLimits } from '@domain/temperature';
@@ -18,21 +19,33 @@ import type { WriteTransaction } from '../sync/write-transaction';
 import { ReceptionPayloadDto } from './dto/reception-payload.dto';
 import { Reception } from './entities/reception.entity';
 
+type ReceptionWrite = RowWrite<Reception, ReceptionPayloadDto>;
+
+function getCategory({ payload, current }: ReceptionWrite): ReceptionCategory {
+  if (typeof payload.tempC !== 'number') {
+    if (payload.category && isTemperatureRequired(payload.category)) {
+      throw new ApiError('INVALID_INPUT', `tempC is required when category is ${payload.category}`);
+    }
+    return 'dry';
+  }
+  const hadTemperature = current !== undefined && current.tempC !== null;
+  return payload.category ?? (hadTemperature ? current.category : 'chilled');
+}
+
 /** maxC is the stricter of the phone's limit and the current one. It changes only with the category. */
 function getCategoryFields(
-  { payload, current }: RowWrite<Reception, ReceptionPayloadDto>,
+  write: ReceptionWrite,
   establishment: Establishment,
 ): Pick<Reception, 'category' | 'maxC'> {
-  const hasTemperature = typeof payload.tempC === 'number';
-  const category = payload.category ?? current?.category ?? (hasTemperature ? 'chilled' : 'dry');
-  if (!hasTemperature && isTemperatureRequired(category)) {
-    throw new ApiError('INVALID_INPUT', `tempC is required when category is ${category}`);
-  }
+  const { payload, current } = write;
+  const category = getCategory(write);
   if (category === current?.category) {
     return { category, maxC: current.maxC };
   }
+  // A whole-row payload can still hold the limit of the former category.
+  const sentMaxC = payload.maxC === current?.maxC ? null : payload.maxC;
   const { maxC } = getStricterLimits(
-    { minC: null, maxC: payload.maxC ?? null },
+    { minC: null, maxC: sentMaxC ?? null },
     { minC: null, maxC: getReceptionMaxC(category, establishment) },
   );
   return { category, maxC };
@@ -84,14 +97,16 @@ export class ReceptionsService implements TableHandler<Reception, ReceptionPaylo
   async applySideEffects(
     transaction: WriteTransaction,
     changes: RowChange<Reception>[],
+    supersededRows: Reception[],
   ): Promise<void> {
-    const anomalousChanges = changes.filter(change => change.after.anomalyId !== null);
+    const receptions = [...changes.map(change => change.after), ...supersededRows];
     const suppliersById = await transaction.findRows(
       Supplier,
-      anomalousChanges.map(change => change.after.supplierId),
+      receptions.filter(({ anomalyId }) => anomalyId !== null).map(({ supplierId }) => supplierId),
     );
-    await this.anomalies.openForChanges(transaction, anomalousChanges, reception =>
-      getReceptionAnomaly(reception, suppliersById.get(reception.supplierId)?.name),
-    );
+    const getDraft = (reception: Reception) =>
+      getReceptionAnomaly(reception, suppliersById.get(reception.supplierId)?.name);
+    await this.anomalies.openAnomaliesForChanges(transaction, changes, getDraft);
+    await this.anomalies.openAnomaliesForRows(transaction, supersededRows, getDraft);
   }
 }

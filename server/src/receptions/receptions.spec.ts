@@ -47,6 +47,7 @@ describe('the limit of a reception', () => {
   it.each([
     [{}, { category: 'chilled', maxC: 4 }],
     [{ tempC: null }, { category: 'dry', maxC: null }],
+    [{ category: 'dry', tempC: null }, { maxC: null }],
     [{ category: 'frozen' }, { maxC: -18 }],
     [{ maxC: 10 }, { maxC: 4 }],
     [{ maxC: 3 }, { maxC: 3 }],
@@ -64,12 +65,28 @@ describe('the limit of a reception', () => {
     expect(await staff.pullRows('receptions')).toMatchObject([{ tempC: 2, maxC: 3 }]);
   });
 
-  it('follows an edit of the category', async () => {
-    const { staff, reception } = await pushReception({});
+  it('follows an edit of the category, although the payload keeps the former maxC', async () => {
+    const { staff, reception } = await pushReception({ maxC: 4 });
 
     await staff.pushRow('receptions', { ...reception, category: 'produce' });
 
     expect(await staff.pullRows('receptions')).toMatchObject([{ maxC: 8 }]);
+  });
+
+  it('applies once an edit without category adds a temperature', async () => {
+    const { staff, reception } = await pushReception({ tempC: null });
+
+    await staff.pushRow('receptions', { ...reception, tempC: 9 });
+
+    expect(await staff.pullRows('receptions')).toMatchObject([{ category: 'chilled', maxC: 4 }]);
+  });
+
+  it('is kept by an edit that omits the category', async () => {
+    const { staff, reception } = await pushReception({ category: 'frozen', tempC: -20 });
+
+    await staff.pushRow('receptions', { ...reception, category: undefined, tempC: -19 });
+
+    expect(await staff.pullRows('receptions')).toMatchObject([{ tempC: -19, maxC: -18 }]);
   });
 });
 

@@ -51,6 +51,9 @@ export class ChangesService {
         ...establishment,
         inviteCode: null,
       }));
+      page.changes.users = page.changes.users.map(member =>
+        member.id === user.id ? member : { ...member, email: null },
+      );
     }
     await this.recordSyncTime(user);
     return { ...page, serverTime: this.clock.getNow() };

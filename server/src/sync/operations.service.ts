@@ -188,6 +188,7 @@ export class OperationsService {
       handler.entity,
       changes.map(change => change.after),
     );
-    await handler.applySideEffects?.(transaction, changes);
+    const supersededRows = writes.filter(write => write.isSuperseded).map(write => write.after);
+    await handler.applySideEffects?.(transaction, changes, supersededRows);
   }
 }

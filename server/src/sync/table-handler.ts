@@ -57,8 +57,12 @@ export interface TableHandler<
     payloads: Payload[],
   ): WriteEvaluator<Row, Payload> | Promise<WriteEvaluator<Row, Payload>>;
 
-  /** Called once the run is stored, in the same transaction. */
-  applySideEffects?(transaction: WriteTransaction, changes: RowChange<Row>[]): Promise<void>;
+  /** Called once the run is stored, in the same transaction. supersededRows are the versions that were only audited. */
+  applySideEffects?(
+    transaction: WriteTransaction,
+    changes: RowChange<Row>[],
+    supersededRows: Row[],
+  ): Promise<void>;
 }
 
 /** Registers a provider that implements TableHandler with the sync module. */

@@ -10,6 +10,7 @@ import { publishChange } from '../events/change-channel';
 import { AuditEntry } from './entities/audit-entry.entity';
 import type { EstablishmentRow } from './entities/establishment-row.entity';
 import type { SyncedRow } from './entities/synced-row.entity';
+import { listLastVersions } from './last-versions';
 import { createScopedQuery } from './scoped-query';
 import type { RowChange } from './table-handler';
 
@@ -73,11 +74,10 @@ export class WriteTransaction {
 
   /** Stores the last version of each row under a new revision, without an audit entry. */
   async saveRows<Row extends SyncedRow>(entity: Type<Row>, rows: Row[]): Promise<void> {
-    const lastVersions = [...new Map(rows.map(row => [row.id, row])).values()];
     await upsertRows(
       this.manager,
       entity,
-      lastVersions.map(row => ({ ...row, revision: this.allocateRevision() })),
+      listLastVersions(rows).map(row => ({ ...row, revision: this.allocateRevision() })),
     );
   }
 

@@ -96,14 +96,16 @@ export class TemperaturesService implements TableHandler<TempReading, TempReadin
   async applySideEffects(
     transaction: WriteTransaction,
     changes: RowChange<TempReading>[],
+    supersededRows: TempReading[],
   ): Promise<void> {
-    const alerts = changes.filter(change => change.after.status === 'alert');
+    const readings = [...changes.map(change => change.after), ...supersededRows];
     const equipmentById = await transaction.findRows(
       Equipment,
-      alerts.map(change => change.after.equipmentId),
+      readings.filter(reading => reading.status === 'alert').map(alert => alert.equipmentId),
     );
-    await this.anomalies.openForChanges(transaction, alerts, reading =>
-      getReadingAnomaly(reading, equipmentById.get(reading.equipmentId ?? '')?.name),
-    );
+    const getDraft = (reading: TempReading) =>
+      getReadingAnomaly(reading, equipmentById.get(reading.equipmentId ?? '')?.name);
+    await this.anomalies.openAnomaliesForChanges(transaction, changes, getDraft);
+    await this.anomalies.openAnomaliesForRows(transaction, supersededRows, getDraft);
   }
 }

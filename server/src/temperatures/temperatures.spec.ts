@@ -1,4 +1,4 @@
-import { buildCorrectiveAction } from '../../test/payloads/anomalies';
+import { closeAnomaly } from '../../test/close-anomaly';
 import { buildEquipment, buildReading } from '../../test/payloads/temperatures';
 import type { TestClient } from '../../test/test-client';
 import { setUpTestServer, TEST_NOW } from '../../test/test-server';
@@ -28,6 +28,14 @@ describe('status', () => {
 
     expect(await manager.pullRows('tempReadings')).toMatchObject([{ status: expectedStatus }]);
     expect(await manager.pullRows('anomalies')).toHaveLength(anomalyCount);
+  });
+
+  it('names the equipment in the anomaly of a storage reading that has a product', async () => {
+    await pushReading({ tempC: 6.5, product: 'Poulet' });
+
+    expect(await manager.pullRows('anomalies')).toMatchObject([
+      { title: 'Frigo viandes à 6,5\u00a0°C' },
+    ]);
   });
 
   it('stores the stricter of the sent and the current limits', async () => {
@@ -81,11 +89,23 @@ describe('validation', () => {
     expect(result.status).toBe(expected);
   });
 
-  it('accepts a reading of equipment that was deactivated meanwhile', async () => {
-    await manager.pushRow('equipment', { ...fridge, active: false });
+  it('rejects a reading of a fryer', async () => {
+    const fryer = buildEquipment({ kind: 'fryer' });
+    await manager.pushRow('equipment', fryer);
 
-    expect((await staff.pushRow('tempReadings', buildReading(fridge.id))).status).toBe('applied');
+    const result = await staff.pushRow('tempReadings', buildReading(fryer.id));
+
+    expect(result.errorCode).toBe('WRONG_EQUIPMENT_KIND');
   });
+
+  it.each([{ active: false }, { deletedAt: TEST_NOW }])(
+    'accepts a reading of equipment with %j',
+    async fields => {
+      await manager.pushRow('equipment', { ...fridge, ...fields });
+
+      expect((await staff.pushRow('tempReadings', buildReading(fridge.id))).status).toBe('applied');
+    },
+  );
 });
 
 describe('edit window', () => {
@@ -147,13 +167,19 @@ describe('anomaly of a corrected reading', () => {
     ]);
   });
 
+  it('stays closed when a comment is added to its alert', async () => {
+    const reading = await pushReading({ tempC: 6.5 });
+    await closeAnomaly(manager, 'temperature', reading.id);
+
+    await staff.pushRow('tempReadings', { ...reading, comment: 'Porte ouverte' });
+
+    expect(await manager.pullRows('anomalies')).toMatchObject([{ status: 'closed' }]);
+  });
+
   it('reopens when a corrected value becomes an alert again', async () => {
     const reading = await pushReading({ tempC: 6.5 });
     await staff.pushRow('tempReadings', { ...reading, tempC: 3.5 });
-    const [anomaly] = await manager.pullRows('anomalies');
-    await staff.pushRow('correctiveActions', buildCorrectiveAction(anomaly.id));
-    await manager.pushRow('anomalies', { ...anomaly, status: 'closed' });
-    expect(await manager.pullRows('anomalies')).toMatchObject([{ status: 'closed' }]);
+    await closeAnomaly(manager, 'temperature', reading.id);
 
     await staff.pushRow('tempReadings', { ...reading, tempC: 7 });
 

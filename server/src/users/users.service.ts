@@ -1,10 +1,10 @@
 import type { Instant } from '@domain/businessDay';
 import { isActiveManager } from '@domain/team';
 import { Injectable } from '@nestjs/common';
-import { EntityManager } from 'typeorm';
+import { InjectRepository } from '@nestjs/typeorm';
+import { Repository } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { Establishment } from '../establishments/entities/establishment.entity';
-import { createScopedQuery } from '../sync/scoped-query';
 import {
   HandlesTable,
   type RowChange,
@@ -79,7 +79,7 @@ export class UsersService implements TableHandler<User, UserPayloadDto> {
   readonly entity = User;
   readonly payloadClass = UserPayloadDto;
 
-  constructor(private readonly manager: EntityManager) {}
+  constructor(@InjectRepository(User) private readonly users: Repository<User>) {}
 
   /**
    * An operation either renames its sender or changes a member's access, so the stale fields of a
@@ -98,7 +98,9 @@ export class UsersService implements TableHandler<User, UserPayloadDto> {
           `user ${payload.id} cannot be created or deleted by an operation`,
         );
       }
-      return current.id === user.id && payload.displayName !== current.displayName
+      const hasSameAccess = payload.role === current.role && payload.active === current.active;
+      const isRename = hasSameAccess || payload.displayName !== current.displayName;
+      return current.id === user.id && isRename
         ? evaluateRename(write, current)
         : evaluateAccessChange(write, current, managerIds);
     };
@@ -107,16 +109,21 @@ export class UsersService implements TableHandler<User, UserPayloadDto> {
   async applySideEffects(transaction: WriteTransaction, changes: RowChange<User>[]): Promise<void> {
     const deactivations = changes.filter(({ before, after }) => before?.active && !after.active);
     transaction.revokedUserIds.push(...new Set(deactivations.map(({ after }) => after.id)));
-    // A pull includes inviteCode according to the role, so phones must pull the row again.
+    // A pull includes inviteCode and e-mail addresses according to the role, so phones must pull them again.
     if (changes.some(({ before, after }) => before?.role !== after.role)) {
       await transaction.saveRows(Establishment, [transaction.establishment]);
+      await transaction.saveRows(
+        User,
+        await transaction.createQuery(User).orderBy('row.revision').getMany(),
+      );
     }
   }
 
   async listSyncTimes(establishmentId: string): Promise<SyncTimeDto[]> {
-    const users = await createScopedQuery(this.manager, User, establishmentId)
-      .addSelect('row.lastSyncAt')
-      .getMany();
+    const users = await this.users.find({
+      select: { id: true, lastSyncAt: true },
+      where: { establishmentId },
+    });
     return users.map(({ id, lastSyncAt = null }) => ({ userId: id, lastSyncAt }));
   }
 }

@@ -1,9 +1,5 @@
-import {
-  editMember,
-  openEventStream,
-  requestPull,
-  requestSignIn,
-} from '../../test/account-requests';
+import { editMember, requestPull, requestSignIn } from '../../test/account-requests';
+import { openEventStream } from '../../test/event-stream';
 import { setUpTestServer } from '../../test/test-server';
 
 const server = setUpTestServer();
@@ -68,6 +64,17 @@ describe('roles', () => {
     },
   );
 
+  it('lets a manager promote a successor and step down in one batch', async () => {
+    const { manager, staff } = await server.createTeam();
+
+    const results = await manager.pushOperations([
+      manager.buildOperation('users', { ...staff.user, role: 'manager' }),
+      manager.buildOperation('users', { ...manager.user, role: 'staff' }),
+    ]);
+
+    expect(results).toMatchObject([{ status: 'applied' }, { status: 'applied' }]);
+  });
+
   it('leaves one manager when two demote each other at once', async () => {
     const { manager, staff } = await server.createTeam();
     await editMember(manager, staff, { role: 'manager' });
@@ -108,7 +115,7 @@ describe('deactivation', () => {
     expect((await requestSignIn(server, staff.user.email)).body.errorCode).toBe(
       'ACCOUNT_DEACTIVATED',
     );
-    expect(await stream.text()).toContain('event: close');
+    expect(await stream.readRemainingEvents()).toContain('close');
   });
 
   it('is undone by a reactivation', async () => {
@@ -118,6 +125,15 @@ describe('deactivation', () => {
     await editMember(manager, staff, { active: true });
 
     expect((await requestSignIn(server, staff.user.email)).status).toBe(200);
+  });
+
+  it('is not undone by a reactivation made offline before it', async () => {
+    const { manager, staff } = await server.createTeam();
+    await editMember(manager, staff, { active: false });
+
+    const result = await editMember(manager, staff, { active: true }, '2027-01-08T07:00:00.000Z');
+
+    expect(result.status).toBe('superseded');
   });
 
   it('is not undone by a promotion made on a stale row', async () => {
@@ -151,6 +167,45 @@ describe('deactivation', () => {
   });
 });
 
+describe('e-mail addresses', () => {
+  it('gives staff their own address only', async () => {
+    const { staff } = await server.createTeam();
+
+    expect(await staff.pullRows('users')).toMatchObject([
+      { email: null },
+      { email: staff.user.email },
+    ]);
+  });
+
+  it('sends the addresses in the next pull of a promoted member', async () => {
+    const { manager, staff } = await server.createTeam();
+    const { cursor } = await staff.pullPage();
+
+    await editMember(manager, staff, { role: 'manager' });
+
+    const { changes } = await staff.pullPage(cursor);
+    expect(changes.users).toMatchObject([
+      { email: manager.user.email },
+      { email: staff.user.email },
+    ]);
+  });
+
+  it('cannot be used for a new account while its member is deactivated', async () => {
+    const { manager, staff, establishment } = await server.createTeam();
+    await editMember(manager, staff, { active: false });
+    const { email, displayName } = staff.user;
+
+    const response = await server.http.post('/auth/signup').send({
+      email,
+      displayName,
+      password: 'other-password',
+      inviteCode: establishment.inviteCode,
+    });
+
+    expect(response.body.errorCode).toBe('EMAIL_ALREADY_USED');
+  });
+});
+
 describe('rename', () => {
   it('applies when made offline before a promotion', async () => {
     const { manager, staff } = await server.createTeam();
@@ -172,6 +227,13 @@ describe('rename', () => {
     await editMember(manager, staff, { role: 'staff' }, '2027-01-08T07:00:00.000Z');
 
     expect((await staff.pullRows('users')).at(-1).role).toBe('staff');
+  });
+
+  it('is accepted when a second phone of the member sends the same name', async () => {
+    const { staff } = await server.createTeam();
+    await editMember(staff, staff, { displayName: 'Yanis B.' });
+
+    expect((await editMember(staff, staff, { displayName: 'Yanis B.' })).status).toBe('applied');
   });
 
   it('changes the name and no other field', async () => {

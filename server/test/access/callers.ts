@@ -1,9 +1,9 @@
-import type { TestKitchen } from '../test-kitchen';
+import type { TestFixture } from '../test-fixture';
 import type { TestServer } from '../test-server';
 
 /** Returns one client per kind of caller. `outsider` manages another establishment. */
-export async function createCallers(server: TestServer, kitchen: TestKitchen) {
-  const { manager, staff, addStaffMember } = kitchen;
+export async function createCallers(server: TestServer, fixture: TestFixture) {
+  const { manager, staff, addStaffMember } = fixture;
   const [otherStaff, deactivated, outsider] = await Promise.all([
     addStaffMember(),
     addStaffMember(),

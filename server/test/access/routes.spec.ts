@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import openapi from '../../openapi.json';
 import { buildJpeg } from '../payloads/traceability';
-import { createKitchen } from '../test-kitchen';
+import { createTestFixture } from '../test-fixture';
 import { setUpTestServer, TEST_PASSWORD } from '../test-server';
 import { createCallers, type Callers } from './callers';
 
@@ -103,10 +103,10 @@ it('covers every route of the OpenAPI file', () => {
 
 describe.each(Object.entries(STATUSES_BY_ROUTE))('%s', (route, statuses) => {
   beforeAll(async () => {
-    const kitchen = await createKitchen(server);
+    const fixture = await createTestFixture(server);
     // This member keeps the team active whichever callers delete their account.
-    await kitchen.addStaffMember();
-    callers = await createCallers(server, kitchen);
+    await fixture.addStaffMember();
+    callers = await createCallers(server, fixture);
     ({ photoKey } = (await callRoute('staff', 'POST /media')).body);
   });
 

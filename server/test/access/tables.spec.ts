@@ -1,5 +1,10 @@
 import { TABLES } from '@domain/tables';
-import { createKitchen, SIGN_UP_TABLES, WRITABLE_TABLES, type TestKitchen } from '../test-kitchen';
+import {
+  createTestFixture,
+  SIGN_UP_TABLES,
+  WRITABLE_TABLES,
+  type TestFixture,
+} from '../test-fixture';
 import { setUpTestServer } from '../test-server';
 import { createCallers, type Callers } from './callers';
 
@@ -33,29 +38,29 @@ const PERMISSIONS = {
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 const server = setUpTestServer();
-let kitchen: TestKitchen;
+let fixture: TestFixture;
 let callers: Callers;
 
-async function setUpKitchen() {
-  kitchen = await createKitchen(server);
-  callers = await createCallers(server, kitchen);
+async function setUpFixture() {
+  fixture = await createTestFixture(server);
+  callers = await createCallers(server, fixture);
 }
 
 describe.each(WRITABLE_TABLES)('writing %s', table => {
-  beforeAll(setUpKitchen);
+  beforeAll(setUpFixture);
 
   describe.each(['create', 'edit', 'delete'])('%s', action => {
     async function buildOperation() {
       if (action === 'create') {
-        const payload = { ...(await kitchen.buildPayload(table)), revision: 0 };
+        const payload = { ...(await fixture.buildPayload(table)), revision: 0 };
         const id = SIGN_UP_TABLES.includes(table) ? UNKNOWN_ID : payload.id;
-        return kitchen.manager.buildOperation(table, { ...payload, id });
+        return fixture.manager.buildOperation(table, { ...payload, id });
       }
-      const row = await kitchen.pullRow(table, (await kitchen.createRow(table)).id);
+      const row = await fixture.pullRow(table, (await fixture.createRow(table)).id);
       const now = server.clock.getNow();
       const fields =
         action === 'edit' ? { editedAt: now, product: 'Autre produit' } : { deletedAt: now };
-      return kitchen.manager.buildOperation(
+      return fixture.manager.buildOperation(
         table,
         { ...row, ...fields, editReason: 'Erreur de saisie' },
         now,
@@ -77,20 +82,20 @@ describe.each(WRITABLE_TABLES)('writing %s', table => {
 
     it('by outsider: changes no row of the establishment', async () => {
       const operation = await buildOperation();
-      const { changes } = await kitchen.manager.pullPage();
+      const { changes } = await fixture.manager.pullPage();
 
       await callers.outsider.pushOperations([operation]);
 
-      expect((await kitchen.manager.pullPage()).changes).toEqual(changes);
+      expect((await fixture.manager.pullPage()).changes).toEqual(changes);
     });
   });
 });
 
 describe('reading', () => {
   beforeAll(async () => {
-    await setUpKitchen();
+    await setUpFixture();
     for (const table of WRITABLE_TABLES) {
-      await kitchen.createRow(table);
+      await fixture.createRow(table);
     }
   });
 
@@ -103,7 +108,7 @@ describe('reading', () => {
       ['otherStaff', true],
       ['manager', true],
     ])('by %s: %s', async (callerName, isVisible) => {
-      const [row] = await kitchen.manager.pullRows(table);
+      const [row] = await fixture.manager.pullRows(table);
 
       const response = await callers[callerName].http.get('/sync').query({ since: 0 });
 
@@ -112,8 +117,8 @@ describe('reading', () => {
   });
 
   it('gives staff no invite code, in any table', async () => {
-    const [{ inviteCode }] = await kitchen.manager.pullRows('establishments');
+    const [{ inviteCode }] = await fixture.manager.pullRows('establishments');
 
-    expect(JSON.stringify(await kitchen.staff.pullPage())).not.toContain(`"${inviteCode}"`);
+    expect(JSON.stringify(await fixture.staff.pullPage())).not.toContain(`"${inviteCode}"`);
   });
 });

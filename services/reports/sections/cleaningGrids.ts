@@ -10,9 +10,9 @@ import {
 } from '../../../domain/businessDay';
 import { isOpenDay } from '../../../domain/calendar';
 import { getDayOfMonth } from '../../../domain/cleaningSchedule';
-import { formatPercent } from '../../../domain/frenchFormat';
+import { formatPercent, joinWithAnd } from '../../../domain/frenchFormat';
 import { formatDatePattern } from '../../../utils/dateLabels';
-import { joinWithAnd, normalizeSearchText } from '../../../utils/text';
+import { normalizeSearchText } from '../../../utils/text';
 import { getCleaningOutcome, type DisplayedItem } from '../../selectors/cleaningResults';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Cell, type Column, type StyledCell } from '../pdf/table';

@@ -5,7 +5,8 @@ import {
   type AnomalyStatus,
 } from '@domain/enums';
 import { MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsIn, IsOptional } from 'class-validator';
+import { IsIn } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsId, IsInstant, IsRequiredText } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
@@ -19,11 +20,11 @@ export class AnomalyPayloadDto extends RowPayloadDto {
   @IsId()
   sourceId!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsId()
   equipmentId?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsRequiredText(MAX_TEXT_LENGTH)
   title?: string | null;
 

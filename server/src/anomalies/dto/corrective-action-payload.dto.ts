@@ -1,6 +1,7 @@
 import { CORRECTIVE_ACTION_TYPES, type CorrectiveActionType } from '@domain/enums';
 import { MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsIn, IsOptional } from 'class-validator';
+import { IsIn } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsId, IsInstant, IsRequiredText } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
@@ -14,15 +15,10 @@ export class CorrectiveActionPayloadDto extends RowPayloadDto {
   @IsRequiredText(MAX_TEXT_LENGTH)
   description!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsId()
   photoKey?: string | null;
 
   @IsInstant()
   at!: string;
-
-  /** null, without editReason, marks a creation, which another phone may have made first. */
-  @IsOptional()
-  @IsInstant()
-  editedAt?: string | null;
 }

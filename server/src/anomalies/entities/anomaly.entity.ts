@@ -4,7 +4,7 @@ import {
   type AnomalySourceType,
   type AnomalyStatus,
 } from '@domain/enums';
-import { Column, Entity } from 'typeorm';
+import { Column, Entity, Index } from 'typeorm';
 import { InstantColumn } from '../../database/columns';
 import { References } from '../../database/references';
 import { EstablishmentRow } from '../../sync/entities/establishment-row.entity';
@@ -13,6 +13,7 @@ import { EstablishmentRow } from '../../sync/entities/establishment-row.entity';
 @References('Equipment', 'equipmentId')
 @References('User', 'userId')
 @References('User', 'closedBy')
+@Index(['establishmentId', 'equipmentId'], { where: "status = 'open'" })
 export class Anomaly extends EstablishmentRow {
   @Column('enum', { enum: ANOMALY_SOURCE_TYPES })
   sourceType!: AnomalySourceType;

@@ -5,7 +5,8 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '@domain/limits';
-import { IsEmail, IsOptional, IsTimeZone, Length, MaxLength } from 'class-validator';
+import { IsEmail, IsTimeZone, Length, MaxLength } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsRequiredText, IsText, TransformString } from '../../common/validators';
 
 export class EmailDto {
@@ -27,16 +28,16 @@ export class SignUpDto extends EmailDto {
   @IsRequiredText(MAX_NAME_LENGTH)
   displayName!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsRequiredText(MAX_NAME_LENGTH)
   establishmentName?: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsTimeZone()
   @IsText(MAX_NAME_LENGTH)
   timezone?: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @TransformString(normalizeCode)
   @IsText(MAX_NAME_LENGTH)
   inviteCode?: string;

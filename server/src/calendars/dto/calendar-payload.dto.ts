@@ -1,5 +1,6 @@
 import { MAX_CALENDAR_ENTRY_COUNT } from '@domain/limits';
-import { ArrayUnique, IsOptional } from 'class-validator';
+import { ArrayUnique } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsInstant, IsListOf } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 import { MealServiceDto, RoundDto, type CalendarEntryDto } from './calendar-entry.dto';
@@ -12,7 +13,7 @@ function HasUniqueIds(): PropertyDecorator {
 
 export class CalendarPayloadDto extends RowPayloadDto {
   /** Raised to the operation's createdAt when it is earlier or absent. */
-  @IsOptional()
+  @IsOptionalString()
   @IsInstant()
   effectiveFrom?: string;
 

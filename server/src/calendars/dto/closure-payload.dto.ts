@@ -1,21 +1,21 @@
 import { MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsOptional } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsId, IsIsoDate, IsText } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
 export class ClosurePayloadDto extends RowPayloadDto {
-  @IsOptional()
+  @IsOptionalString()
   @IsId()
   equipmentId?: string | null;
 
   @IsIsoDate()
   startDate!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsIsoDate()
   endDate?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   reason?: string | null;
 }

@@ -3,7 +3,8 @@ import { CLEANING_STATUSES, type CleaningStatus } from '@domain/enums';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
 import { OmitType } from '@nestjs/swagger';
 import { Transform, type TransformFnParams } from 'class-transformer';
-import { IsIn, IsOptional } from 'class-validator';
+import { IsIn } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsId, IsInstant, IsIsoDate, IsRequiredText, IsText } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
@@ -30,39 +31,39 @@ export class CleaningRecordPayloadDto extends OmitType(RowPayloadDto, ['id']) {
   @IsIsoDate()
   dueDate!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsId()
   mealServiceId?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsRequiredText(MAX_NAME_LENGTH)
   taskName?: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsRequiredText(MAX_NAME_LENGTH)
   zone?: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsInstant()
   dueAt?: string;
 
   @IsIn(CLEANING_STATUSES)
   status!: CleaningStatus;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsInstant()
   doneAt?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   reason?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   comment?: string | null;
 
   /** The author of the version that the sender holds. It identifies that version and is never stored. */
-  @IsOptional()
+  @IsOptionalString()
   @IsId()
   userId?: string | null;
 }

@@ -2,6 +2,7 @@ import { MAX_DAY_OF_MONTH } from '@domain/cleaningSchedule';
 import { CLEANING_FREQUENCIES, type CleaningFrequency } from '@domain/enums';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
 import { IsBoolean, IsIn, IsInt, IsOptional, Max, Min } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsRequiredText, IsText, IsWallTime, IsWeekdayList } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
@@ -30,19 +31,19 @@ export class CleaningTaskPayloadDto extends RowPayloadDto {
   @Max(MAX_DAY_OF_MONTH)
   dayOfMonth?: number | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_NAME_LENGTH)
   product?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_NAME_LENGTH)
   dose?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_NAME_LENGTH)
   contactTime?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   method?: string | null;
 

@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
 import { normalizeSiret, SIRET_PATTERN } from '@domain/siret';
 import { IsOptional, IsTimeZone, IsUUID, Matches } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsRequiredText, IsTemperature, IsText, TransformString } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
@@ -16,11 +17,11 @@ export class EstablishmentPayloadDto extends RowPayloadDto {
   @IsText(MAX_NAME_LENGTH)
   timezone!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   address?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @TransformString(normalizeSiret)
   @Matches(SIRET_PATTERN, { message: '$property must have 14 digits' })
   siret?: string | null;

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@domain/limits';
-import { IsOptional } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsId, IsIsoDate, IsRequiredText, IsText } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
@@ -13,7 +13,7 @@ export class LabelPhotoPayloadDto extends RowPayloadDto {
   @IsIsoDate()
   useBy!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_NAME_LENGTH)
   lot?: string | null;
 

@@ -1,6 +1,7 @@
 import { OIL_LOG_TYPES, OIL_VISUALS, type OilLogType, type OilVisual } from '@domain/enums';
 import { MAX_OIL_VOLUME_LITRES, MAX_POLAR_PCT, MAX_TEXT_LENGTH } from '@domain/limits';
 import { IsBoolean, IsIn, IsOptional } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsId, IsInstant, IsMeasurement, IsTemperature, IsText } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
@@ -44,7 +45,7 @@ export class OilLogPayloadDto extends RowPayloadDto {
   @IsMeasurement(0, MAX_OIL_VOLUME_LITRES)
   volumeLitres?: number | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   comment?: string | null;
 

@@ -1,5 +1,5 @@
 import { OIL_LOG_TYPES, OIL_VISUALS, type OilLogType, type OilVisual } from '@domain/enums';
-import { Check, Column, Entity } from 'typeorm';
+import { Check, Column, Entity, Index } from 'typeorm';
 import { InstantColumn } from '../../database/columns';
 import { References } from '../../database/references';
 import { EstablishmentRow } from '../../sync/entities/establishment-row.entity';
@@ -9,6 +9,7 @@ import { EstablishmentRow } from '../../sync/entities/establishment-row.entity';
 @References('User', 'userId')
 @Check('"polarPct" BETWEEN 0 AND 40')
 @Check('"tempC" BETWEEN -40 AND 300')
+@Index(['establishmentId', 'loggedAt'])
 export class OilLog extends EstablishmentRow {
   @Column('text')
   fryerId!: string;

@@ -1,16 +1,16 @@
 import { MAX_NAME_LENGTH } from '@domain/limits';
-import { IsOptional } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsIsoDate, IsRequiredText, IsText } from '../../common/validators';
 
 export class ReceptionItemDto {
   @IsRequiredText(MAX_NAME_LENGTH)
   productName!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_NAME_LENGTH)
   lot?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsIsoDate()
   useBy?: string | null;
 }

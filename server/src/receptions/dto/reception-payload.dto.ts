@@ -6,6 +6,7 @@ import {
 } from '@domain/enums';
 import { MAX_RECEPTION_ITEM_COUNT, MAX_TEXT_LENGTH } from '@domain/limits';
 import { IsBoolean, IsIn, IsOptional } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsId, IsInstant, IsListOf, IsTemperature, IsText } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 import { ReceptionItemDto } from './reception-item.dto';
@@ -17,7 +18,7 @@ export class ReceptionPayloadDto extends RowPayloadDto {
   @IsInstant()
   receivedAt!: string;
 
-  /** Defaults to the stored category, then to 'chilled', or to 'dry' when tempC is absent. */
+  /** Defaults to 'dry' without tempC; with it, to the category of the stored tempC, then to 'chilled'. */
   @IsOptional()
   @IsIn(RECEPTION_CATEGORIES)
   category?: ReceptionCategory;
@@ -42,11 +43,11 @@ export class ReceptionPayloadDto extends RowPayloadDto {
   @IsIn(RECEPTION_DECISIONS)
   decision!: ReceptionDecision;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   reason?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsId()
   notePhotoKey?: string | null;
 }

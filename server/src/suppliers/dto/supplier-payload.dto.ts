@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsBoolean, IsOptional } from 'class-validator';
+import { IsBoolean } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsRequiredText, IsText } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
@@ -10,7 +11,7 @@ export class SupplierPayloadDto extends RowPayloadDto {
   @IsText(MAX_NAME_LENGTH)
   category!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   contact?: string | null;
 

@@ -1,5 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@domain/limits';
 import { IsInt, IsOptional } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsId, IsInstant, IsText } from '../../common/validators';
 
 export class RowPayloadDto {
@@ -11,11 +12,11 @@ export class RowPayloadDto {
   @IsInt()
   revision?: number | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsInstant()
   deletedAt?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   editReason?: string | null;
 }

@@ -1,6 +1,7 @@
 import { SERVICE_TYPES, type ReadingKind, type ServiceType } from '@domain/enums';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
 import { IsIn, IsOptional } from 'class-validator';
+import { IsOptionalString } from '../../common/is-optional-string';
 import { IsId, IsInstant, IsRequiredText, IsTemperature, IsText } from '../../common/validators';
 import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
 
@@ -9,11 +10,11 @@ export class TempReadingPayloadDto extends RowPayloadDto {
   @IsIn(['storage', 'service'])
   kind!: ReadingKind;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsId()
   equipmentId?: string | null;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsRequiredText(MAX_NAME_LENGTH)
   product?: string | null;
 
@@ -35,7 +36,7 @@ export class TempReadingPayloadDto extends RowPayloadDto {
   @IsInstant()
   takenAt!: string;
 
-  @IsOptional()
+  @IsOptionalString()
   @IsText(MAX_TEXT_LENGTH)
   comment?: string | null;
 }

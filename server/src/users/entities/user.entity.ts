@@ -10,7 +10,7 @@ export const USER_EMAIL_CONSTRAINT = 'users_email_key';
 @Unique(['id'])
 @Unique(USER_EMAIL_CONSTRAINT, ['email'])
 export class User extends EstablishmentRow {
-  /** null once the account is deleted. */
+  /** null once the account is deleted, and in the rows of their colleagues that staff pull. */
   @Column('text', { nullable: true })
   email!: string | null;
 

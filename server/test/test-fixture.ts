@@ -11,10 +11,10 @@ export const WRITABLE_TABLES = TABLES.filter(table => table !== 'auditEntries');
 export const SIGN_UP_TABLES = ['establishments', 'users'];
 const MANAGER_TABLES = ['calendars', 'closures', 'equipment', 'cleaningTasks'];
 
-export type TestKitchen = Awaited<ReturnType<typeof createKitchen>>;
+export type TestFixture = Awaited<ReturnType<typeof createTestFixture>>;
 
 /** Creates a team that can build a valid row of any table, along with the rows that it references. */
-export async function createKitchen(server: TestServer) {
+export async function createTestFixture(server: TestServer) {
   const { manager, staff, establishment } = await server.createTeam();
 
   function addStaffMember() {

@@ -3,7 +3,8 @@ import { COOLING_MAX_MINUTES } from '@domain/cooling';
 import { getCoolingAnomaly } from '@domain/coolingAnomaly';
 import { Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { DataSource, type SelectQueryBuilder } from 'typeorm';
+import { InjectRepository } from '@nestjs/typeorm';
+import { IsNull, LessThanOrEqual, Repository, type FindOptionsWhere } from 'typeorm';
 import { AnomalyLifecycleService } from '../anomalies/anomaly-lifecycle.service';
 import { Clock } from '../common/clock';
 import type { RowChange } from '../sync/table-handler';
@@ -13,39 +14,31 @@ import { CoolingCycle } from './entities/cooling-cycle.entity';
 
 const COOLING_CYCLES = { table: 'coolingCycles', entity: CoolingCycle } as const;
 
-/** The condition matches the partial index on startAt. Durations count whole minutes. */
-function filterExpiredCycles(
-  query: SelectQueryBuilder<CoolingCycle>,
-  now: Instant,
-): SelectQueryBuilder<CoolingCycle> {
-  return query.andWhere(
-    `row.status = 'running' AND row.deletedAt IS NULL AND row.startAt <= :latestStartAt`,
-    { latestStartAt: addMinutesToInstant(now, -(COOLING_MAX_MINUTES + 1)) },
-  );
+/** Matches the partial index on startAt. Durations count whole minutes. */
+function getExpiryCondition(now: Instant): FindOptionsWhere<CoolingCycle> {
+  return {
+    status: 'running',
+    deletedAt: IsNull(),
+    startAt: LessThanOrEqual(addMinutesToInstant(now, -(COOLING_MAX_MINUTES + 1))),
+  };
 }
 
 /** Fails the cycles that have no end after their deadline, and opens their anomalies. */
 @Injectable()
-export class CoolingExpiryJob {
-  private readonly logger = new Logger(CoolingExpiryJob.name);
+export class CoolingExpiryService {
+  private readonly logger = new Logger(CoolingExpiryService.name);
 
   constructor(
-    private readonly dataSource: DataSource,
+    @InjectRepository(CoolingCycle) private readonly cycles: Repository<CoolingCycle>,
     private readonly clock: Clock,
     private readonly transactions: TransactionsService,
     private readonly anomalies: AnomalyLifecycleService,
   ) {}
 
   @Cron(CronExpression.EVERY_MINUTE, { name: 'cooling-expiry', waitForCompletion: true })
-  async runJob(): Promise<void> {
-    const query = this.dataSource
-      .createQueryBuilder(CoolingCycle, 'row')
-      .select('row.establishmentId', 'establishmentId')
-      .distinct();
-    const rows = await filterExpiredCycles(query, this.clock.getNow()).getRawMany<{
-      establishmentId: string;
-    }>();
-    for (const { establishmentId } of rows) {
+  async detectExpiries(): Promise<void> {
+    const cycles = await this.cycles.findBy(getExpiryCondition(this.clock.getNow()));
+    for (const establishmentId of new Set(cycles.map(cycle => cycle.establishmentId))) {
       try {
         await this.transactions.runTransaction(establishmentId, transaction =>
           this.expireCycles(transaction),
@@ -59,17 +52,19 @@ export class CoolingExpiryJob {
   /** Reads the cycles under the establishment's lock, so another instance finds none left. */
   private async expireCycles(transaction: WriteTransaction): Promise<void> {
     const { now } = transaction;
-    const cycles = await filterExpiredCycles(transaction.createQuery(CoolingCycle), now).getMany();
+    const cycles = await transaction
+      .createQuery(CoolingCycle)
+      .andWhere(getExpiryCondition(now))
+      .getMany();
     const changes = cycles.map((before): RowChange<CoolingCycle> => ({
       before,
       after: { ...before, status: 'failed' },
     }));
     await transaction.saveChanges(COOLING_CYCLES, 'transition', changes);
-    await this.anomalies.createMissingAnomalies(
+    await this.anomalies.openAnomaliesForRows(
       transaction,
-      cycles
-        .flatMap(cycle => getCoolingAnomaly(cycle, now) ?? [])
-        .map(draft => ({ ...draft, userId: null })),
+      cycles.map(cycle => ({ ...cycle, userId: null })),
+      cycle => getCoolingAnomaly(cycle, now),
     );
   }
 }

@@ -27,9 +27,11 @@ function assertEndAfterStart({ startAt, endAt }: CoolingMeasurements): void {
   }
 }
 
-/** Returns true when payload records an end that current lacks. A correction has an editReason. */
+/** Returns true when payload records an end that current lacks, as opposed to correcting current's end. */
 function isNewEnd(payload: CoolingCyclePayloadDto, current: CoolingCycle): boolean {
-  if (!payload.endAt || payload.editReason || payload.deletedAt) {
+  const hasStoredEnd =
+    current.endEnteredAt !== null && payload.endEnteredAt === current.endEnteredAt;
+  if (!payload.endAt || hasStoredEnd || payload.editReason || payload.deletedAt) {
     return false;
   }
   const endedBy = payload.endedBy ?? current.endedBy;

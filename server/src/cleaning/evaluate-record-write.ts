@@ -23,7 +23,7 @@ function getPrecedence({ status, doneAt, reason }: RecordFields): number {
  * Decides how write combines with the stored record of its occurrence. entry is write as a new record.
  * Phones share the record's id, so a write to an existing row is often a second entry and not an edit.
  */
-export function decideRecordWrite(
+export function evaluateRecordWrite(
   write: RecordWrite,
   entry: RecordFields,
   now: Instant,
@@ -51,8 +51,10 @@ export function decideRecordWrite(
 
   assertCanEdit(write);
   const isUndo = Boolean(payload.deletedAt) && !payload.editReason;
+  // A detected miss has no author, so its first correction gives it one.
+  const authorship = { userId: current.userId ?? user.id, createdAt: current.createdAt };
   return {
-    fields: buildRecordFields(write, getOccurrenceSnapshot(current), current, now),
+    fields: buildRecordFields(write, getOccurrenceSnapshot(current), authorship, now),
     isTransition: isUndo && canUndoEntry(current, user.id, write.writtenAt),
   };
 }
