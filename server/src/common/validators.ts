@@ -1,7 +1,7 @@
 import { WALL_TIME_PATTERN, WEEKDAYS } from '@domain/businessDay';
 import { MAX_ID_LENGTH, MAX_TEMPERATURE_C, MIN_TEMPERATURE_C } from '@domain/limits';
 import { applyDecorators, type Type as Class } from '@nestjs/common';
-import { Transform, Type } from 'class-transformer';
+import { Exclude, Transform, Type } from 'class-transformer';
 import {
   ArrayMaxSize,
   IsArray,
@@ -24,6 +24,17 @@ const INSTANT_PATTERN = /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-
 export function TransformString(transform: (text: string) => string): PropertyDecorator {
   return Transform(({ value }: { value: unknown }) =>
     typeof value === 'string' ? transform(value) : value,
+  );
+}
+
+@Exclude()
+class OpaqueObject {}
+
+/** Keeps a value as received. By default, class-transformer makes a deep copy of it. */
+export function SkipTransformation(): PropertyDecorator {
+  return applyDecorators(
+    Type(() => OpaqueObject),
+    Transform(({ obj: source, key }) => source[key]),
   );
 }
 

@@ -3,13 +3,20 @@ import { TABLES, type TableName } from '@domain/tables';
 import { Injectable } from '@nestjs/common';
 import { DataSource, IsNull, LessThan, Or, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
+import { buildSelectList } from '../database/bulk-read';
 import { User } from '../users/entities/user.entity';
 import { ChangesDto, type PullResponseDto } from './dto/pull.dto';
 import { Restore } from './entities/restore.entity';
-import { createScopedQuery, getScopeColumn } from './scoped-query';
+import { getScopeColumn } from './scoped-query';
 import { SYNCED_ENTITIES } from './synced-entities';
 
 const PAGE_ROW_COUNT = 2000;
+
+interface PageBounds {
+  establishmentId: string;
+  since: number;
+  cursor: number;
+}
 
 interface TableExtent {
   table: TableName;
@@ -32,6 +39,21 @@ function findPageExtents(
     `SELECT "table", count(*)::int AS "rowCount", max(revision)::float8 AS "lastRevision"
      FROM (${selections.join(' UNION ALL ')} ORDER BY revision LIMIT $3) AS page GROUP BY "table"`,
     [establishmentId, since, PAGE_ROW_COUNT],
+  );
+}
+
+function readChangedRows(
+  manager: EntityManager,
+  table: TableName,
+  { establishmentId, since, cursor }: PageBounds,
+): Promise<object[]> {
+  const entity = SYNCED_ENTITIES[table];
+  const metadata = manager.dataSource.getMetadata(entity);
+  return manager.query(
+    `SELECT ${buildSelectList(metadata)} FROM "${metadata.tableName}" AS source
+     WHERE "${getScopeColumn(entity)}" = $1 AND revision > $2 AND revision <= $3
+     ORDER BY source.revision`,
+    [establishmentId, since, cursor],
   );
 }
 
@@ -68,14 +90,11 @@ export class ChangesService {
     );
     for (const table of TABLES) {
       if (extents.some(extent => extent.table === table)) {
-        rowsByTable[table] = await createScopedQuery(
-          manager,
-          SYNCED_ENTITIES[table],
+        rowsByTable[table] = await readChangedRows(manager, table, {
           establishmentId,
-        )
-          .andWhere('row.revision > :since AND row.revision <= :cursor', { since, cursor })
-          .orderBy('row.revision')
-          .getMany();
+          since,
+          cursor,
+        });
       }
     }
 

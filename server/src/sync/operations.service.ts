@@ -5,34 +5,15 @@ import { getActiveUser } from '../users/active-user';
 import type { User } from '../users/entities/user.entity';
 import type { OperationDto, OperationResultDto } from './dto/push.dto';
 import { AuditEntry } from './entities/audit-entry.entity';
+import { splitIntoRuns, type OperationRun } from './operation-runs';
 import { parseOperation, type ParsedOperation } from './parse-operation';
 import { resolveWrite } from './resolve-write';
-import type { TableHandler } from './table-handler';
 import { TableRegistry } from './table-registry';
 import { TransactionsService } from './transactions.service';
 import { capInstant } from './write-rules';
 import type { WriteTransaction } from './write-transaction';
 
 type ResultsById = Map<string, OperationResultDto>;
-
-/** Consecutive operations on one table, loaded with one query and written with one statement. */
-interface OperationRun {
-  handler: TableHandler;
-  operations: ParsedOperation[];
-}
-
-function splitIntoRuns(operations: ParsedOperation[]): OperationRun[] {
-  const runs: OperationRun[] = [];
-  for (const operation of operations) {
-    const lastRun = runs.at(-1);
-    if (lastRun?.handler === operation.handler) {
-      lastRun.operations.push(operation);
-    } else {
-      runs.push({ handler: operation.handler, operations: [operation] });
-    }
-  }
-  return runs;
-}
 
 function toRejection(id: string, error: unknown): OperationResultDto {
   if (!(error instanceof ApiError)) {
@@ -155,15 +136,24 @@ export class OperationsService {
         writtenAt: capInstant(createdAt, transaction.now),
       };
       try {
-        const resolved = resolveWrite(transaction, write, evaluateWrite(write));
-        if (!resolved.isSuperseded) {
-          rowsById.set(payload.id, resolved.after);
+        const { action, after, isSuperseded } = resolveWrite(
+          transaction,
+          write,
+          evaluateWrite(write),
+        );
+        if (!isSuperseded) {
+          rowsById.set(payload.id, after);
         }
-        results.set(id, toAcknowledgement(id, resolved.isSuperseded));
+        results.set(id, toAcknowledgement(id, isSuperseded));
         return {
-          ...resolved,
           id,
+          recordType: handler.table,
+          recordId: after.id,
+          action,
+          isSuperseded,
+          userId: user.id,
           before: write.current,
+          after,
           at: write.writtenAt,
           reason: payload.editReason ?? null,
         };
@@ -175,13 +165,7 @@ export class OperationsService {
 
     // Entries take their revisions first: phones discard a moved row's copy that is older than the entry.
     for (const write of writes) {
-      transaction.addAuditEntry({
-        ...write,
-        before: write.before ?? null,
-        recordType: handler.table,
-        recordId: write.after.id,
-        userId: user.id,
-      });
+      transaction.addAuditEntry({ ...write, before: write.before ?? null });
     }
     const changes = writes.filter(write => !write.isSuperseded);
     await transaction.saveRows(

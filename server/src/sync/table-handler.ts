@@ -51,7 +51,7 @@ export interface TableHandler<
   readonly entity: Type<Row>;
   readonly payloadClass: Type<Payload>;
 
-  /** Called once per run of consecutive operations, so referenced rows load in one query. */
+  /** Called once per run of operations, so referenced rows load in one query. */
   createEvaluator(
     transaction: WriteTransaction,
     payloads: Payload[],

@@ -19,8 +19,13 @@ type AuditFields = Omit<AuditEntry, 'establishmentId' | 'revision' | 'receivedAt
 const PULLED_AUDIT_ACTIONS: AuditAction[] = ['edit', 'delete', 'withdraw'];
 
 /** Audit entries are permanent and readable by staff, so they omit inviteCode and email. */
-function createSnapshot(row: object): object {
-  return { ...row, revision: undefined, inviteCode: undefined, email: undefined };
+function createSnapshot(row: {
+  revision?: unknown;
+  inviteCode?: unknown;
+  email?: unknown;
+}): object {
+  const { revision, inviteCode, email, ...snapshot } = row;
+  return snapshot;
 }
 
 /** The writes of one establishment, made while holding its row lock. */
@@ -111,10 +116,10 @@ export class WriteTransaction {
   addAuditEntry(fields: AuditFields): void {
     const isPulled = PULLED_AUDIT_ACTIONS.includes(fields.action);
     this.auditEntries.push({
-      ...fields,
       establishmentId: this.establishment.id,
       revision: isPulled ? this.allocateRevision() : null,
       receivedAt: this.now,
+      ...fields,
       before: fields.before && createSnapshot(fields.before),
       after: createSnapshot(fields.after),
     });

@@ -3,7 +3,7 @@ import type { WritableTable } from '@domain/tables';
 import { ApiProperty } from '@nestjs/swagger';
 import { ArrayMaxSize, IsArray, IsObject, IsString } from 'class-validator';
 import type { ErrorCode } from '../../common/api-error';
-import { IsId, IsInstant } from '../../common/validators';
+import { IsId, IsInstant, SkipTransformation } from '../../common/validators';
 
 export class OperationDto {
   @IsId()
@@ -13,6 +13,7 @@ export class OperationDto {
   table!: WritableTable;
 
   @IsObject()
+  @SkipTransformation()
   @ApiProperty({
     type: 'object',
     additionalProperties: true,
@@ -29,6 +30,7 @@ export class PushRequestDto {
   @IsArray()
   @ArrayMaxSize(MAX_BATCH_OPERATION_COUNT)
   @IsObject({ each: true })
+  @SkipTransformation()
   ops!: OperationDto[];
 }
 
