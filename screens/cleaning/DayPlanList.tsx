@@ -35,8 +35,9 @@ export default function DayPlanList({
   const isToday = date === useToday();
   const timeZone = useTimeZone();
   const user = useCurrentUser();
-  const [openItemId, setOpenItemId] = useState<string | null>(null);
-  const openItem = items.find(item => item.id === openItemId);
+  const [pressedItem, setPressedItem] = useState<DisplayedItem | null>(null);
+  // At 04:00 the item leaves items, and its sheet must keep what was typed.
+  const openItem = items.find(item => item.id === pressedItem?.id) ?? pressedItem;
   const [earlyItems, dayItems] = partition(items, item => item.dueDate > date);
   const [unavailableItems, zoneItems] = partition(
     dayItems,
@@ -86,12 +87,12 @@ export default function DayPlanList({
             key={item.id}
             item={item}
             showsZone={!zoneItems.includes(item)}
-            onOpen={setOpenItemId}
+            onOpen={setPressedItem}
           />
         )}
       />
       {openItem && (
-        <OccurrenceSheet hasDetailLink item={openItem} onClose={() => setOpenItemId(null)} />
+        <OccurrenceSheet hasDetailLink item={openItem} onClose={() => setPressedItem(null)} />
       )}
     </>
   );

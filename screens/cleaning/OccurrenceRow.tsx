@@ -17,7 +17,7 @@ import ItemRowContent from './ItemRowContent';
 interface OccurrenceRowProps {
   item: DisplayedItem;
   showsZone: boolean;
-  onOpen: (itemId: string) => void;
+  onOpen: (item: DisplayedItem) => void;
 }
 
 /** A tap ticks a task that can be done now, and opens the sheet of any other. */
@@ -32,7 +32,7 @@ function OccurrenceRow({ item, showsZone, onOpen }: OccurrenceRowProps) {
         <Pressable
           role="checkbox"
           aria-checked={Boolean(item.record?.doneAt)}
-          onPress={() => (canTickItem(item, clock.getNow()) ? runCommand() : onOpen(item.id))}
+          onPress={() => (canTickItem(item, clock.getNow()) ? runCommand() : onOpen(item))}
           className="flex-1 active:opacity-60"
         >
           <ItemRowContent item={item} title={item.taskName} showsZone={showsZone} />
@@ -43,7 +43,7 @@ function OccurrenceRow({ item, showsZone, onOpen }: OccurrenceRowProps) {
               isFlat
               icon={Ellipsis}
               label={`Détails, ${item.taskName}`}
-              onPress={() => onOpen(item.id)}
+              onPress={() => onOpen(item)}
             />
           </View>
         )}

@@ -113,6 +113,18 @@ describe('the sheet of a task', () => {
     ]);
   });
 
+  it('keeps its task and its comment when the business day changes', async () => {
+    const { server, setNow } = await openSheet();
+    await fillField('Commentaire', 'Oubli');
+
+    await setNow('2027-01-09T03:00:00.000Z');
+    await pressButton('Marquer comme faite');
+
+    expect(server.rows.cleaningRecords).toMatchObject([
+      { dueDate: '2027-01-08', comment: 'Oubli' },
+    ]);
+  });
+
   it('shows the comment of a colleague', async () => {
     const { receiveRows } = await openSheet();
 

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import { normalizeSearchText } from '../../utils/text';
 
 /** Returns the zone of tasks that differs from text only by case, accents or spaces, else text. */
@@ -7,7 +8,8 @@ export function resolveZoneName(text: string, tasks: { zone: string }[]): string
   return task?.zone ?? text.trim();
 }
 
-/** Makes the items of each zone consecutive. Zones keep the order of their first item. */
-export function orderByZone<Item extends { zone: string }>(items: Item[]): Item[] {
-  return Object.values(groupBy(items, 'zone')).flat();
+/** Makes the items of each zone consecutive. Zones are ordered by their first dueAt, then by name. */
+export function orderByZone<Item extends { zone: string; dueAt: string }>(items: Item[]): Item[] {
+  const sortedItems = sortBy(items, ['dueAt', ({ zone }) => normalizeSearchText(zone)]);
+  return Object.values(groupBy(sortedItems, 'zone')).flat();
 }

@@ -1,5 +1,7 @@
 import { syncInBackground } from '../../bootstrap/syncInBackground';
+import { getCleaningAnomaly } from '../../domain/cleaningAnomaly';
 import { buildAnomaly, buildReadingAnomaly } from '../../test-utils/factories/anomalies';
+import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { buildCoolingCycle, buildEndedCoolingCycle } from '../../test-utils/factories/cooling';
 import { buildUser } from '../../test-utils/factories/establishment';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
@@ -85,6 +87,17 @@ describe('alerts', () => {
     await receiveRows({ anomalies });
 
     expect(device.push.shownAlerts).toMatchObject([{ title: '12 nettoyages manqués' }]);
+  });
+
+  it('names grouped missed tasks without repeating the title', async () => {
+    const { device, receiveRows } = await startPhone();
+    const misses = ['Four', 'Murs'].map(name =>
+      buildCleaningRecord(buildCleaningTask({ name }), { status: 'missed' }),
+    );
+
+    await receiveRows({ anomalies: misses.map(miss => buildAnomaly(getCleaningAnomaly(miss))) });
+
+    expect(device.push.shownAlerts).toMatchObject([{ body: 'Four, Murs' }]);
   });
 
   it('is silent on a first sync', async () => {

@@ -32,10 +32,11 @@ export function listAnomalyAlerts(anomalies: Anomaly[]): LocalNotification[] {
         target: { name: 'AnomalyDetail', params: { anomalyId: first.id } },
       };
     }
+    const repeatedPrefix = `${TITLES[sourceType].single} : `;
     return {
       id: first.id,
       title: `${group.length} ${TITLES[sourceType].plural}`,
-      body: summarizeItems(group.map(anomaly => anomaly.title)),
+      body: summarizeItems(group.map(anomaly => anomaly.title.replace(repeatedPrefix, ''))),
       target: { name: 'AnomalyList', params: { sourceType } },
     };
   });
