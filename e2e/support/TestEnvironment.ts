@@ -48,7 +48,7 @@ export class TestEnvironment {
   async createTeam() {
     await this.server.setNow(TEAM_CREATED_AT);
     const manager = await this.signUp({ displayName: 'Camille', establishmentName: 'Le Comptoir' });
-    const [{ inviteCode }] = await manager.pullRows('establishments');
+    const inviteCode = (await manager.pullRows('establishments'))[0]?.inviteCode ?? undefined;
     const staff = await this.signUp({ displayName: 'Yanis', inviteCode });
     await this.server.setNow(this.getNow());
     return { manager, staff, inviteCode };
@@ -68,7 +68,7 @@ export class TestEnvironment {
       this.clockOffsetMs,
     );
     this.phones.push(phone);
-    if (client) {
+    if (client?.session.user.email) {
       await phone.signIn(client.session.user.email);
     }
     return phone;
