@@ -24,6 +24,12 @@ export async function startUserServices(
   api: SessionClient,
 ): Promise<UserServices> {
   const context = await loadUserContext(device, clock, api);
+  // A save publishes its rows and the time synchronously, so React renders them together.
+  context.recordsStore.subscribe((state, previousState) => {
+    if (state.queue.length > previousState.queue.length) {
+      clock.publishNow();
+    }
+  });
   const photos = await startPhotos(context, createPhotoStore());
   const notifications = new NotificationService(context);
   const sync = startSync(new SyncEngine(context), device, api, context.syncStore);

@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { colors, fonts, type ColorName } from '../theme/tokens';
 
@@ -33,7 +34,7 @@ interface AppTextProps extends TextProps {
   isScaleLimited?: boolean;
 }
 
-export default function AppText({
+function AppText({
   variant = 'body',
   color = 'ink',
   font,
@@ -53,3 +54,5 @@ export default function AppText({
     />
   );
 }
+
+export default memo(AppText);

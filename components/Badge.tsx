@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { tones, type Tone } from '../theme/tones';
 import AppText from './AppText';
@@ -12,7 +13,7 @@ export interface BadgeProps {
   className?: string;
 }
 
-export default function Badge({ label, tone, icon, className }: BadgeProps) {
+function Badge({ label, tone, icon, className }: BadgeProps) {
   const { color, backgroundClass } = tones[tone];
   return (
     <View
@@ -29,3 +30,5 @@ export default function Badge({ label, tone, icon, className }: BadgeProps) {
     </View>
   );
 }
+
+export default memo(Badge);

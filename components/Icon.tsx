@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { colors, type ColorName } from '../theme/tokens';
 
@@ -9,15 +10,12 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export default function Icon({
-  icon: Glyph,
-  color = 'ink',
-  size = 20,
-  strokeWidth = 2,
-}: IconProps) {
+function Icon({ icon: Glyph, color = 'ink', size = 20, strokeWidth = 2 }: IconProps) {
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
 }
+
+export default memo(Icon);

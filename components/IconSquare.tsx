@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { tones, type Tone } from '../theme/tones';
 import Icon from './Icon';
@@ -10,7 +11,7 @@ interface IconSquareProps {
   isLarge?: boolean;
 }
 
-export default function IconSquare({ icon, tone = 'primary', isLarge = false }: IconSquareProps) {
+function IconSquare({ icon, tone = 'primary', isLarge = false }: IconSquareProps) {
   return (
     <View
       className={clsx(
@@ -28,3 +29,5 @@ export default function IconSquare({ icon, tone = 'primary', isLarge = false }: 
     </View>
   );
 }
+
+export default memo(IconSquare);

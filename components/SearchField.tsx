@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { colors } from '../theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import InputBox from './InputBox';
@@ -8,10 +9,12 @@ import InputBox from './InputBox';
 interface SearchFieldProps {
   placeholder: string;
   value: string;
+  /** Shows that more results can still arrive. */
+  isBusy?: boolean;
   onChange: (value: string) => void;
 }
 
-export default function SearchField({ placeholder, value, onChange }: SearchFieldProps) {
+export default function SearchField({ placeholder, value, isBusy, onChange }: SearchFieldProps) {
   return (
     <InputBox
       aria-label="Rechercher"
@@ -23,7 +26,11 @@ export default function SearchField({ placeholder, value, onChange }: SearchFiel
       enterKeyHint="search"
       leading={
         <View className="pl-3.5">
-          <Icon icon={Search} color="muted" />
+          {isBusy ? (
+            <ActivityIndicator aria-label="Recherche en cours" color={colors.primary} />
+          ) : (
+            <Icon icon={Search} color="muted" />
+          )}
         </View>
       }
       trailing={

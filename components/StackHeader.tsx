@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -14,7 +14,7 @@ interface StackHeaderProps {
   trailing?: ReactNode;
 }
 
-export default function StackHeader({ title, subtitle, isForm, trailing }: StackHeaderProps) {
+function StackHeader({ title, subtitle, isForm, trailing }: StackHeaderProps) {
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-3">
@@ -37,3 +37,5 @@ export default function StackHeader({ title, subtitle, isForm, trailing }: Stack
     </View>
   );
 }
+
+export default memo(StackHeader);

@@ -1,9 +1,13 @@
 import '../global.css';
 import './preview.css';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import App from '../App';
 import { createAppServices } from '../bootstrap/createAppServices';
 import { createBrowserDevice } from './browser/createBrowserDevice';
+
+// Detaches the inactive tabs, which is the default on a phone only.
+enableScreens();
 
 // The end-to-end tests point each page at their own server.
 const apiUrl = localStorage.getItem('apiUrl') ?? 'http://localhost:3000';

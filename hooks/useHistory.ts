@@ -74,17 +74,17 @@ export function usePagedHistory<Table extends HistoryTable>(
     getNextPageParam: lastPage => lastPage.oldestDay,
   });
 
-  const rows = useMemo(() => {
-    if (!data) {
-      return [];
-    }
-    const oldestDay = data.pages.at(-1)?.oldestDay ?? '';
+  const foundRows = useMemo(() => {
+    const pages = data?.pages ?? [];
+    const oldestDay = pages.at(-1)?.oldestDay ?? '';
     const loadedRows = mergeRows(
-      data.pages.flatMap(page => page.rows),
+      pages.flatMap(page => page.rows),
       liveRows,
     ).filter(row => getStorageDay(table, row) >= oldestDay && isMatch(row));
     return orderBy(loadedRows, row => getRowTime(table, row), 'desc');
   }, [data, liveRows, table, isMatch]);
+
+  const rows = useMemo(() => (data ? foundRows : []), [data, foundRows]);
 
   function loadNextPage(): void {
     if (hasNextPage) {
@@ -92,7 +92,16 @@ export function usePagedHistory<Table extends HistoryTable>(
     }
   }
 
-  return { rows, isLoading, error, refetch, hasNextPage, loadNextPage };
+  return {
+    rows,
+    /** Same as rows, except that it holds the matches of the working set while the first page loads. */
+    earlyRows: isLoading ? foundRows : rows,
+    isLoading,
+    error,
+    refetch,
+    hasNextPage,
+    loadNextPage,
+  };
 }
 
 /** Finds a row of any age, deleted or not. A row outside the working set costs a backward scan. */

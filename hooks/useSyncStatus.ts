@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 import type { PullToRefresh } from '../components/ScreenFrame';
 import { MAX_ATTEMPT_COUNT } from '../services/sync/backoff';
 import type { SyncState } from '../stores/syncStore';
 import { usePhotoUploads } from './usePhotoUploads';
 import { useQueue } from './useRows';
+import { useScreenStore } from './useScreenStore';
 import { useUserServices } from './useServices';
 
 export type SyncStatus = 'synced' | 'pending' | 'offline' | 'error';
 
 export function useSyncState<Value>(selector: (state: SyncState) => Value): Value {
-  return useStore(useUserServices().syncStore, selector);
+  return useScreenStore(useUserServices().syncStore, selector);
 }
 
 export function useSyncStatus(): { status: SyncStatus; pendingCount: number } {

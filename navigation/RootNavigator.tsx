@@ -10,6 +10,7 @@ import { reportRoutes } from './routes/reportRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { temperatureRoutes } from './routes/temperatureRoutes';
 import { traceabilityRoutes } from './routes/traceabilityRoutes';
+import { renderScreenLayout } from './ScreenVisibility';
 import { Stack } from './Stack';
 import TabNavigator from './TabNavigator';
 import { useNotificationNavigation } from './useNotificationNavigation';
@@ -20,7 +21,7 @@ function SignedInNavigator() {
   const hasSynced = useSyncState(state => state.lastSyncAt !== null);
   useNotificationNavigation(hasSynced);
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
       {hasSynced ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -14,6 +14,7 @@ import HomeScreen from '../screens/home/HomeScreen';
 import MoreScreen from '../screens/home/MoreScreen';
 import OilScreen from '../screens/oil/OilScreen';
 import TemperaturesScreen from '../screens/temperatures/TemperaturesScreen';
+import { renderScreenLayout } from './ScreenVisibility';
 import TabBar from './TabBar';
 import type { TabParamList } from './types';
 
@@ -31,6 +32,7 @@ export default function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tabs.Screen

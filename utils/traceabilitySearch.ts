@@ -50,8 +50,8 @@ export function createSearchPredicate(typedText: string): (fields: SearchedField
   const dateSuffix = parseDateSuffix(query);
   return fields => {
     const text = normalizeSearchText(fields.names.join(' '));
-    const hasLot = (part: string) =>
-      part !== '' && fields.lots.some(lot => normalizeLot(lot).includes(part));
+    const lots = fields.lots.map(normalizeLot);
+    const hasLot = (part: string) => part !== '' && lots.some(lot => lot.includes(part));
     return (
       words.every(({ word, lotPart }) => text.includes(word) || hasLot(lotPart)) ||
       hasLot(lotQuery) ||

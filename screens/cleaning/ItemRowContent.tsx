@@ -4,7 +4,7 @@ import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useNow } from '../../hooks/useNow';
+import { useNowSelector } from '../../hooks/useNow';
 import { useRowOperation } from '../../hooks/useRows';
 import { useUserNames } from '../../hooks/useUsers';
 import {
@@ -30,15 +30,17 @@ interface ItemRowContentProps {
 
 /** The status, summary and marks of item, in a day's plan or a task's history. */
 export default function ItemRowContent({ item, title, showsZone, onPress }: ItemRowContentProps) {
-  const now = useNow();
   const timeZone = useTimeZone();
   const { fontScale } = useWindowDimensions();
   const { record } = item;
   const authorName = useUserNames()(record?.userId ?? null);
-  const isAlert = isRemainingItem(item) && now > item.dueAt && !item.isUnconfirmed;
+  const isAlert = useNowSelector(
+    now => isRemainingItem(item) && now > item.dueAt && !item.isUnconfirmed,
+  );
   const { label, tone } = getItemAppearance(item);
   const badge = isUndoneMiss(item) ? <Badge label={label} tone={tone} /> : undefined;
   const formatSummary = showsZone ? formatSummaryWithZone : formatItemSummary;
+  const summary = useNowSelector(now => formatSummary(item, { now, timeZone, authorName }));
   const isBadgeBesideTitle = title.length <= MAX_SHORT_TITLE_LENGTH && fontScale <= 1;
   // An unsent tick gets an icon, because a badge would move the next rows between two taps.
   const isUnsentEntry =
@@ -47,7 +49,7 @@ export default function ItemRowContent({ item, title, showsZone, onPress }: Item
     <ListRow
       leading={
         <View>
-          <StatusCircle item={item} now={now} />
+          <StatusCircle item={item} />
           {isUnsentEntry && (
             <View
               role="img"
@@ -60,7 +62,7 @@ export default function ItemRowContent({ item, title, showsZone, onPress }: Item
         </View>
       }
       title={title}
-      subtitle={formatSummary(item, { now, timeZone, authorName })}
+      subtitle={summary}
       subtitleColor={isAlert ? 'danger' : 'muted'}
       trailing={isBadgeBesideTitle ? badge : undefined}
       onPress={onPress}

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 import Icon from '../../components/Icon';
-import type { Instant } from '../../domain/businessDay';
+import { useNowSelector } from '../../hooks/useNow';
 import { canTickItem, type DisplayedItem } from '../../services/selectors/cleaningResults';
 import { tones } from '../../theme/tones';
 import CheckCircle from './CheckCircle';
@@ -10,8 +10,9 @@ import { getItemAppearance } from './cleaningAppearance';
 
 const CIRCLE_CLASS = 'h-11 w-11 items-center justify-center rounded-full';
 
-export default function StatusCircle({ item, now }: { item: DisplayedItem; now: Instant }) {
-  if (canTickItem(item, now) || item.status === 'done') {
+export default function StatusCircle({ item }: { item: DisplayedItem }) {
+  const canTick = useNowSelector(now => canTickItem(item, now));
+  if (canTick || item.status === 'done') {
     return <CheckCircle isChecked={item.status === 'done'} />;
   }
   if (item.isPending) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import { formatDate, NBSP } from '../../domain/frenchFormat';
@@ -8,7 +9,7 @@ import PhotoThumbnail from '../photos/PhotoThumbnail';
 import UploadBadge from '../photos/UploadBadge';
 import RecordMarks from '../records/RecordMarks';
 
-export default function LabelRow({ label }: { label: LabelPhoto }) {
+function LabelRow({ label }: { label: LabelPhoto }) {
   const navigation = useNavigation();
   const uploadState = usePhotoUpload(label.photoKey)?.state ?? label.uploadState;
   return (
@@ -30,3 +31,5 @@ export default function LabelRow({ label }: { label: LabelPhoto }) {
     </ListRow>
   );
 }
+
+export default memo(LabelRow);

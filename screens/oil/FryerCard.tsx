@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import upperFirst from 'lodash/upperFirst';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Droplet from 'lucide-react-native/icons/droplet';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -15,7 +17,7 @@ import BathSummary from './BathSummary';
 import FryerActions from './FryerActions';
 import { getFryerBadge } from './oilAppearance';
 
-export default function FryerCard({ state }: { state: FryerState }) {
+function FryerCard({ state }: { state: FryerState }) {
   const navigation = useNavigation();
   const { fryer, bath, status, ageDays } = state;
   const lastLog = bath.checks.at(-1) ?? bath.startChange;
@@ -49,3 +51,6 @@ export default function FryerCard({ state }: { state: FryerState }) {
     </Card>
   );
 }
+
+// Each oil save rebuilds every state, so the props are compared by value.
+export default memo(FryerCard, isEqual);

@@ -3,6 +3,7 @@ import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 import Flame from 'lucide-react-native/icons/flame';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { memo } from 'react';
 import AppText from '../../components/AppText';
 import Badge, { type BadgeProps } from '../../components/Badge';
 import ListRow from '../../components/ListRow';
@@ -36,7 +37,7 @@ function formatSummary(log: OilLog): string {
   return log.volumeLitres === null ? label : `${label} · ${formatLitres(log.volumeLitres)}`;
 }
 
-export default function OilLogRow({ log, hasFryerName }: OilLogRowProps) {
+function OilLogRow({ log, hasFryerName }: OilLogRowProps) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const now = useNow();
@@ -73,3 +74,5 @@ export default function OilLogRow({ log, hasFryerName }: OilLogRowProps) {
     </ListRow>
   );
 }
+
+export default memo(OilLogRow);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
@@ -17,7 +18,7 @@ interface ReceptionRowProps {
   variant: 'day' | 'supplier' | 'lot';
 }
 
-export default function ReceptionRow({ reception, variant }: ReceptionRowProps) {
+function ReceptionRow({ reception, variant }: ReceptionRowProps) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const supplierName = useSupplierName(reception.supplierId);
@@ -50,3 +51,5 @@ export default function ReceptionRow({ reception, variant }: ReceptionRowProps) 
     </ListRow>
   );
 }
+
+export default memo(ReceptionRow);

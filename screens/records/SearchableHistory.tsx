@@ -16,7 +16,7 @@ import { formatRelativeDate } from '../../utils/dateLabels';
 
 interface SearchableHistoryProps<Table extends HistoryTable> {
   table: Table;
-  history: LoadStatus & { rows: Row<Table>[]; loadNextPage: () => void };
+  history: LoadStatus & { earlyRows: Row<Table>[]; loadNextPage: () => void };
   search: { placeholder: string; value: string; onChange: (query: string) => void };
   renderRow: (row: Row<Table>) => ReactNode;
   header: ReactNode;
@@ -38,17 +38,17 @@ export default function SearchableHistory<Table extends HistoryTable>({
   const timeZone = useTimeZone();
   const today = useToday();
   const refresh = usePullToRefresh();
-  const isFirstUse = search.value === '' && !history.isLoading && history.rows.length === 0;
+  const isFirstUse = search.value === '' && !history.isLoading && history.earlyRows.length === 0;
   return (
     <ListScreen
       header={
         <View className="gap-3">
           {header}
-          {!isFirstUse && <SearchField {...search} />}
+          {!isFirstUse && <SearchField {...search} isBusy={history.isLoading} />}
         </View>
       }
       footer={footer}
-      items={history.rows}
+      items={history.earlyRows}
       getKey={row => row.id}
       renderRow={renderRow}
       getSectionTitle={row =>

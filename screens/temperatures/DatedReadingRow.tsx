@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import upperFirst from 'lodash/upperFirst';
+import { memo } from 'react';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import { formatTemperature } from '../../domain/frenchFormat';
@@ -19,7 +20,7 @@ interface DatedReadingRowProps {
 }
 
 /** A reading in the history of its equipment. */
-export default function DatedReadingRow({ reading, hasOpenAnomaly }: DatedReadingRowProps) {
+function DatedReadingRow({ reading, hasOpenAnomaly }: DatedReadingRowProps) {
   const navigation = useNavigation();
   const getUserName = useUserNames();
   const time = formatRelativeTime(reading.takenAt, useNow(), useTimeZone());
@@ -36,3 +37,5 @@ export default function DatedReadingRow({ reading, hasOpenAnomaly }: DatedReadin
     </ListRow>
   );
 }
+
+export default memo(DatedReadingRow);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import Keypad from '../../components/keypad/Keypad';
 import KeypadDisplay from '../../components/keypad/KeypadDisplay';
@@ -69,6 +69,7 @@ export default function ReadingForm({
     },
   });
   const field = useKeypadField(form.control, 'tempC');
+  const { field: optionsField } = useController({ control: form.control, name: 'options' });
   const isAlert =
     getDecimalError(field.text, TEMPERATURE_RANGE) === null &&
     evaluateTemperature(parseValidDecimal(field.text), limits) === 'alert';
@@ -125,10 +126,7 @@ export default function ReadingForm({
     >
       <KeypadDisplay field={field} limits={limits} />
       {children}
-      <ReadingOptions
-        values={form.watch('options')}
-        onChange={options => form.setValue('options', options, { shouldDirty: true })}
-      />
+      <ReadingOptions values={optionsField.value} onChange={optionsField.onChange} />
     </Screen>
   );
 }

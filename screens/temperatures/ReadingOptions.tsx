@@ -2,7 +2,7 @@ import upperFirst from 'lodash/upperFirst';
 import Clock from 'lucide-react-native/icons/clock';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import { useIsShortWindow } from '../../components/keypad/useIsShortWindow';
@@ -17,7 +17,7 @@ interface ReadingOptionsProps {
 }
 
 /** The buttons that give a reading a comment or an earlier time. */
-export default function ReadingOptions({ values, onChange }: ReadingOptionsProps) {
+function ReadingOptions({ values, onChange }: ReadingOptionsProps) {
   const { clock } = useAppServices();
   const timeZone = useTimeZone();
   const isShortWindow = useIsShortWindow();
@@ -59,3 +59,5 @@ export default function ReadingOptions({ values, onChange }: ReadingOptionsProps
     </View>
   );
 }
+
+export default memo(ReadingOptions);

@@ -1,5 +1,10 @@
 import min from 'lodash/min';
-import { getBusinessDate, type Instant } from '../../domain/businessDay';
+import {
+  getBusinessDate,
+  getBusinessDayEnd,
+  getBusinessDayStart,
+  type Instant,
+} from '../../domain/businessDay';
 import { isOpenDay } from '../../domain/calendar';
 import { listCoolingReadings } from '../../domain/cooling';
 import { listRoundProgress, type RoundProgress } from '../../domain/rounds';
@@ -83,7 +88,9 @@ export function selectDayOverview(rows: RowLists, plan: DayPlan, now: Instant): 
   const readings = [...rows.tempReadings, ...rows.coolingCycles.flatMap(listCoolingReadings)];
 
   function countToday(instants: Instant[]): number {
-    return instants.filter(instant => getBusinessDate(instant, schedule.timeZone) === today).length;
+    const startAt = getBusinessDayStart(today, schedule.timeZone);
+    const endAt = getBusinessDayEnd(today, schedule.timeZone);
+    return instants.filter(instant => instant >= startAt && instant < endAt).length;
   }
 
   return {

@@ -1,12 +1,19 @@
 import sortBy from 'lodash/sortBy';
-import { addDaysToDate, type DateRange, type IsoDate } from '../../domain/businessDay';
+import {
+  addDaysToDate,
+  getBusinessDayEnd,
+  getBusinessDayStart,
+  type DateRange,
+  type IsoDate,
+} from '../../domain/businessDay';
 import type { HistoryTable } from '../../domain/tables';
 import type { Row } from '../api/types';
 import { StorageError } from './JsonStorage';
-import { getRowBusinessDate, getRowTime, mergeRows } from './rows';
+import { getRowTime, mergeRows } from './rows';
 import type { RowStorage } from './RowStorage';
 
-const DAYS_PER_READ = 60;
+/** Parsing and filtering one read must be short enough not to delay a key press. */
+const DAYS_PER_READ = 20;
 
 export interface HistoryPage<Table extends HistoryTable> {
   rows: Row<Table>[];
@@ -44,9 +51,13 @@ export function selectRowsInRange<Table extends HistoryTable>(
   range: DateRange,
   timeZone: string,
 ): Row<Table>[] {
+  const startAt = getBusinessDayStart(range.from, timeZone);
+  const endAt = getBusinessDayEnd(range.to, timeZone);
   const rows = mergeRows(storedRows, liveRows).filter(row => {
-    const date = getRowBusinessDate(table, row, timeZone);
-    return date >= range.from && date <= range.to;
+    const time = getRowTime(table, row);
+    return table === 'cleaningRecords'
+      ? time >= range.from && time <= range.to
+      : time >= startAt && time < endAt;
   });
   return sortBy(rows, row => getRowTime(table, row));
 }

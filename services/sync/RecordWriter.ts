@@ -54,7 +54,6 @@ export class RecordWriter {
         .filter(change => !isEmptyCorrection(change))
         .map(change => buildOperation(change, now)),
     );
-    this.clock.publishNow();
     this.onSaved();
   }
 }
