@@ -48,9 +48,17 @@ module.exports = {
         ],
       },
     },
+    {
+      // Jest tolerates text outside a Text component, which is an error on a phone.
+      files: ['components/**', 'navigation/**', 'screens/**'],
+      rules: { 'react-native/no-raw-text': ['error', { skip: ['AppText'] }] },
+    },
     { files: ['test-utils/**'], env: { jest: true } },
     restrictImports(['App.tsx', 'config.ts', 'bootstrap/**'], []),
-    restrictImports(['screens/**', 'navigation/**'], ['stores', 'device', 'bootstrap']),
+    restrictImports(
+      ['screens/**', 'navigation/**'],
+      ['stores', 'device', 'bootstrap', 'services/sync'],
+    ),
     restrictImports(['hooks/**'], ['screens', 'device']),
     restrictImports(['components/**', 'utils/**'], [...UI_LAYERS, 'stores', 'device']),
     restrictImports(['stores/**'], [...UI_LAYERS, 'components', 'device']),
