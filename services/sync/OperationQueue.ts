@@ -28,7 +28,7 @@ export class OperationQueue {
     return corruptKeys;
   }
 
-  /** Stores all of operations or none of them. */
+  /** Atomic up to MAX_KEYS_PER_CALL operations, which only a bulk action on independent rows exceeds. */
   addOperations(operations: Omit<PendingOp, 'sequence'>[]): Promise<void> {
     return this.mutex.runExclusive(() => {
       const nextSequence = (this.operations.at(-1)?.sequence ?? 0) + 1;
@@ -42,7 +42,7 @@ export class OperationQueue {
   prependOperations(operations: PendingOp[]): Promise<void> {
     return this.mutex.runExclusive(() => {
       const firstSequence = (this.operations[0]?.sequence ?? 0) - operations.length;
-      return this.writeInChunks(
+      return this.writeOperations(
         operations.map((operation, index) => ({ ...operation, sequence: firstSequence + index })),
       );
     });
@@ -51,7 +51,7 @@ export class OperationQueue {
   /** Ignores the operations that have left the queue meanwhile. */
   updateOperations(operations: PendingOp[]): Promise<void> {
     return this.mutex.runExclusive(() =>
-      this.writeInChunks(
+      this.writeOperations(
         operations.filter(({ id }) => this.operations.some(queued => queued.id === id)),
       ),
     );
@@ -66,17 +66,10 @@ export class OperationQueue {
     }
   }
 
-  /** Takes any number of operations, so it is not atomic. */
-  private async writeInChunks(operations: PendingOp[]): Promise<void> {
-    for (const operationChunk of chunk(operations, MAX_KEYS_PER_CALL)) {
-      await this.writeOperations(operationChunk);
-    }
-  }
-
   private async writeOperations(operations: PendingOp[]): Promise<void> {
-    if (operations.length > 0) {
-      await this.storage.writeValues(keyBy(operations, operation => operation.id));
-      this.publishOperations(mergeRows(this.operations, operations));
+    for (const operationChunk of chunk(operations, MAX_KEYS_PER_CALL)) {
+      await this.storage.writeValues(keyBy(operationChunk, operation => operation.id));
+      this.publishOperations(mergeRows(this.operations, operationChunk));
     }
   }
 

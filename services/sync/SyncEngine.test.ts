@@ -66,14 +66,10 @@ describe('queue', () => {
   });
 
   it('marks more operations as failed than one storage call can write', async () => {
-    const { app, device, server } = await startHeadlessApp();
-    device.setOnline(false);
-    await app.saveChanges(...times(300, () => buildReadingCreation()));
-    await app.saveChanges(...times(300, () => buildReadingCreation()));
+    const { app, server } = await startHeadlessApp();
     failRoute(server, 'POST /ops', 400, 'INVALID_INPUT');
 
-    device.setOnline(true);
-    await app.runSync();
+    await app.saveChanges(...times(600, () => buildReadingCreation()));
 
     expect(app.records.queue.filter(operation => operation.errorCode !== null)).toHaveLength(600);
   });
@@ -105,14 +101,10 @@ describe('queue', () => {
   });
 
   it('sends at most 500 operations per request', async () => {
-    const { app, device, server } = await startHeadlessApp();
+    const { app, server } = await startHeadlessApp();
     const pushRoute = jest.spyOn(server.routes, 'POST /ops');
-    device.setOnline(false);
-    await app.saveChanges(...times(300, () => buildReadingCreation()));
-    await app.saveChanges(...times(300, () => buildReadingCreation()));
 
-    device.setOnline(true);
-    await app.runSync();
+    await app.saveChanges(...times(600, () => buildReadingCreation()));
 
     expect(pushRoute.mock.calls.map(([request]) => request.getBody().ops.length)).toEqual([
       500, 100,
