@@ -1,17 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReadingKind } from '../domain/enums';
-import type { AnomalyParamList } from './routes/anomalyRoutes';
-import type { AuthParamList } from './routes/authRoutes';
-import type { CleaningParamList } from './routes/cleaningRoutes';
-import type { CoolingParamList } from './routes/coolingRoutes';
-import type { HomeParamList } from './routes/homeRoutes';
-import type { OilParamList } from './routes/oilRoutes';
-import type { ReportParamList } from './routes/reportRoutes';
-import type { SettingsParamList } from './routes/settingsRoutes';
-import type { TemperatureParamList } from './routes/temperatureRoutes';
-import type { TraceabilityParamList } from './routes/traceabilityRoutes';
+import type { IsoDate } from '../domain/businessDay';
+import type { EquipmentKind, ReadingKind } from '../domain/enums';
+import type { AnomalyFilter } from '../hooks/useAnomalyList';
+import type { Dish } from '../hooks/useReadings';
 
 export type TabParamList = {
   Home: undefined;
@@ -19,6 +12,105 @@ export type TabParamList = {
   Oil: undefined;
   Cleaning: undefined;
   More: undefined;
+};
+
+type AuthParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  PasswordReset: { email: string };
+};
+
+type HomeParamList = {
+  Summary: undefined;
+  NotificationSettings: undefined;
+};
+
+type TemperatureParamList = {
+  EquipmentList: undefined;
+  EquipmentSetup: undefined;
+  EquipmentForm: { equipmentId?: string; kind?: EquipmentKind } | undefined;
+  EquipmentHistory: { equipmentId: string; dayCount?: number };
+  ReadingEntry: { equipmentId: string };
+  ReadingDetail: { readingId: string };
+  ReadingEdit: { readingId: string; editReason: string };
+  Round: undefined;
+  RoundOrder: undefined;
+  ServiceReading: Dish;
+  TemperatureLog: undefined;
+  TemperatureDay: { date: IsoDate };
+};
+
+type CoolingParamList = {
+  CoolingStart: undefined;
+  CoolingEnd: { cycleId: string };
+  CoolingDetail: { cycleId: string };
+  CoolingEdit: { cycleId: string; editReason: string };
+  CoolingHistory: undefined;
+};
+
+type OilParamList = {
+  OilCheck: { fryerId: string };
+  OilChange: { fryerId: string };
+  OilLogDetail: { oilLogId: string };
+  OilLogEdit: { oilLogId: string; editReason: string };
+  FryerDetail: { fryerId: string };
+  OilHistory: undefined;
+};
+
+type CleaningParamList = {
+  CleaningPlan: undefined;
+  CleaningTemplate: undefined;
+  CleaningTaskDetail: { taskId: string };
+  CleaningTaskForm: { taskId: string } | undefined;
+  CleaningHistory: undefined;
+  CleaningDay: { date: IsoDate };
+  CleaningRecordDetail: { recordId: string };
+  CleaningRecordForm: { recordId: string; editReason: string };
+};
+
+type TraceabilityParamList = {
+  ReceptionList: undefined;
+  ReceptionForm: { receptionId?: string; editReason?: string; supplierId?: string } | undefined;
+  ReceptionDetail: { receptionId: string };
+  SupplierList: undefined;
+  SupplierForm: { supplierId: string } | undefined;
+  SupplierDetail: { supplierId: string };
+  LabelList: undefined;
+  LabelForm: { labelId: string; editReason: string } | undefined;
+  LabelDetail: { labelId: string };
+  Lot: { lot: string };
+  PhotoViewer: { photoKey: string };
+};
+
+type AnomalyParamList = {
+  AnomalyList: AnomalyFilter | undefined;
+  AnomalyDetail: { anomalyId: string };
+  AnomalyReport: { anomalyId: string; editReason: string } | undefined;
+  CorrectiveAction: { anomalyIds: string[] };
+  CorrectiveActionDetail: { actionId: string };
+  CorrectiveActionEdit: { actionId: string; editReason: string };
+  AuditLog: undefined;
+};
+
+type ReportParamList = {
+  Reports: undefined;
+  InspectionFile: undefined;
+};
+
+type SettingsParamList = {
+  Settings: undefined;
+  EstablishmentSettings: undefined;
+  LimitSettings: undefined;
+  SyncQueue: undefined;
+  CalendarSettings: undefined;
+  ClosureList: undefined;
+  ClosureForm: { closureId: string } | undefined;
+  Team: undefined;
+  Member: { userId: string };
+  Account: undefined;
+  DisplayNameForm: undefined;
+  PasswordForm: undefined;
+  AccountDeletion: undefined;
 };
 
 export type RootStackParamList = {

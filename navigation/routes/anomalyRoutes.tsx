@@ -1,4 +1,3 @@
-import type { AnomalyFilter } from '../../hooks/useAnomalyList';
 import AnomalyDetailScreen from '../../screens/anomalies/AnomalyDetailScreen';
 import AnomalyListScreen from '../../screens/anomalies/AnomalyListScreen';
 import AnomalyReportScreen from '../../screens/anomalies/AnomalyReportScreen';
@@ -7,16 +6,6 @@ import CorrectiveActionEditScreen from '../../screens/anomalies/CorrectiveAction
 import CorrectiveActionSheet from '../../screens/anomalies/CorrectiveActionSheet';
 import AuditLogScreen from '../../screens/records/AuditLogScreen';
 import { SHEET_ROUTE_OPTIONS, Stack } from '../Stack';
-
-export type AnomalyParamList = {
-  AnomalyList: AnomalyFilter | undefined;
-  AnomalyDetail: { anomalyId: string };
-  AnomalyReport: { anomalyId: string; editReason: string } | undefined;
-  CorrectiveAction: { anomalyIds: string[] };
-  CorrectiveActionDetail: { actionId: string };
-  CorrectiveActionEdit: { actionId: string; editReason: string };
-  AuditLog: undefined;
-};
 
 export const anomalyRoutes = (
   <>

@@ -3,12 +3,6 @@ import SignInScreen from '../../screens/auth/SignInScreen';
 import SignUpScreen from '../../screens/auth/SignUpScreen';
 import { Stack } from '../Stack';
 
-export type AuthParamList = {
-  SignIn: undefined;
-  SignUp: undefined;
-  PasswordReset: { email: string };
-};
-
 export const authRoutes = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />

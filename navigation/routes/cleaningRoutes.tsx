@@ -1,4 +1,3 @@
-import type { IsoDate } from '../../domain/businessDay';
 import CleaningDayScreen from '../../screens/cleaning/CleaningDayScreen';
 import CleaningHistoryScreen from '../../screens/cleaning/CleaningHistoryScreen';
 import CleaningPlanScreen from '../../screens/cleaning/CleaningPlanScreen';
@@ -8,17 +7,6 @@ import CleaningTaskDetailScreen from '../../screens/cleaning/CleaningTaskDetailS
 import CleaningTaskFormScreen from '../../screens/cleaning/CleaningTaskFormScreen';
 import CleaningTemplateScreen from '../../screens/cleaning/CleaningTemplateScreen';
 import { Stack } from '../Stack';
-
-export type CleaningParamList = {
-  CleaningPlan: undefined;
-  CleaningTemplate: undefined;
-  CleaningTaskDetail: { taskId: string };
-  CleaningTaskForm: { taskId: string } | undefined;
-  CleaningHistory: undefined;
-  CleaningDay: { date: IsoDate };
-  CleaningRecordDetail: { recordId: string };
-  CleaningRecordForm: { recordId: string; editReason: string };
-};
 
 export const cleaningRoutes = (
   <>

@@ -5,14 +5,6 @@ import CoolingHistoryScreen from '../../screens/cooling/CoolingHistoryScreen';
 import CoolingStartScreen from '../../screens/cooling/CoolingStartScreen';
 import { Stack } from '../Stack';
 
-export type CoolingParamList = {
-  CoolingStart: undefined;
-  CoolingEnd: { cycleId: string };
-  CoolingDetail: { cycleId: string };
-  CoolingEdit: { cycleId: string; editReason: string };
-  CoolingHistory: undefined;
-};
-
 export const coolingRoutes = (
   <>
     <Stack.Screen name="CoolingStart" component={CoolingStartScreen} />

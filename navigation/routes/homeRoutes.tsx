@@ -2,11 +2,6 @@ import NotificationSettingsScreen from '../../screens/notifications/Notification
 import SummaryScreen from '../../screens/summary/SummaryScreen';
 import { Stack } from '../Stack';
 
-export type HomeParamList = {
-  Summary: undefined;
-  NotificationSettings: undefined;
-};
-
 export const homeRoutes = (
   <>
     <Stack.Screen name="Summary" component={SummaryScreen} />

@@ -6,15 +6,6 @@ import OilLogDetailScreen from '../../screens/oil/OilLogDetailScreen';
 import OilLogEditScreen from '../../screens/oil/OilLogEditScreen';
 import { Stack } from '../Stack';
 
-export type OilParamList = {
-  OilCheck: { fryerId: string };
-  OilChange: { fryerId: string };
-  OilLogDetail: { oilLogId: string };
-  OilLogEdit: { oilLogId: string; editReason: string };
-  FryerDetail: { fryerId: string };
-  OilHistory: undefined;
-};
-
 export const oilRoutes = (
   <>
     <Stack.Screen name="OilCheck" component={OilCheckScreen} />

@@ -2,11 +2,6 @@ import InspectionFileScreen from '../../screens/reports/InspectionFileScreen';
 import ReportsScreen from '../../screens/reports/ReportsScreen';
 import { Stack } from '../Stack';
 
-export type ReportParamList = {
-  Reports: undefined;
-  InspectionFile: undefined;
-};
-
 export const reportRoutes = (
   <>
     <Stack.Screen name="Reports" component={ReportsScreen} />

@@ -13,22 +13,6 @@ import MemberScreen from '../../screens/team/MemberScreen';
 import TeamScreen from '../../screens/team/TeamScreen';
 import { Stack } from '../Stack';
 
-export type SettingsParamList = {
-  Settings: undefined;
-  EstablishmentSettings: undefined;
-  LimitSettings: undefined;
-  SyncQueue: undefined;
-  CalendarSettings: undefined;
-  ClosureList: undefined;
-  ClosureForm: { closureId: string } | undefined;
-  Team: undefined;
-  Member: { userId: string };
-  Account: undefined;
-  DisplayNameForm: undefined;
-  PasswordForm: undefined;
-  AccountDeletion: undefined;
-};
-
 export const settingsRoutes = (
   <>
     <Stack.Screen name="Settings" component={SettingsScreen} />

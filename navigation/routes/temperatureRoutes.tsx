@@ -1,6 +1,3 @@
-import type { IsoDate } from '../../domain/businessDay';
-import type { EquipmentKind } from '../../domain/enums';
-import type { Dish } from '../../hooks/useReadings';
 import EquipmentFormScreen from '../../screens/equipment/EquipmentFormScreen';
 import EquipmentListScreen from '../../screens/equipment/EquipmentListScreen';
 import EquipmentSetupScreen from '../../screens/equipment/EquipmentSetupScreen';
@@ -14,21 +11,6 @@ import ServiceReadingScreen from '../../screens/temperatures/ServiceReadingScree
 import TemperatureDayScreen from '../../screens/temperatures/TemperatureDayScreen';
 import TemperatureLogScreen from '../../screens/temperatures/TemperatureLogScreen';
 import { Stack } from '../Stack';
-
-export type TemperatureParamList = {
-  EquipmentList: undefined;
-  EquipmentSetup: undefined;
-  EquipmentForm: { equipmentId?: string; kind?: EquipmentKind } | undefined;
-  EquipmentHistory: { equipmentId: string; dayCount?: number };
-  ReadingEntry: { equipmentId: string };
-  ReadingDetail: { readingId: string };
-  ReadingEdit: { readingId: string; editReason: string };
-  Round: undefined;
-  RoundOrder: undefined;
-  ServiceReading: Dish;
-  TemperatureLog: undefined;
-  TemperatureDay: { date: IsoDate };
-};
 
 export const temperatureRoutes = (
   <>

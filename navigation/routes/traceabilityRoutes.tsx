@@ -11,20 +11,6 @@ import SupplierFormScreen from '../../screens/suppliers/SupplierFormScreen';
 import SupplierListScreen from '../../screens/suppliers/SupplierListScreen';
 import { Stack } from '../Stack';
 
-export type TraceabilityParamList = {
-  ReceptionList: undefined;
-  ReceptionForm: { receptionId?: string; editReason?: string; supplierId?: string } | undefined;
-  ReceptionDetail: { receptionId: string };
-  SupplierList: undefined;
-  SupplierForm: { supplierId: string } | undefined;
-  SupplierDetail: { supplierId: string };
-  LabelList: undefined;
-  LabelForm: { labelId: string; editReason: string } | undefined;
-  LabelDetail: { labelId: string };
-  Lot: { lot: string };
-  PhotoViewer: { photoKey: string };
-};
-
 export const traceabilityRoutes = (
   <>
     <Stack.Screen name="ReceptionList" component={ReceptionListScreen} />
