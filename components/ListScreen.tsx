@@ -43,8 +43,10 @@ export default function ListScreen<Item>({
   const paddingBottom = useContentBottomPadding(Boolean(frameProps.footer));
   const columnClass = getColumnClass(frameProps.isWide);
 
-  function isSameSection(item: Item, neighbour: Item | undefined): boolean {
-    return neighbour !== undefined && getSectionTitle?.(item) === getSectionTitle?.(neighbour);
+  function isSameSection(item: Item, adjacentItem: Item | undefined): boolean {
+    return (
+      adjacentItem !== undefined && getSectionTitle?.(item) === getSectionTitle?.(adjacentItem)
+    );
   }
 
   function renderItem({ item, index }: { item: Item; index: number }) {

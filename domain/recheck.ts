@@ -2,6 +2,9 @@ import { minutesInDay } from 'date-fns/constants';
 import { addMinutesToInstant, getElapsedMinutes, type Instant } from './businessDay';
 import type { ReadingStatus } from './enums';
 
+/** The next reading of the equipment can follow a closure of several weeks. */
+export const RECHECK_SEARCH_DAY_COUNT = 45;
+
 const RECHECK_DELAY_MINUTES = 30;
 
 interface Reading {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { combineLoadStatuses } from '../components/LoadBoundary';
 import { addDaysToDate, getBusinessDate } from '../domain/businessDay';
 import type { AnomalySourceType } from '../domain/enums';
-import { findRecheckReading, isFailedRecheck } from '../domain/recheck';
+import { findRecheckReading, isFailedRecheck, RECHECK_SEARCH_DAY_COUNT } from '../domain/recheck';
 import type { RecordTable } from '../domain/tables';
 import type { Anomaly, Row, TempReading } from '../services/api/types';
 import { omitRemovedChangeActions } from '../services/selectors/oilChangeEffects';
@@ -10,9 +10,6 @@ import { useTimeZone } from './useEstablishment';
 import { useHistory, useHistoryRow } from './useHistory';
 import { useToday } from './useNow';
 import { useRecords } from './useRows';
-
-/** The next reading of a unit can follow a closure of several weeks. */
-const RECHECK_SEARCH_DAY_COUNT = 45;
 
 /** A manual report has no source record, so its table is never read. */
 const SOURCE_TABLES: Record<AnomalySourceType, RecordTable> = {

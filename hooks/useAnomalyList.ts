@@ -1,7 +1,7 @@
 import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
-import { getBusinessDate, type DateRange } from '../domain/businessDay';
+import { getBusinessDate, isDateInRange, type DateRange } from '../domain/businessDay';
 import type { AnomalySourceType } from '../domain/enums';
 import type { Anomaly } from '../services/api/types';
 import type { AwaitedStep } from '../services/selectors/anomalies';
@@ -38,7 +38,7 @@ export function useAnomalyList({ sourceType, range }: AnomalyFilter) {
   const openItems = useMemo(() => {
     const items = allOpenItems.filter(({ anomaly }) => {
       const date = getBusinessDate(anomaly.openedAt, timeZone);
-      const isInRange = !range || (range.from <= date && date <= range.to);
+      const isInRange = !range || isDateInRange(date, range);
       return isInRange && (!sourceType || anomaly.sourceType === sourceType);
     });
     return sortBy(items, item => STEP_ORDER.indexOf(item.awaitedStep));

@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import type { AuditAction } from '../domain/enums';
 import type { WritableTable } from '../domain/tables';
 import { listUnsentAuditEvents, type AuditEvent } from '../services/selectors/audit';
-import type { NameTables } from '../utils/recordFields';
 import { usePagedHistory } from './useHistory';
-import { useQueue, useRowsWithDeleted } from './useRows';
+import { useQueue } from './useRows';
 import { useUserServices } from './useServices';
 
 /** filter must be memoized. */
@@ -46,12 +45,4 @@ export function useAuditLog(action: AuditAction | null) {
     [action],
   );
   return useMatchingEvents(filter);
-}
-
-export function useNameTables(): NameTables {
-  return {
-    establishments: useRowsWithDeleted('establishments'),
-    equipment: useRowsWithDeleted('equipment'),
-    suppliers: useRowsWithDeleted('suppliers'),
-  };
 }

@@ -1,5 +1,4 @@
 import { showToast } from '../components/ToastHost';
-import type { DateRange } from '../domain/businessDay';
 import { getLateCleaningAction } from '../domain/cleaningAnomaly';
 import { getOccurrenceSnapshot } from '../domain/cleaningOccurrences';
 import { getEntryStatus } from '../domain/cleaningStatus';
@@ -91,12 +90,5 @@ export function useCleaningCommands() {
     ]);
   }
 
-  function declareClosure({ from, to }: DateRange): Promise<void> {
-    const closure = { equipmentId: null, startDate: from, endDate: to, reason: null, userId };
-    return writer.saveChanges([
-      buildCreation('closures', { ...writer.createRowMetadata(), ...closure }),
-    ]);
-  }
-
-  return { recordItems, undoEntries, editRecord, declareClosure };
+  return { recordItems, undoEntries, editRecord };
 }

@@ -5,7 +5,7 @@ import { formatWallTime, joinWithAnd } from '../domain/frenchFormat';
 import { CLEANING_FREQUENCY_LABELS, CLEANING_STATUS_LABELS } from '../domain/frenchLabels';
 import { formatWeekday } from './dateLabels';
 
-export const OCCURRENCE_STATUS_LABELS: Record<OccurrenceStatus, string> = {
+const OCCURRENCE_STATUS_LABELS: Record<OccurrenceStatus, string> = {
   due: 'À faire',
   overdue: 'En retard',
   ...CLEANING_STATUS_LABELS,

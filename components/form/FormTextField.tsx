@@ -5,6 +5,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../domain/limits';
+import SuggestionChips from '../SuggestionChips';
 import TextField, { type TextFieldProps } from '../TextField';
 
 export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
@@ -16,6 +17,8 @@ export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   requiredMessage?: string;
   /** Returns the French error for a non-blank text, or null. */
   getError?: (text: string, values: Values) => string | null;
+  /** Returns the one-tap texts shown under the field. */
+  getSuggestions?: (text: string) => readonly string[];
 }
 
 /** A text field that is required unless isOptional. Text over maxLength gets an error and is not cut. */
@@ -24,6 +27,7 @@ export default function FormTextField<Values extends FieldValues>({
   name,
   requiredMessage = 'Ce champ est obligatoire.',
   getError,
+  getSuggestions,
   maxLength,
   ...props
 }: FormTextFieldProps<Values>) {
@@ -41,13 +45,18 @@ export default function FormTextField<Values extends FieldValues>({
 
   const { field, fieldState } = useController({ control, name, rules: { validate: validateText } });
   return (
-    <TextField
-      {...props}
-      ref={field.ref}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-      error={fieldState.error?.message}
-    />
+    <>
+      <TextField
+        {...props}
+        ref={field.ref}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        error={fieldState.error?.message}
+      />
+      {getSuggestions && (
+        <SuggestionChips suggestions={getSuggestions(field.value)} onSelect={field.onChange} />
+      )}
+    </>
   );
 }

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
-import { showToast } from '../../components/ToastHost';
 import { formatCount } from '../../domain/frenchFormat';
 import { useOpenAnomalies } from '../../hooks/useAnomalies';
 import { useAnomalyCommands } from '../../hooks/useAnomalyCommands';
 import { useCommand } from '../../hooks/useCommand';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Anomaly } from '../../services/api/types';
@@ -24,6 +24,7 @@ export default function AnomalyActions({ anomalies, onClosed }: AnomalyActionsPr
   const navigation = useNavigation();
   const isManager = useIsManager();
   const { haptics } = useDevice();
+  const { showSuccess } = useSaveFeedback();
   const { closeAnomalies } = useAnomalyCommands();
   const [wasClosingBlocked, setWasClosingBlocked] = useState(false);
   const idsWithAction = new Set(
@@ -37,8 +38,7 @@ export default function AnomalyActions({ anomalies, onClosed }: AnomalyActionsPr
 
   const { runCommand, isPending, errorMessage } = useCommand(async () => {
     await closeAnomalies(anomalies);
-    haptics.triggerFeedback('success');
-    showToast(formatCount(anomalies.length, 'anomalie clôturée', 'anomalies clôturées'));
+    showSuccess(formatCount(anomalies.length, 'anomalie clôturée', 'anomalies clôturées'));
     onClosed?.();
   });
 

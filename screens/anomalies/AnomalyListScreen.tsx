@@ -1,4 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
 import xor from 'lodash/xor';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -10,14 +9,12 @@ import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
 import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
-import { getBusinessDate } from '../../domain/businessDay';
-import { formatCount, formatDate } from '../../domain/frenchFormat';
+import { formatCount } from '../../domain/frenchFormat';
 import { useAnomalyList } from '../../hooks/useAnomalyList';
-import { useTimeZone } from '../../hooks/useEstablishment';
-import { useToday } from '../../hooks/useNow';
+import { useDayTitles } from '../../hooks/useDayTitles';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
-import { formatRelativeDate } from '../../utils/dateLabels';
+import { formatPeriod } from '../../utils/dateLabels';
 import AnomalyActions from './AnomalyActions';
 import { AWAITED_STEP_STYLES } from './anomalyAppearance';
 import AnomalyListPlaceholder from './AnomalyListPlaceholder';
@@ -26,8 +23,7 @@ import AnomalySourceFilter from './AnomalySourceFilter';
 
 export default function AnomalyListScreen({ navigation, route }: ScreenProps<'AnomalyList'>) {
   const { sourceType, range } = route.params ?? {};
-  const timeZone = useTimeZone();
-  const today = useToday();
+  const formatDayTitle = useDayTitles();
   const { openItems, closedItems, closedStatus, loadNextPage } = useAnomalyList({
     sourceType,
     range,
@@ -41,9 +37,7 @@ export default function AnomalyListScreen({ navigation, route }: ScreenProps<'An
   const isAllSelected = selectedAnomalies.length === openAnomalies.length;
 
   function getSectionTitle({ anomaly, awaitedStep }: AnomalyItem): string {
-    return awaitedStep
-      ? AWAITED_STEP_STYLES[awaitedStep].label
-      : upperFirst(formatRelativeDate(getBusinessDate(anomaly.openedAt, timeZone), today));
+    return awaitedStep ? AWAITED_STEP_STYLES[awaitedStep].label : formatDayTitle(anomaly.openedAt);
   }
 
   const header = selectedIds ? (
@@ -57,7 +51,7 @@ export default function AnomalyListScreen({ navigation, route }: ScreenProps<'An
   ) : (
     <StackHeader
       title="Anomalies"
-      subtitle={range && `Du ${formatDate(range.from)} au ${formatDate(range.to)}`}
+      subtitle={range && formatPeriod(range)}
       trailing={
         isOpenList &&
         openItems.length > 1 && (

@@ -3,7 +3,6 @@ import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import SuggestionChips from '../../components/SuggestionChips';
 import { useAnomalyCommands } from '../../hooks/useAnomalyCommands';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
@@ -60,10 +59,7 @@ export default function AnomalyReportForm({ edit }: AnomalyReportFormProps) {
         name="title"
         label="Objet"
         requiredMessage="Indiquez l’objet ou touchez une suggestion."
-      />
-      <SuggestionChips
-        suggestions={listSuggestions(COMMON_TITLES, form.watch('title'))}
-        onSelect={text => form.setValue('title', text, { shouldDirty: true, shouldValidate: true })}
+        getSuggestions={text => listSuggestions(COMMON_TITLES, text)}
       />
       <FormTextField
         control={form.control}

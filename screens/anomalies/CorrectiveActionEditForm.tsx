@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { showToast } from '../../components/ToastHost';
 import { useAnomaly } from '../../hooks/useAnomalies';
 import { useAnomalyCommands, type CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useDevice } from '../../hooks/useServices';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { CorrectiveAction } from '../../services/api/types';
 import { getActionSubject } from './correctiveActionChoices';
 import CorrectiveActionFields from './CorrectiveActionFields';
@@ -21,8 +19,7 @@ export default function CorrectiveActionEditForm({
   action,
   editReason,
 }: CorrectiveActionEditFormProps) {
-  const navigation = useNavigation();
-  const { haptics } = useDevice();
+  const { closeWithSuccess } = useSaveFeedback();
   const { editAction } = useAnomalyCommands();
   const { anomaly } = useAnomaly(action.anomalyId);
   const { type, description, photoKey } = action;
@@ -30,9 +27,7 @@ export default function CorrectiveActionEditForm({
 
   const submission = useFormSubmit(form, async values => {
     await editAction(action, { ...values, description: values.description.trim() }, editReason);
-    haptics.triggerFeedback('success');
-    showToast('Action corrective modifiée');
-    navigation.goBack();
+    closeWithSuccess('Action corrective modifiée');
   });
 
   return (

@@ -6,7 +6,6 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import Icon from '../../components/Icon';
 import Sheet from '../../components/Sheet';
-import { showToast } from '../../components/ToastHost';
 import { formatCount, formatTime } from '../../domain/frenchFormat';
 import { isFailedRecheck } from '../../domain/recheck';
 import { useOpenAnomalies } from '../../hooks/useAnomalies';
@@ -15,7 +14,7 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRows } from '../../hooks/useRows';
-import { useDevice } from '../../hooks/useServices';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import { DEFAULT_ACTION_TYPES, getActionSubject } from './correctiveActionChoices';
 import CorrectiveActionFields from './CorrectiveActionFields';
@@ -33,7 +32,7 @@ export default function CorrectiveActionSheet({
   const readings = useRows('tempReadings');
   const reading = readings.find(({ id }) => id === firstItem?.anomaly.sourceId);
   const timeZone = useTimeZone();
-  const { haptics } = useDevice();
+  const { closeWithSuccess } = useSaveFeedback();
   const { addAction } = useAnomalyCommands();
   const confirmDiscard = useDiscardConfirmation();
   const form = useForm<CorrectiveActionInput>({
@@ -44,9 +43,7 @@ export default function CorrectiveActionSheet({
     form,
     async values => {
       await addAction(anomalyIds, { ...values, description: values.description.trim() });
-      haptics.triggerFeedback('success');
-      showToast('Action corrective enregistrée');
-      navigation.goBack();
+      closeWithSuccess('Action corrective enregistrée');
     },
   );
 

@@ -1,6 +1,6 @@
+import upperFirst from 'lodash/upperFirst';
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
-import upperFirst from 'lodash/upperFirst';
 import { useController, useForm } from 'react-hook-form';
 import Banner from '../../components/Banner';
 import DateTimeField from '../../components/DateTimeField';
@@ -10,7 +10,6 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import SuggestionChips from '../../components/SuggestionChips';
 import type { IsoDate } from '../../domain/businessDay';
 import { useCalendarCommands, useEstablishmentClosures } from '../../hooks/useCalendarSettings';
 import { useCommand } from '../../hooks/useCommand';
@@ -20,11 +19,11 @@ import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import type { Closure } from '../../services/api/types';
+import { formatClosureDuration } from '../../utils/closureLabels';
 import { formatLongDate } from '../../utils/dateLabels';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { listSuggestions } from '../../utils/suggestions';
 import { trimToNull } from '../../utils/text';
-import { formatClosureDuration } from './closureLabels';
 
 const COMMON_REASONS = ['Congés', 'Jour férié', 'Travaux'];
 
@@ -50,7 +49,7 @@ export default function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>)
       reason: closure?.reason ?? '',
     },
   });
-  const { startDate, endDate, reason } = form.watch();
+  const { startDate, endDate } = form.watch();
   const endDateController = useController({
     control: form.control,
     name: 'endDate',
@@ -132,10 +131,12 @@ export default function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>)
         onChange={endDateController.field.onChange}
         error={endDateController.fieldState.error?.message}
       />
-      <FormTextField control={form.control} name="reason" label="Motif" isOptional />
-      <SuggestionChips
-        suggestions={listSuggestions(COMMON_REASONS, reason)}
-        onSelect={text => form.setValue('reason', text, { shouldDirty: true })}
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Motif"
+        isOptional
+        getSuggestions={text => listSuggestions(COMMON_REASONS, text)}
       />
       {startDate < today && (
         <Banner

@@ -14,9 +14,9 @@ import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import type { Closure } from '../../services/api/types';
+import { formatClosureDates, formatClosureDuration } from '../../utils/closureLabels';
 import RecordMarks from '../records/RecordMarks';
 import ReadOnlyBanner from '../settings/ReadOnlyBanner';
-import { formatClosureDates, formatClosureDuration } from './closureLabels';
 
 export default function ClosureListScreen({ navigation }: ScreenProps<'ClosureList'>) {
   const isManager = useIsManager();

@@ -27,11 +27,11 @@ export default function CleaningScreen({ navigation }: TabScreenProps<'Cleaning'
   const today = useToday();
   const refresh = usePullToRefresh();
   const isFirstUse = useRowsWithDeleted('cleaningTasks').length === 0;
-  const [selection, setSelection] = useState<{ date: IsoDate; madeOn: IsoDate } | null>(null);
+  const [selection, setSelection] = useState<{ date: IsoDate; selectedOn: IsoDate } | null>(null);
   const [isRemainingOnly, setIsRemainingOnly] = useState(false);
   // The tab returns to today when it loses focus and when the business day changes.
   useEffect(() => navigation.addListener('blur', () => setSelection(null)), [navigation]);
-  const date = selection?.madeOn === today ? selection.date : today;
+  const date = selection?.selectedOn === today ? selection.date : today;
   const items = useDayPlan(date);
   const dayItems = items.filter(item => item.dueDate <= date);
   const { remainingCount } = getCleaningProgress(dayItems);
@@ -70,7 +70,7 @@ export default function CleaningScreen({ navigation }: TabScreenProps<'Cleaning'
     <DayPlanList header={header} date={date} items={items} isRemainingOnly={isRemainingOnly}>
       <WeekStrip
         selectedDate={date}
-        onSelect={newDate => setSelection({ date: newDate, madeOn: today })}
+        onSelect={newDate => setSelection({ date: newDate, selectedOn: today })}
       />
       {dayItems.length > 0 ? (
         <SegmentedControl

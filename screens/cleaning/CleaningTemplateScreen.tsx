@@ -10,29 +10,27 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { showToast } from '../../components/ToastHost';
-import { getCalendarAt } from '../../domain/calendar';
 import { buildTemplateTasks, CLEANING_TEMPLATE } from '../../domain/cleaningTemplate';
 import { formatCount } from '../../domain/frenchFormat';
+import { useCurrentCalendar } from '../../hooks/useCalendarSettings';
 import { useCleaningTaskCommands, useCleaningTasks } from '../../hooks/useCleaningTasks';
-import { useSchedule } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useNow } from '../../hooks/useNow';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useIsManager } from '../../hooks/useUsers';
-import type { ScreenProps } from '../../navigation/types';
 import { normalizeSearchText } from '../../utils/text';
 import ManagerOnlyScreen from '../settings/ManagerOnlyScreen';
 import TemplateZone from './TemplateZone';
 
-export default function CleaningTemplateScreen({ navigation }: ScreenProps<'CleaningTemplate'>) {
+export default function CleaningTemplateScreen() {
   // Read once, so the list does not empty while the screen closes after the save.
   const [existingTasks] = useState(useCleaningTasks());
   const isManager = useIsManager();
   const { addTasks } = useCleaningTaskCommands();
+  const { closeWithSuccess } = useSaveFeedback();
   const form = useForm<{ excludedNames: string[] }>({ defaultValues: { excludedNames: [] } });
   const excludedNames = form.watch('excludedNames');
   const offeredTasks = differenceBy(
-    buildTemplateTasks(CLEANING_TEMPLATE, getCalendarAt(useSchedule(), useNow())),
+    buildTemplateTasks(CLEANING_TEMPLATE, useCurrentCalendar()),
     existingTasks,
     task => normalizeSearchText(task.name),
   );
@@ -40,8 +38,7 @@ export default function CleaningTemplateScreen({ navigation }: ScreenProps<'Clea
 
   const submission = useFormSubmit(form, async () => {
     await addTasks(selectedTasks);
-    showToast(formatCount(selectedTasks.length, 'tâche ajoutée', 'tâches ajoutées'));
-    navigation.goBack();
+    closeWithSuccess(formatCount(selectedTasks.length, 'tâche ajoutée', 'tâches ajoutées'));
   });
 
   function selectTasks(taskNames: string[], isSelected: boolean): void {

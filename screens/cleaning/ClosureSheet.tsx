@@ -7,19 +7,20 @@ import DateTimeField from '../../components/DateTimeField';
 import ErrorBanner from '../../components/ErrorBanner';
 import LoadBoundary from '../../components/LoadBoundary';
 import Sheet from '../../components/Sheet';
-import { showToast } from '../../components/ToastHost';
 import {
   addDaysToDate,
   countDaysBetween,
+  isDateInRange,
   type DateRange,
   type IsoDate,
 } from '../../domain/businessDay';
 import { formatCount, formatDate } from '../../domain/frenchFormat';
-import { useCleaningCommands } from '../../hooks/useCleaningCommands';
+import { useCalendarCommands } from '../../hooks/useCalendarSettings';
 import { useCleaningHistory } from '../../hooks/useCleaningPlan';
 import { useCommand } from '../../hooks/useCommand';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useToday } from '../../hooks/useNow';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { getInactiveRange } from '../../services/selectors/cleaningResults';
 
 const SEARCH_DAY_COUNT = 45;
@@ -34,19 +35,20 @@ export default function ClosureSheet({ date, onClose }: ClosureSheetProps) {
   const navigation = useNavigation();
   const today = useToday();
   const confirmDiscard = useDiscardConfirmation();
-  const { declareClosure } = useCleaningCommands();
+  const { showSuccess } = useSaveFeedback();
+  const { addClosure } = useCalendarCommands();
   const { items, ...status } = useCleaningHistory({
     from: addDaysToDate(date, -SEARCH_DAY_COUNT),
     to: addDaysToDate(date, Math.min(SEARCH_DAY_COUNT, countDaysBetween(date, today))),
   });
   const [editedRange, setEditedRange] = useState<DateRange | null>(null);
   const range = editedRange ?? getInactiveRange(items, date, today);
-  const isValid = range.from <= date && date <= range.to;
+  const isValid = isDateInRange(date, range);
   const rangeError = `La période doit comprendre le ${formatDate(date)}.`;
 
   const { runCommand, isPending, errorMessage } = useCommand(async () => {
-    await declareClosure(range);
-    showToast('Fermeture déclarée');
+    await addClosure({ startDate: range.from, endDate: range.to, reason: null });
+    showSuccess('Fermeture déclarée');
     onClose();
     navigation.goBack();
   });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import FormTextField from '../../components/form/FormTextField';
 import SegmentedControl from '../../components/SegmentedControl';
-import SuggestionChips from '../../components/SuggestionChips';
 import type { Instant } from '../../domain/businessDay';
 import { isSettlingReason, SETTLING_REASONS } from '../../domain/cleaningStatus';
 import { CLEANING_STATUS_LABELS } from '../../domain/frenchLabels';
@@ -61,21 +60,14 @@ export default function EntryFields({ form, canSettle, children }: EntryFieldsPr
       {isDone ? (
         children
       ) : (
-        <>
-          <FormTextField
-            control={form.control}
-            name="reason"
-            label="Motif"
-            requiredMessage={ERROR_MESSAGES.REASON_REQUIRED}
-            hint={getReasonHint(reason, canSettle)}
-          />
-          <SuggestionChips
-            suggestions={SUGGESTED_REASONS}
-            onSelect={text =>
-              form.setValue('reason', text, { shouldDirty: true, shouldValidate: true })
-            }
-          />
-        </>
+        <FormTextField
+          control={form.control}
+          name="reason"
+          label="Motif"
+          requiredMessage={ERROR_MESSAGES.REASON_REQUIRED}
+          hint={getReasonHint(reason, canSettle)}
+          getSuggestions={() => SUGGESTED_REASONS}
+        />
       )}
       <FormTextField
         control={form.control}

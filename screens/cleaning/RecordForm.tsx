@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { showToast } from '../../components/ToastHost';
 import type { Instant } from '../../domain/businessDay';
 import { getEarliestDoneAt } from '../../domain/cleaningAvailability';
 import { getCleaningDeadline } from '../../domain/cleaningStatus';
@@ -12,6 +10,7 @@ import { useCleaningCommands } from '../../hooks/useCleaningCommands';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRowsWithDeleted } from '../../hooks/useRows';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { CleaningRecord } from '../../services/api/types';
 import { trimToNull } from '../../utils/text';
 import RecordTimeField from '../records/RecordTimeField';
@@ -23,10 +22,10 @@ interface RecordFormProps {
 }
 
 export default function RecordForm({ record, editReason }: RecordFormProps) {
-  const navigation = useNavigation();
   const timeZone = useTimeZone();
   const task = useRowsWithDeleted('cleaningTasks').find(({ id }) => id === record.taskId);
   const { editRecord } = useCleaningCommands();
+  const { closeWithSuccess } = useSaveFeedback();
   const form = useForm<EntryValues>({
     defaultValues: {
       isDone: record.doneAt !== null,
@@ -41,8 +40,7 @@ export default function RecordForm({ record, editReason }: RecordFormProps) {
       ? { doneAt, reason: record.doneAt ? record.reason : null }
       : { doneAt: null, reason: reason.trim() };
     await editRecord(record, { ...outcome, comment: trimToNull(comment) }, editReason);
-    showToast('Saisie modifiée');
-    navigation.goBack();
+    closeWithSuccess('Saisie modifiée');
   });
 
   function getTimeError(doneAt: Instant): string | null {

@@ -1,24 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
-import { showToast } from '../../components/ToastHost';
 import { useCleaningTaskCommands } from '../../hooks/useCleaningTasks';
 import { useCommand } from '../../hooks/useCommand';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
 import type { CleaningTask } from '../../services/api/types';
 
 export default function TaskActions({ task }: { task: CleaningTask }) {
-  const navigation = useNavigation();
   const { dialogs } = useDevice();
   const { editTasks, deleteTask } = useCleaningTaskCommands();
+  const { showSuccess, closeWithSuccess } = useSaveFeedback();
 
   const toggle = useCommand(async () => {
     await editTasks([task], { active: !task.active });
-    showToast(task.active ? 'Tâche mise en pause' : 'Tâche reprise');
+    showSuccess(task.active ? 'Tâche mise en pause' : 'Tâche reprise');
   });
   const deletion = useCommand(async () => {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -29,8 +28,7 @@ export default function TaskActions({ task }: { task: CleaningTask }) {
     });
     if (isConfirmed) {
       await deleteTask(task);
-      showToast('Tâche supprimée');
-      navigation.goBack();
+      closeWithSuccess('Tâche supprimée');
     }
   });
 

@@ -1,19 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import SuggestionChips from '../../components/SuggestionChips';
-import { showToast } from '../../components/ToastHost';
 import { WALL_TIME_PATTERN } from '../../domain/businessDay';
-import { getCalendarAt } from '../../domain/calendar';
 import { getScheduleVersions, type Recurrence } from '../../domain/cleaningSchedule';
 import { CLEANING_TEMPLATE, getClosingTime } from '../../domain/cleaningTemplate';
+import { useCurrentCalendar } from '../../hooks/useCalendarSettings';
 import { useCleaningTaskCommands, useCleaningTasks } from '../../hooks/useCleaningTasks';
-import { useSchedule } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useNow } from '../../hooks/useNow';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useSyncedForm } from '../../hooks/useSyncedForm';
 import type { CleaningTask } from '../../services/api/types';
 import { listSuggestions } from '../../utils/suggestions';
@@ -32,11 +29,11 @@ function isRecurrenceComplete({ frequency, dueTime, weekdays, dayOfMonth }: Recu
 
 /** Edits task, or creates one when task is undefined. */
 export default function TaskForm({ task }: { task: CleaningTask | undefined }) {
-  const navigation = useNavigation();
   const now = useNow();
   const otherTasks = useCleaningTasks().filter(other => other.id !== task?.id);
   const { addTasks, editTasks } = useCleaningTaskCommands();
-  const closingTime = getClosingTime(getCalendarAt(useSchedule(), now));
+  const { closeWithSuccess } = useSaveFeedback();
+  const closingTime = getClosingTime(useCurrentCalendar());
   const form = useSyncedForm(getTaskFormValues(task, closingTime));
   const values = form.watch();
   const fields = { ...toTaskFields(values, otherTasks), active: task?.active ?? true };
@@ -45,8 +42,7 @@ export default function TaskForm({ task }: { task: CleaningTask | undefined }) {
 
   const submission = useFormSubmit(form, async () => {
     await (task ? editTasks([task], fields) : addTasks([fields]));
-    showToast('Tâche enregistrée');
-    navigation.goBack();
+    closeWithSuccess('Tâche enregistrée');
   });
 
   return (
@@ -65,10 +61,7 @@ export default function TaskForm({ task }: { task: CleaningTask | undefined }) {
         name="zone"
         label="Zone"
         requiredMessage="Choisissez ou saisissez une zone."
-      />
-      <SuggestionChips
-        suggestions={listSuggestions(zones, values.zone)}
-        onSelect={zone => form.setValue('zone', zone, { shouldDirty: true, shouldValidate: true })}
+        getSuggestions={text => listSuggestions(zones, text)}
       />
       <RecurrenceFields form={form} />
       {isRecurrenceComplete(fields) && (

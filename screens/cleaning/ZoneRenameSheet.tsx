@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import FormTextField from '../../components/form/FormTextField';
 import Sheet from '../../components/Sheet';
 import SubmitButton from '../../components/SubmitButton';
-import { showToast } from '../../components/ToastHost';
 import { useCleaningTaskCommands, useCleaningTasks } from '../../hooks/useCleaningTasks';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { resolveZoneName } from './zones';
 
 interface ZoneRenameSheetProps {
@@ -17,6 +17,7 @@ interface ZoneRenameSheetProps {
 export default function ZoneRenameSheet({ zone, onClose }: ZoneRenameSheetProps) {
   const [zoneTasks, otherTasks] = partition(useCleaningTasks(), task => task.zone === zone);
   const { editTasks } = useCleaningTaskCommands();
+  const { showSuccess } = useSaveFeedback();
   const confirmDiscard = useDiscardConfirmation();
   const form = useForm({ defaultValues: { name: zone } });
   const newZone = resolveZoneName(form.watch('name'), otherTasks);
@@ -25,7 +26,7 @@ export default function ZoneRenameSheet({ zone, onClose }: ZoneRenameSheetProps)
   const submission = useFormSubmit(form, async () => {
     if (newZone !== zone) {
       await editTasks(zoneTasks, { zone: newZone });
-      showToast('Zone renommée');
+      showSuccess('Zone renommée');
     }
     onClose();
   });

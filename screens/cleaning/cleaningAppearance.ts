@@ -5,8 +5,8 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Minus from 'lucide-react-native/icons/minus';
-import Moon from 'lucide-react-native/icons/moon';
 import X from 'lucide-react-native/icons/x';
+import { CLOSED_DAY_BADGE, COMPLIANT_STYLE } from '../../components/badgeStyles';
 import type { OccurrenceStatus } from '../../domain/cleaningStatus';
 import type { DayResult, DisplayedItem } from '../../services/selectors/cleaningResults';
 import type { Tone } from '../../theme/tones';
@@ -23,16 +23,16 @@ const UNCONFIRMED: Appearance = { label: 'À confirmer', tone: 'info', icon: Clo
 const STATUS_STYLES: Record<OccurrenceStatus, Omit<Appearance, 'label'>> = {
   due: { tone: 'primary', icon: Clock },
   overdue: { tone: 'danger', icon: ClockAlert },
-  done: { tone: 'success', icon: Check },
+  done: COMPLIANT_STYLE,
   not_done: { tone: 'neutral', icon: Minus },
   missed: { tone: 'danger', icon: X },
 };
 
 export const DAY_APPEARANCES: Record<DayResult, Appearance | null> = {
-  complete: { label: 'Tout est fait', tone: 'success', icon: Check },
+  complete: { label: 'Tout est fait', ...COMPLIANT_STYLE },
   missed: { label: 'Tâche manquée', tone: 'danger', icon: X },
   pending: { label: 'En cours', tone: 'warning', icon: Ellipsis },
-  closed: { label: 'Fermé', tone: 'neutral', icon: Moon },
+  closed: CLOSED_DAY_BADGE,
   unconfirmed: UNCONFIRMED,
   empty: null,
 };

@@ -2,23 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { getCleaningAnomaly } from '../../domain/cleaningAnomaly';
 import { buildAnomaly } from '../../test-utils/factories/anomalies';
 import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
-import { openTab, pressButton, toggleCheckbox } from '../../test-utils/interactions';
+import { pressButton, toggleCheckbox } from '../../test-utils/interactions';
 import { renderCleaningTab } from '../../test-utils/renderCleaningTab';
+import { openAnomaly, openAnomalyList } from '../../test-utils/steps/anomalies';
 
 /** 12:01 in Paris. */
 const AFTER_DEADLINE = '2027-01-08T11:01:00.000Z';
 
 const task = buildCleaningTask();
-
-async function openAnomalyList() {
-  await openTab(/Plus/);
-  await pressButton(/^Anomalies/);
-}
-
-async function openAnomaly() {
-  await openAnomalyList();
-  await pressButton(/Nettoyage manqué/);
-}
 
 it('shows a task due at 10:00 as missed at 12:01, offline, with one anomaly', async () => {
   const { setOnline, setNow } = await renderCleaningTab({ cleaningTasks: [task] });
@@ -62,7 +53,7 @@ it('adds a recleaned action when the task is done from its anomaly', async () =>
     cleaningTasks: [task],
     now: AFTER_DEADLINE,
   });
-  await openAnomaly();
+  await openAnomaly(/Nettoyage manqué/);
 
   await pressButton('Faire la tâche maintenant');
   await pressButton('Marquer comme faite');
@@ -75,7 +66,7 @@ it('adds a recleaned action when the task is done from its anomaly', async () =>
 it('does not offer staff to declare a closure', async () => {
   await renderCleaningTab({ role: 'staff', cleaningTasks: [task], now: AFTER_DEADLINE });
 
-  await openAnomaly();
+  await openAnomaly(/Nettoyage manqué/);
 
   expect(screen.queryByRole('button', { name: /La cuisine était fermée/ })).toBeNull();
 });
@@ -87,7 +78,7 @@ it('declares the whole period without any entry as closed in one step', async ()
     cleaningRecords: [buildCleaningRecord(olderTask, { dueDate: '2027-01-03' })],
     now: AFTER_DEADLINE,
   });
-  await openAnomaly();
+  await openAnomaly(/Nettoyage manqué/);
 
   await pressButton(/La cuisine était fermée/);
   await pressButton('Déclarer la fermeture');

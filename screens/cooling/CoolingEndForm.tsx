@@ -20,7 +20,7 @@ import { formatDuration, formatLimits } from '../../domain/frenchFormat';
 import { useCoolingCommands } from '../../hooks/useCooling';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useNow } from '../../hooks/useNow';
-import { useDevice } from '../../hooks/useServices';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { CoolingCycle } from '../../services/api/types';
 import { parseDecimal, parseValidDecimal } from '../../utils/decimalInput';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
@@ -38,7 +38,7 @@ function getFeedback(causes: CoolingFailureCause[]): KeypadFeedback | undefined 
 
 export default function CoolingEndForm({ cycle }: { cycle: CoolingCycle }) {
   const navigation = useNavigation();
-  const { haptics } = useDevice();
+  const { showSuccess, showAnomaly } = useSaveFeedback();
   const { endCycle } = useCoolingCommands();
   const now = useNow();
   const form = useForm<{ endTempC: string; endAt: Instant | null }>({
@@ -55,9 +55,10 @@ export default function CoolingEndForm({ cycle }: { cycle: CoolingCycle }) {
 
   const submission = useFormSubmit(form, async values => {
     const { status } = await endCycle(cycle, parseValidDecimal(values.endTempC), values.endAt);
-    haptics.triggerFeedback(status === 'failed' ? 'alert' : 'success');
     if (status === 'failed') {
-      navigation.navigate('CorrectiveAction', { anomalyIds: [getAnomalyId('cooling', cycle.id)] });
+      showAnomaly(getAnomalyId('cooling', cycle.id));
+    } else {
+      showSuccess();
     }
   });
 

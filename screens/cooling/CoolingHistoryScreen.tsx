@@ -1,20 +1,15 @@
-import upperFirst from 'lodash/upperFirst';
 import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
 import StackHeader from '../../components/StackHeader';
-import { getBusinessDate } from '../../domain/businessDay';
-import { useTimeZone } from '../../hooks/useEstablishment';
+import { useDayTitles } from '../../hooks/useDayTitles';
 import { usePagedHistory } from '../../hooks/useHistory';
-import { useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
-import { formatRelativeDate } from '../../utils/dateLabels';
 import { EQUIPMENT_ICONS } from '../equipment/equipmentKinds';
 import CoolingCycleRow from './CoolingCycleRow';
 
 export default function CoolingHistoryScreen() {
-  const timeZone = useTimeZone();
-  const today = useToday();
+  const formatDayTitle = useDayTitles();
   const history = usePagedHistory('coolingCycles');
   return (
     <ListScreen
@@ -22,9 +17,7 @@ export default function CoolingHistoryScreen() {
       refresh={usePullToRefresh()}
       items={history.rows}
       getKey={cycle => cycle.id}
-      getSectionTitle={cycle =>
-        upperFirst(formatRelativeDate(getBusinessDate(cycle.startAt, timeZone), today))
-      }
+      getSectionTitle={cycle => formatDayTitle(cycle.startAt)}
       renderRow={cycle => <CoolingCycleRow cycle={cycle} />}
       onEndReached={history.loadNextPage}
       placeholder={

@@ -9,6 +9,7 @@ import {
   selectRadio,
 } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
+import { deleteRecord, openRecordForm } from '../../test-utils/steps/records';
 import { typeOnKeypad } from '../../test-utils/steps/temperatures';
 
 const pastCycle = buildEndedCoolingCycle({ startAt: '2027-01-08T05:00:00.000Z' });
@@ -203,8 +204,7 @@ describe('a past cycle', () => {
   it('fails when its end is corrected to 18 °C', async () => {
     const { server } = await renderCycles([pastCycle]);
     await pressButton(/^Blanquette de veau/);
-    await pressButton('Modifier');
-    await pressButton('Erreur de saisie');
+    await openRecordForm();
 
     await fillField('Température de fin', '18');
     await pressButton('Enregistrer');
@@ -218,8 +218,7 @@ describe('a past cycle', () => {
     await pressButton('Voir tous les refroidissements');
     await pressButton(/^Blanquette de veau/);
 
-    await pressButton('Supprimer');
-    await pressButton('Erreur de saisie');
+    await deleteRecord();
 
     expect(screen.getByText('Aucun refroidissement')).toBeOnTheScreen();
   });

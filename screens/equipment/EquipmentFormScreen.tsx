@@ -11,6 +11,7 @@ import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
 import { DEFAULT_EQUIPMENT_LIMITS } from '../../domain/temperature';
 import { useEquipment, useEquipmentCommands, useEquipmentList } from '../../hooks/useEquipment';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useOpenEquipmentHistory } from '../../hooks/useOpenEquipmentHistory';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDecimalInput, parseDecimal } from '../../utils/decimalInput';
@@ -20,7 +21,6 @@ import { EQUIPMENT_ICONS } from './equipmentKinds';
 import EquipmentStateSection from './EquipmentStateSection';
 import LimitFields from './LimitFields';
 import MissingEquipmentScreen from './MissingEquipmentScreen';
-import { useOpenEquipmentHistory } from './useOpenEquipmentHistory';
 
 const KIND_CHOICES = EQUIPMENT_KINDS.map(kind => ({
   value: kind,
@@ -74,10 +74,12 @@ export default function EquipmentFormScreen({ navigation, route }: ScreenProps<'
   }
 
   function getNameError(name: string): string | null {
-    const isTaken = otherEquipment.some(
+    const isDuplicate = otherEquipment.some(
       other => normalizeSearchText(other.name) === normalizeSearchText(name),
     );
-    return isTaken && name !== equipment?.name ? 'Un autre équipement porte déjà ce nom.' : null;
+    return isDuplicate && name !== equipment?.name
+      ? 'Un autre équipement porte déjà ce nom.'
+      : null;
   }
 
   if (route.params?.equipmentId && !equipment) {

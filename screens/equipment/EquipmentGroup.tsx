@@ -7,13 +7,13 @@ import SectionHeader from '../../components/SectionHeader';
 import { isOutOfService } from '../../domain/calendar';
 import { useSchedule } from '../../hooks/useEstablishment';
 import { useToday } from '../../hooks/useNow';
+import { useOpenEquipmentHistory } from '../../hooks/useOpenEquipmentHistory';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Equipment } from '../../services/api/types';
 import { formatEquipmentSummary } from '../../utils/temperatureLabels';
 import UnsentMark from '../records/UnsentMark';
 import { STATUS_BADGES } from '../temperatures/statusBadges';
 import { EQUIPMENT_ICONS, EQUIPMENT_TONES } from './equipmentKinds';
-import { useOpenEquipmentHistory } from './useOpenEquipmentHistory';
 
 interface EquipmentGroupProps {
   title: string;

@@ -31,13 +31,14 @@ function describeDay(
 ): Pick<HeroCardProps, 'title' | 'subtitle' | 'ringIcon'> {
   const { checkCount, doneCount, pendingCount, overdueCount, nextDeadline } = overview;
   if (nextDeadline) {
-    const share = nextDeadline.checkCount < pendingCount ? `dont ${nextDeadline.checkCount} ` : '';
+    const countPrefix =
+      nextDeadline.checkCount < pendingCount ? `dont ${nextDeadline.checkCount} ` : '';
     return {
       title: `${formatCount(pendingCount, 'contrôle')} à faire`,
       subtitle:
         overdueCount > 0
           ? `dont ${overdueCount} en retard`
-          : `${share}avant ${formatTime(nextDeadline.dueAt, timeZone)}`,
+          : `${countPrefix}avant ${formatTime(nextDeadline.dueAt, timeZone)}`,
     };
   }
   if (!overview.isOpenDay) {

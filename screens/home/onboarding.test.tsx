@@ -1,24 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { TEST_PASSWORD } from '../../dev/testLogins';
 import { buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { buildCalendar } from '../../test-utils/factories/establishment';
 import { buildEquipment } from '../../test-utils/factories/temperatures';
-import { fillField, pressButton } from '../../test-utils/interactions';
+import { pressButton } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
+import { createEstablishment } from '../../test-utils/steps/signUp';
 
-async function createEstablishment() {
+async function renderNewEstablishment() {
   const app = await renderApp({ role: null, establishments: [], users: [] });
-  await pressButton('Créer un compte');
-  await fillField('Nom de l’établissement', 'Chez Léa');
-  await fillField('Votre nom', 'Léa');
-  await fillField('Adresse e-mail', 'lea@example.com');
-  await fillField('Mot de passe', TEST_PASSWORD);
-  await pressButton('Créer l’établissement');
+  await createEstablishment('Léa');
   return app;
 }
 
 it('makes the creator of an establishment its manager and shows the checklist', async () => {
-  const { server } = await createEstablishment();
+  const { server } = await renderNewEstablishment();
 
   expect(server.rows.users).toMatchObject([{ role: 'manager' }]);
   expect(screen.getByRole('heading', { name: 'Préparez votre cuisine' })).toBeOnTheScreen();
@@ -32,7 +27,7 @@ it.each([
   ['Réceptions', 'Ajoutez votre première réception'],
   ['Étiquettes', 'Ajoutez votre première étiquette'],
 ])('shows the first-use prompt behind the %s tile', async (tile, prompt) => {
-  await createEstablishment();
+  await renderNewEstablishment();
 
   await pressButton(tile);
 

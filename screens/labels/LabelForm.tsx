@@ -101,15 +101,7 @@ export default function LabelForm({
           opensCamera={!label && draft.isAbsent}
         />
       </Field>
-      <ProductField
-        control={control}
-        name="product"
-        label="Produit"
-        pastProducts={pastProducts}
-        onSelectSuggestion={product =>
-          form.setValue('product', product, { shouldDirty: true, shouldValidate: true })
-        }
-      />
+      <ProductField control={control} name="product" label="Produit" pastProducts={pastProducts} />
       <DateTimeField
         mode="date"
         label="Date de production"

@@ -1,6 +1,5 @@
-import { useWatch, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import FormTextField from '../../components/form/FormTextField';
-import SuggestionChips from '../../components/SuggestionChips';
 import { listSuggestions } from '../../utils/suggestions';
 
 interface ProductFieldProps<Values extends FieldValues> {
@@ -8,7 +7,6 @@ interface ProductFieldProps<Values extends FieldValues> {
   name: FieldPathByValue<Values, string>;
   label: string;
   pastProducts: string[];
-  onSelectSuggestion: (product: string) => void;
 }
 
 export default function ProductField<Values extends FieldValues>({
@@ -16,21 +14,14 @@ export default function ProductField<Values extends FieldValues>({
   name,
   label,
   pastProducts,
-  onSelectSuggestion,
 }: ProductFieldProps<Values>) {
-  const typedText = useWatch({ control, name });
   return (
-    <>
-      <FormTextField
-        control={control}
-        name={name}
-        label={label}
-        requiredMessage="Indiquez le nom du produit."
-      />
-      <SuggestionChips
-        suggestions={listSuggestions(pastProducts, typedText)}
-        onSelect={onSelectSuggestion}
-      />
-    </>
+    <FormTextField
+      control={control}
+      name={name}
+      label={label}
+      requiredMessage="Indiquez le nom du produit."
+      getSuggestions={text => listSuggestions(pastProducts, text)}
+    />
   );
 }

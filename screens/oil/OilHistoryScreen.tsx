@@ -1,4 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useMemo, useState } from 'react';
 import type { Choice } from '../../components/ChoiceChips';
@@ -7,15 +6,12 @@ import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
 import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
-import { getBusinessDate } from '../../domain/businessDay';
 import type { OilLogType } from '../../domain/enums';
 import { sortOilLogs } from '../../domain/oil';
-import { useTimeZone } from '../../hooks/useEstablishment';
+import { useDayTitles } from '../../hooks/useDayTitles';
 import { usePagedHistory } from '../../hooks/useHistory';
-import { useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { OilLog } from '../../services/api/types';
-import { formatRelativeDate } from '../../utils/dateLabels';
 import OilLogRow from './OilLogRow';
 
 type TypeFilter = OilLogType | 'all';
@@ -33,8 +29,7 @@ const EMPTY_TITLES: Record<TypeFilter, string> = {
 };
 
 export default function OilHistoryScreen() {
-  const timeZone = useTimeZone();
-  const today = useToday();
+  const formatDayTitle = useDayTitles();
   const [type, setType] = useState<TypeFilter>('all');
   const filter = useMemo(
     () => ({ key: type, isMatch: (log: OilLog) => type === 'all' || log.type === type }),
@@ -48,9 +43,7 @@ export default function OilHistoryScreen() {
       refresh={usePullToRefresh()}
       items={logs}
       getKey={log => log.id}
-      getSectionTitle={log =>
-        upperFirst(formatRelativeDate(getBusinessDate(log.loggedAt, timeZone), today))
-      }
+      getSectionTitle={log => formatDayTitle(log.loggedAt)}
       renderRow={log => <OilLogRow log={log} hasFryerName />}
       onEndReached={history.loadNextPage}
       placeholder={

@@ -3,7 +3,7 @@ import { clampTransform, scaleTransform } from './zoomTransform';
 const viewport = { width: 400, height: 800 };
 
 describe('scaleTransform', () => {
-  it('keeps the pixel under the fingers in place', () => {
+  it('keeps the position of the focal point', () => {
     expect(scaleTransform({ scale: 1, x: 0, y: 0 }, 2, { x: 300, y: 200 }, viewport)).toEqual({
       scale: 2,
       x: -100,

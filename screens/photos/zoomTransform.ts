@@ -20,7 +20,7 @@ export function clampTransform({ scale, x, y }: ZoomTransform, viewport: Size): 
   return { scale, x: Math.min(Math.max(x, -maxX), maxX), y: Math.min(Math.max(y, -maxY), maxY) };
 }
 
-/** Multiplies the scale by factor. The pixel under focus, a point of the viewport, stays in place. */
+/** Multiplies the scale by factor. The pixel under focus, a point of the viewport, keeps its position. */
 export function scaleTransform(
   transform: ZoomTransform,
   factor: number,

@@ -3,7 +3,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import Banner from '../../components/Banner';
 import FormTextField from '../../components/form/FormTextField';
-import SuggestionChips from '../../components/SuggestionChips';
 import type { ReceptionDecision } from '../../domain/enums';
 import { joinWithAnd } from '../../domain/frenchFormat';
 import {
@@ -32,9 +31,9 @@ interface DecisionFieldsProps {
 /** A delivery without a defect is accepted by default. With one, the user has to choose. */
 export default function DecisionFields({ form, maxC }: DecisionFieldsProps) {
   const { control } = form;
-  const [typedTemperature, items, packagingOk, vehicleOk, receivedAt, reason] = useWatch({
+  const [typedTemperature, items, packagingOk, vehicleOk, receivedAt] = useWatch({
     control,
-    name: ['tempC', 'items', 'packagingOk', 'vehicleOk', 'receivedAt', 'reason'],
+    name: ['tempC', 'items', 'packagingOk', 'vehicleOk', 'receivedAt'],
   });
   const checks = {
     tempC: parseDecimal(typedTemperature),
@@ -46,6 +45,7 @@ export default function DecisionFields({ form, maxC }: DecisionFieldsProps) {
   const defects = listDeliveryDefects(checks, useCalendarDate(receivedAt));
   const hasDefect = defects.length > 0;
   const defectText = upperFirst(joinWithAnd(defects.map(defect => DEFECT_LABELS[defect])));
+  const suggestedReasons = hasDefect ? [defectText] : OTHER_REASONS;
   const isRefusalSuggested = getSuggestedDecision(defects) === 'refused';
 
   const { field, fieldState } = useController({
@@ -76,24 +76,15 @@ export default function DecisionFields({ form, maxC }: DecisionFieldsProps) {
         onChange={selectDecision}
       />
       {(decision === 'reserve' || decision === 'refused') && (
-        <>
-          <FormTextField
-            control={control}
-            name="reason"
-            label="Motif"
-            isOptional={decision === 'refused'}
-            requiredMessage="Indiquez le motif de la réserve."
-            multiline
-          />
-          {reason === '' && (
-            <SuggestionChips
-              suggestions={hasDefect ? [defectText] : OTHER_REASONS}
-              onSelect={text =>
-                form.setValue('reason', text, { shouldDirty: true, shouldValidate: true })
-              }
-            />
-          )}
-        </>
+        <FormTextField
+          control={control}
+          name="reason"
+          label="Motif"
+          isOptional={decision === 'refused'}
+          requiredMessage="Indiquez le motif de la réserve."
+          multiline
+          getSuggestions={text => (text === '' ? suggestedReasons : [])}
+        />
       )}
     </>
   );

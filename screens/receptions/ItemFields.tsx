@@ -15,7 +15,7 @@ import UseByField from '../labels/UseByField';
 import { EMPTY_ITEM, type ReceptionFormValues } from './receptionFormValues';
 
 export default function ItemFields({ form }: { form: UseFormReturn<ReceptionFormValues> }) {
-  const { control, setValue } = form;
+  const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
   const [supplier, receivedAt] = useWatch({ control, name: ['supplier', 'receivedAt'] });
   const pastProducts = useDeliveredProducts(supplier.id);
@@ -29,12 +29,6 @@ export default function ItemFields({ form }: { form: UseFormReturn<ReceptionForm
             name={`items.${index}.productName`}
             label={fields.length > 1 ? `Produit ${index + 1}` : 'Produit'}
             pastProducts={pastProducts}
-            onSelectSuggestion={product =>
-              setValue(`items.${index}.productName`, product, {
-                shouldDirty: true,
-                shouldValidate: true,
-              })
-            }
           />
           <FormTextField
             control={control}

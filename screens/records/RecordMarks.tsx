@@ -5,6 +5,7 @@ import { isLateEntry } from '../../domain/recordRules';
 import type { WritableTable } from '../../domain/tables';
 import { useRowOperation } from '../../hooks/useRows';
 import type { Row } from '../../services/api/types';
+import { MARK_LABELS } from '../../utils/markLabels';
 import UnsentBadge from './UnsentBadge';
 
 interface RecordMarksProps {
@@ -23,8 +24,8 @@ export default function RecordMarks({ table, record, recordedAt }: RecordMarksPr
   }
   return (
     <View className="mt-1 flex-row flex-wrap gap-1">
-      {record.editedAt !== null && <Badge tone="neutral" label="Modifié" />}
-      {isLate && <Badge tone="neutral" label="Saisie différée" />}
+      {record.editedAt !== null && <Badge tone="neutral" label={MARK_LABELS.edited} />}
+      {isLate && <Badge tone="neutral" label={MARK_LABELS.late} />}
       {operation && <UnsentBadge isRefused={operation.errorCode !== null} />}
     </View>
   );

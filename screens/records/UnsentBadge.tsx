@@ -1,9 +1,10 @@
 import Badge from '../../components/Badge';
+import { MARK_LABELS } from '../../utils/markLabels';
 
 export default function UnsentBadge({ isRefused }: { isRefused?: boolean }) {
   return isRefused ? (
-    <Badge tone="danger" label="Envoi refusé" className="self-start" />
+    <Badge tone="danger" label={MARK_LABELS.refused} className="self-start" />
   ) : (
-    <Badge tone="info" label="En attente d’envoi" className="self-start" />
+    <Badge tone="info" label={MARK_LABELS.unsent} className="self-start" />
   );
 }

@@ -7,15 +7,15 @@ import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
 import StackHeader from '../../components/StackHeader';
 import { formatCount } from '../../domain/frenchFormat';
+import { useReportPeriod } from '../../hooks/useReportPeriod';
 import { useReportPreview } from '../../hooks/useReports';
 import type { ReportType } from '../../services/reports/exportReport';
-import { formatPeriod } from '../../services/reports/periods';
 import { countRecords } from '../../services/reports/registers';
+import { formatPeriod } from '../../utils/dateLabels';
 import ExportFooter from './ExportFooter';
 import InspectionContents from './InspectionContents';
 import PeriodField from './PeriodField';
 import ReportNotices from './ReportNotices';
-import { useReportPeriod } from './useReportPeriod';
 
 const REPORT_TYPE: ReportType = { subject: 'inspection', format: 'pdf' };
 

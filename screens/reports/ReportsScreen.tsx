@@ -7,16 +7,16 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
+import { useReportPeriod } from '../../hooks/useReportPeriod';
 import { useReportPreview } from '../../hooks/useReports';
 import type { ScreenProps } from '../../navigation/types';
 import type { ReportFormat } from '../../services/reports/exportReport';
-import { formatPeriod } from '../../services/reports/periods';
 import type { RegisterName } from '../../services/reports/registers';
+import { formatPeriod } from '../../utils/dateLabels';
 import ExportFooter from './ExportFooter';
 import PeriodField from './PeriodField';
 import RegisterPicker from './RegisterPicker';
 import ReportNotices from './ReportNotices';
-import { useReportPeriod } from './useReportPeriod';
 
 const FORMAT_CHOICES: Choice<ReportFormat>[] = [
   { value: 'pdf', label: 'PDF à imprimer' },

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { listDates } from '../../domain/businessDay';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { buildLabel } from '../../test-utils/factories/traceability';
-import { openTab, pickDateTime, pressButton, selectRadio } from '../../test-utils/interactions';
+import { openModule, pickDateTime, pressButton, selectRadio } from '../../test-utils/interactions';
 import { parseCsv } from '../../test-utils/parseCsv';
 import { renderApp } from '../../test-utils/renderApp';
 
@@ -14,8 +14,7 @@ const rows = { equipment: [fridge], tempReadings };
 
 async function openReports() {
   const app = await renderApp(rows);
-  await openTab('Plus');
-  await pressButton(/^Rapports/);
+  await openModule(/^Rapports/);
   return app;
 }
 

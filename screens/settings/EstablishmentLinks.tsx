@@ -15,7 +15,7 @@ import { useCurrentCalendar, useEstablishmentClosures } from '../../hooks/useCal
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useToday } from '../../hooks/useNow';
 import { useMembers } from '../../hooks/useTeam';
-import { formatClosureDates } from '../calendar/closureLabels';
+import { formatClosureDates } from '../../utils/closureLabels';
 
 export default function EstablishmentLinks() {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Image from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { formatCount } from '../../domain/frenchFormat';
-import { useNameTables } from '../../hooks/useAuditEvents';
+import { useNameTables } from '../../hooks/useNameTables';
 import { usePhotoUploads, type PhotoUpload } from '../../hooks/usePhotoUploads';
 import { useQueue } from '../../hooks/useRows';
 import { useQueueCommands } from '../../hooks/useSyncQueue';

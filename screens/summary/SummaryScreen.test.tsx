@@ -3,7 +3,7 @@ import { buildAnomaly, buildReadingAnomaly } from '../../test-utils/factories/an
 import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { buildFryer, buildOilCheck } from '../../test-utils/factories/oil';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
-import { openTab, pressButton, selectRadio } from '../../test-utils/interactions';
+import { openModule, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 
 /** Two whole business days before the current one. */
@@ -13,8 +13,7 @@ const fridge = buildEquipment({ createdAt });
 
 async function openSummary(rows) {
   await renderApp(rows);
-  await openTab('Plus');
-  await pressButton(/^Bilan/);
+  await openModule(/^Bilan/);
 }
 
 it('counts complete rounds against those that are past', async () => {

@@ -4,23 +4,19 @@ import { useState } from 'react';
 import Banner from '../../components/Banner';
 import ListRow from '../../components/ListRow';
 import LoadBoundary from '../../components/LoadBoundary';
+import PeriodSelector from '../../components/PeriodSelector';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
-import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
-import { formatCount, formatDate } from '../../domain/frenchFormat';
+import { formatCount } from '../../domain/frenchFormat';
 import { ANOMALY_SOURCE_LABELS } from '../../domain/frenchLabels';
 import { useSummary } from '../../hooks/useSummary';
 import type { ScreenProps } from '../../navigation/types';
+import { formatPeriod } from '../../utils/dateLabels';
 import { ANOMALY_SOURCE_ICONS } from '../anomalies/anomalyAppearance';
 import { EQUIPMENT_ICONS } from '../equipment/equipmentKinds';
 import CompletionRow from './CompletionRow';
-
-const PERIOD_CHOICES = [7, 30].map(dayCount => ({
-  value: dayCount,
-  label: formatCount(dayCount, 'jour'),
-}));
 
 export default function SummaryScreen({ navigation }: ScreenProps<'Summary'>) {
   const [dayCount, setDayCount] = useState(7);
@@ -28,20 +24,8 @@ export default function SummaryScreen({ navigation }: ScreenProps<'Summary'>) {
   const { anomalyCounts, alertCounts } = summary;
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          title="Bilan"
-          subtitle={`Du ${formatDate(range.from)} au ${formatDate(range.to)}`}
-        />
-      }
-    >
-      <SegmentedControl
-        label="Période"
-        choices={PERIOD_CHOICES}
-        value={dayCount}
-        onChange={setDayCount}
-      />
+    <Screen header={<StackHeader title="Bilan" subtitle={formatPeriod(range)} />}>
+      <PeriodSelector dayCounts={[7, 30]} value={dayCount} onChange={setDayCount} />
       <LoadBoundary status={status}>
         <SectionHeader title="Contrôles réalisés" />
         <RowGroup>

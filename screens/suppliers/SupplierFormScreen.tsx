@@ -2,7 +2,6 @@ import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import SuggestionChips from '../../components/SuggestionChips';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useSupplier, useSupplierCommands, useSuppliers } from '../../hooks/useSuppliers';
@@ -75,15 +74,8 @@ export default function SupplierFormScreen({ route }: ScreenProps<'SupplierForm'
         name="category"
         label="Catégorie"
         requiredMessage="Indiquez ce que livre ce fournisseur."
+        getSuggestions={text => (text === '' ? COMMON_CATEGORIES : [])}
       />
-      {form.watch('category') === '' && (
-        <SuggestionChips
-          suggestions={COMMON_CATEGORIES}
-          onSelect={category =>
-            form.setValue('category', category, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      )}
       <FormTextField
         control={form.control}
         name="contact"

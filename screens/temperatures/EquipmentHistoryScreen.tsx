@@ -5,7 +5,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
-import SegmentedControl from '../../components/SegmentedControl';
+import PeriodSelector from '../../components/PeriodSelector';
 import StackHeader from '../../components/StackHeader';
 import { getTrailingRange } from '../../domain/businessDay';
 import { useEquipment } from '../../hooks/useEquipment';
@@ -23,10 +23,6 @@ import DriftNotice from './DriftNotice';
 import TemperatureChartCard from './TemperatureChartCard';
 
 const DEFAULT_DAY_COUNT = 7;
-const PERIOD_CHOICES = [DEFAULT_DAY_COUNT, 30, 90].map(value => ({
-  value,
-  label: `${value} jours`,
-}));
 
 export default function EquipmentHistoryScreen({
   navigation,
@@ -84,12 +80,7 @@ export default function EquipmentHistoryScreen({
           message="Son historique est conservé."
         />
       )}
-      <SegmentedControl
-        label="Période"
-        choices={PERIOD_CHOICES}
-        value={dayCount}
-        onChange={setDayCount}
-      />
+      <PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
       <LoadBoundary status={status}>
         <TemperatureChartCard limits={equipment} range={range} readings={readings} />
         <DriftNotice equipment={equipment} readings={readings} />

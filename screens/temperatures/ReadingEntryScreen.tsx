@@ -1,13 +1,13 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import IconButton from '../../components/IconButton';
 import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
+import { useCloseReadingForm } from '../../hooks/useCloseReadingForm';
 import { useEquipment } from '../../hooks/useEquipment';
 import { useReadingCommands } from '../../hooks/useReadings';
 import type { ScreenProps } from '../../navigation/types';
 import MissingEquipmentScreen from '../equipment/MissingEquipmentScreen';
 import OutOfServiceBanner from '../equipment/OutOfServiceBanner';
 import ReadingForm from './ReadingForm';
-import { useCloseReadingForm } from './useCloseReadingForm';
 
 export default function ReadingEntryScreen({ navigation, route }: ScreenProps<'ReadingEntry'>) {
   const { equipmentId } = route.params;

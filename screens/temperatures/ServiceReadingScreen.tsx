@@ -2,13 +2,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import IconButton from '../../components/IconButton';
 import { getServiceLimits } from '../../domain/temperature';
+import { useCloseReadingForm } from '../../hooks/useCloseReadingForm';
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useReadingCommands } from '../../hooks/useReadings';
 import type { ScreenProps } from '../../navigation/types';
 import { formatServiceType } from '../../utils/temperatureLabels';
 import DishSheet from './DishSheet';
 import ReadingForm from './ReadingForm';
-import { useCloseReadingForm } from './useCloseReadingForm';
 
 export default function ServiceReadingScreen({ route }: ScreenProps<'ServiceReading'>) {
   const [dish, setDish] = useState(route.params);

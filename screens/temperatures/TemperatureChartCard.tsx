@@ -15,6 +15,7 @@ import { getReadingStats } from '../../domain/readingTrends';
 import type { TemperatureLimits } from '../../domain/temperature';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import type { TempReading } from '../../services/api/types';
+import { buildTemperatureChartData } from '../../utils/chartData';
 
 interface TemperatureChartCardProps {
   limits: TemperatureLimits;
@@ -29,14 +30,10 @@ export default function TemperatureChartCard({
   readings,
 }: TemperatureChartCardProps) {
   const timeZone = useTimeZone();
-  const data = useMemo(() => {
-    const points = readings.map(({ takenAt, tempC, status }) => ({
-      at: takenAt,
-      value: tempC,
-      isAlert: status === 'alert',
-    }));
-    return { range, timeZone, segments: [points], limits: { min: limits.minC, max: limits.maxC } };
-  }, [limits, range, readings, timeZone]);
+  const data = useMemo(
+    () => buildTemperatureChartData(readings, limits, range, timeZone),
+    [limits, range, readings, timeZone],
+  );
   const stats = getReadingStats(readings);
   const alertCount = readings.filter(reading => reading.status === 'alert').length;
 

@@ -6,6 +6,7 @@ import {
 } from '../../test-utils/factories/temperatures';
 import { fillField, openTab, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
+import { deleteRecord, openRecordForm } from '../../test-utils/steps/records';
 import { openEquipmentHistory, submitKeypad } from '../../test-utils/steps/temperatures';
 
 const fridge = buildEquipment();
@@ -18,8 +19,7 @@ async function renderDetail(reading = buildReading(fridge)) {
 }
 
 async function submitCorrection(keys: string) {
-  await pressButton('Modifier');
-  await pressButton('Erreur de saisie');
+  await openRecordForm();
   await pressButton('Effacer');
   await submitKeypad(keys);
 }
@@ -41,8 +41,7 @@ it('shows both values in the history after an edit', async () => {
 
 it('does not mark a reading that is saved unchanged', async () => {
   await renderDetail();
-  await pressButton('Modifier');
-  await pressButton('Erreur de saisie');
+  await openRecordForm();
 
   await pressButton('Enregistrer');
 
@@ -69,8 +68,7 @@ it('judges an edit against the limits stored on the reading', async () => {
 it('removes a deleted reading from the equipment history', async () => {
   await renderDetail();
 
-  await pressButton('Supprimer');
-  await pressButton('Erreur de saisie');
+  await deleteRecord();
 
   expect(screen.getByText('Aucun relevé sur cette période')).toBeOnTheScreen();
 });
@@ -89,8 +87,7 @@ async function changeDish() {
   await openTab('Températures');
   await selectRadio('Service');
   await pressButton(/Blanquette de veau/);
-  await pressButton('Modifier');
-  await pressButton('Erreur de saisie');
+  await openRecordForm();
   await pressButton('Changer de plat');
   await fillField('Plat', 'Bourguignon');
   await pressButton('Continuer');

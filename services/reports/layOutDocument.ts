@@ -1,10 +1,10 @@
 import { formatDateTime } from '../../domain/frenchFormat';
 import type { SyncState } from '../../stores/syncStore';
+import { formatPeriod } from '../../utils/dateLabels';
 import { isHistoryIncomplete, listNotices } from './notices';
 import { buildNotice, buildParagraph, buildTitle, type Block } from './pdf/blocks';
 import { paginateBlocks } from './pdf/paginate';
 import { getBodyHeight, type PageFrame, type PdfDocument } from './pdf/renderDocument';
-import { formatPeriod } from './periods';
 import type { ProgressListener } from './progress';
 import { REGISTER_NAMES, REGISTERS, type RegisterName, type ReportSubject } from './registers';
 import type { ReportData } from './reportData';

@@ -9,6 +9,7 @@ import {
   type Instant,
 } from '../../domain/businessDay';
 import { sortOilLogs } from '../../domain/oil';
+import { RECHECK_SEARCH_DAY_COUNT } from '../../domain/recheck';
 import type { HistoryTable } from '../../domain/tables';
 import type { Row, RowLists, TempReading } from '../api/types';
 import { selectAnomalies } from '../selectors/anomalies';
@@ -24,9 +25,6 @@ import { yieldToEventLoop } from './progress';
 import { readAvailableRows, readEarlierOilChanges } from './readStoredRows';
 import { indexByMonth, type ReportData } from './reportData';
 
-/** The next reading of a unit can follow a closure of several weeks. */
-const RECHECK_SEARCH_DAY_COUNT = 45;
-
 function groupIntoMap<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
   return new Map(Object.entries(groupBy(items, getKey)));
 }
@@ -35,9 +33,9 @@ function groupIntoMap<Item>(items: Item[], getKey: (item: Item) => string): Map<
 function indexRechecks(readings: TempReading[]): Map<string, TempReading> {
   const rechecks = new Map<string, TempReading>();
   const storageReadings = readings.filter(reading => reading.equipmentId !== null);
-  for (const unitReadings of Object.values(groupBy(storageReadings, 'equipmentId'))) {
-    for (const alert of unitReadings.filter(reading => reading.status === 'alert')) {
-      const recheck = unitReadings[sortedLastIndexBy(unitReadings, alert, 'takenAt')];
+  for (const equipmentReadings of Object.values(groupBy(storageReadings, 'equipmentId'))) {
+    for (const alert of equipmentReadings.filter(reading => reading.status === 'alert')) {
+      const recheck = equipmentReadings[sortedLastIndexBy(equipmentReadings, alert, 'takenAt')];
       if (recheck) {
         rechecks.set(alert.id, recheck);
       }

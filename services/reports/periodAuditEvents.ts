@@ -1,6 +1,11 @@
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
-import { getBusinessDate, type DateRange, type IsoDate } from '../../domain/businessDay';
+import {
+  getBusinessDate,
+  isDateInRange,
+  type DateRange,
+  type IsoDate,
+} from '../../domain/businessDay';
 import { isHistoryTable } from '../../domain/tables';
 import type { AuditEvent } from '../selectors/audit';
 import { TIME_FIELDS } from '../storage/rows';
@@ -24,7 +29,7 @@ export function selectPeriodAuditEvents(
 ): DatedAuditEvent[] {
   return sortBy(events, 'at').flatMap(event => {
     const date = [...listRecordDates(event, timeZone), getBusinessDate(event.at, timeZone)].find(
-      candidate => range.from <= candidate && candidate <= range.to,
+      candidate => isDateInRange(candidate, range),
     );
     return date ? { ...event, date } : [];
   });

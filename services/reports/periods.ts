@@ -7,7 +7,6 @@ import {
   type DateRange,
   type IsoDate,
 } from '../../domain/businessDay';
-import { formatDate } from '../../domain/frenchFormat';
 
 export type PeriodPreset = 'last7Days' | 'last30Days' | 'thisMonth' | 'lastMonth' | 'last3Months';
 
@@ -48,8 +47,4 @@ export function listMonthRanges(range: DateRange): DateRange[] {
     from = nextMonthStart;
   }
   return months;
-}
-
-export function formatPeriod({ from, to }: DateRange): string {
-  return from === to ? `Le ${formatDate(from)}` : `Du ${formatDate(from)} au ${formatDate(to)}`;
 }

@@ -132,7 +132,7 @@ export const REGISTERS: Record<RegisterName, Register> = {
   },
 };
 
-export function listRegisterNames(subject: ReportSubject): readonly RegisterName[] {
+function listRegisterNames(subject: ReportSubject): readonly RegisterName[] {
   return subject === 'inspection' ? REGISTER_NAMES : [subject];
 }
 

@@ -6,18 +6,12 @@ import { formatDate } from '../../domain/frenchFormat';
 import { isLateEntry } from '../../domain/recordRules';
 import { getWallClock } from '../../domain/wallClock';
 import { formatRecordStatus } from '../../utils/cleaningLabels';
+import { MARK_LABELS } from '../../utils/markLabels';
 import type { Anomaly, CoolingCycle } from '../api/types';
 import { isUnsentAnomaly } from '../selectors/anomalies';
 import type { DisplayedItem } from '../selectors/cleaningResults';
 import { getUserName } from '../selectors/establishment';
 import type { ReportData } from './reportData';
-
-export const MARK_LABELS = {
-  edited: 'Modifié',
-  late: 'Saisie différée',
-  unsent: 'En attente d’envoi',
-  refused: 'Envoi refusé',
-};
 
 interface MarkedRecord {
   id: string;

@@ -4,6 +4,7 @@ import {
   addDaysToDate,
   getBusinessDate,
   getTrailingRange,
+  isDateInRange,
   type DateRange,
   type Instant,
 } from '../../domain/businessDay';
@@ -35,9 +36,7 @@ export function selectCleaningPlan(
     selectCleaningSchedule(rows),
     range,
   );
-  const records = rows.cleaningRecords.filter(
-    record => record.dueDate >= range.from && record.dueDate <= range.to,
-  );
+  const records = rows.cleaningRecords.filter(record => isDateInRange(record.dueDate, range));
   return sortBy(buildCleaningPlan(occurrences, records, now), ['dueAt', 'taskName', 'id']);
 }
 

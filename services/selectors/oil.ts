@@ -36,7 +36,7 @@ export interface FryerState {
 }
 
 /** logs holds the non-deleted logs of fryer, from the start of its current bath at least. */
-export function getFryerState(
+function getFryerState(
   fryer: Equipment,
   logs: OilLog[],
   schedule: Schedule,

@@ -1,8 +1,7 @@
 import type { Device } from '../../device/Device';
 import type { SyncStore } from '../../stores/syncStore';
-import { RequestError } from '../api/RequestError';
+import { isExpectedError } from '../../utils/errorMessages';
 import type { SessionClient } from '../api/SessionClient';
-import { StorageError } from '../storage/JsonStorage';
 import { EventConnection } from './EventConnection';
 import { RetryingWorker } from './RetryingWorker';
 import type { SyncEngine } from './SyncEngine';
@@ -33,7 +32,7 @@ export function startSync(
       syncStore.setState({ attemptCount, lastError: error });
       if (error === null) {
         events.openStream(api.session.accessToken);
-      } else if (!(error instanceof RequestError || error instanceof StorageError)) {
+      } else if (!isExpectedError(error)) {
         device.crashReports.reportError(error);
       }
     },

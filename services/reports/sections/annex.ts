@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import { formatCount, formatDate, formatDateTime } from '../../../domain/frenchFormat';
 import { isHistoryTable } from '../../../domain/tables';
+import { MARK_LABELS } from '../../../utils/markLabels';
 import { listFieldChanges } from '../../../utils/recordFields';
 import { formatRecordTitle } from '../../../utils/recordTitles';
 import type { AuditEvent } from '../../selectors/audit';
@@ -8,7 +9,7 @@ import { TIME_FIELDS } from '../../storage/rows';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Column, type RowGroup } from '../pdf/table';
 import type { ReportData } from '../reportData';
-import { getAuthorName, joinParts, MARK_LABELS } from '../reportLabels';
+import { getAuthorName, joinParts } from '../reportLabels';
 import { buildInstantCell, buildNoteRow } from './cells';
 
 function listColumns(subjectTitle: string, detailTitle: string): Column[] {

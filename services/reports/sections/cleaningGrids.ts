@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import {
   countDaysBetween,
+  isDateInRange,
   listDates,
   type DateRange,
   type IsoDate,
@@ -11,12 +12,12 @@ import {
 import { isOpenDay } from '../../../domain/calendar';
 import { getDayOfMonth } from '../../../domain/cleaningSchedule';
 import { formatPercent, joinWithAnd } from '../../../domain/frenchFormat';
-import { formatDatePattern } from '../../../utils/dateLabels';
+import { formatDatePattern, formatPeriod } from '../../../utils/dateLabels';
 import { normalizeSearchText } from '../../../utils/text';
 import { getCleaningOutcome, type DisplayedItem } from '../../selectors/cleaningResults';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Cell, type Column, type StyledCell } from '../pdf/table';
-import { formatPeriod, listMonthRanges } from '../periods';
+import { listMonthRanges } from '../periods';
 import type { ReportData } from '../reportData';
 import { getAuthorName, joinParts } from '../reportLabels';
 
@@ -100,9 +101,7 @@ function buildZoneGrid(
 export function buildCleaningGrids(data: ReportData): Block[] {
   const isOneGrid = countDaysBetween(data.range.from, data.range.to) < MAX_GRID_DAY_COUNT;
   return (isOneGrid ? [data.range] : listMonthRanges(data.range)).flatMap(range => {
-    const items = data.cleaningItems.filter(
-      ({ dueDate }) => range.from <= dueDate && dueDate <= range.to,
-    );
+    const items = data.cleaningItems.filter(({ dueDate }) => isDateInRange(dueDate, range));
     return sortBy(Object.entries(groupBy(items, 'zone')), ([zone]) =>
       normalizeSearchText(zone),
     ).flatMap(([zone, zoneItems]) => buildZoneGrid(data, zone, zoneItems, range));

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import { hasClosureEnded } from '../../../domain/calendar';
-import { formatDate, formatDateTime } from '../../../domain/frenchFormat';
+import { formatDateTime } from '../../../domain/frenchFormat';
+import { formatClosureDates } from '../../../utils/closureLabels';
 import type { Closure } from '../../api/types';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Column, type RowGroup } from '../pdf/table';
-import { formatPeriod } from '../periods';
 import type { ReportData } from '../reportData';
 import { formatMarks, getAuthorName, getEquipmentName } from '../reportLabels';
 import { buildNoteRow } from './cells';
@@ -16,12 +16,10 @@ const COLUMNS: Column[] = [
 ];
 
 function buildClosureGroup(data: ReportData, closure: Closure): RowGroup {
-  const { startDate, endDate, equipmentId } = closure;
+  const { equipmentId } = closure;
   return [
     [
-      endDate === null
-        ? `À partir du ${formatDate(startDate)}`
-        : formatPeriod({ from: startDate, to: endDate }),
+      formatClosureDates(closure),
       {
         text: equipmentId ? `Hors service · ${getEquipmentName(data, equipmentId)}` : 'Fermé',
         style: 'strong',

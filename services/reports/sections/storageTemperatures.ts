@@ -50,7 +50,7 @@ interface Slot {
 
 interface EquipmentDay {
   date: IsoDate;
-  /** The rounds of date that expect the unit. */
+  /** The rounds of date that expect the equipment. */
   rounds: Round[];
   readings: TempReading[];
   downtime: string | null;
@@ -202,7 +202,7 @@ function listEquipmentDays(
     .filter(day => day.rounds.length > 0 || day.readings.length > 0 || day.downtime);
 }
 
-/** Builds, for each unit, its chart and its readings by day and round. */
+/** Builds, for each piece of equipment, its chart and its readings by day and round. */
 export function buildStorageBlocks(data: ReportData): Block[] {
   const rounds = listReportRounds(data);
   const readingsByEquipmentId = groupBy(data.rows.tempReadings, 'equipmentId');

@@ -4,11 +4,11 @@ import { getCalendarAt } from '../../../domain/calendar';
 import { formatCalendarSummary } from '../../../domain/calendarLabels';
 import { formatCount, formatDateTime, formatPercent } from '../../../domain/frenchFormat';
 import { formatSiret } from '../../../domain/siret';
+import { MARK_LABELS } from '../../../utils/markLabels';
 import { selectSummary, type Completion } from '../../selectors/summary';
 import { buildFigureBoxes, buildHeading, type Block } from '../pdf/blocks';
 import { buildRowGroup, buildTable, type Column } from '../pdf/table';
 import type { ReportData } from '../reportData';
-import { MARK_LABELS } from '../reportLabels';
 import { buildClosureBlocks } from './closures';
 
 export interface ContentsEntry {

@@ -1,7 +1,7 @@
-import { getAnomalyId } from '../../domain/anomaly';
-import { formatTemperature } from '../../domain/frenchFormat';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
-import type { TempReading } from '../../services/api/types';
+import { getAnomalyId } from '../domain/anomaly';
+import { formatTemperature } from '../domain/frenchFormat';
+import type { TempReading } from '../services/api/types';
+import { useSaveFeedback } from './useSaveFeedback';
 
 /** Returns a function that leaves the keypad after a save. A new alert asks for its corrective action. */
 export function useCloseReadingForm() {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Equipment } from '../../services/api/types';
+import type { Equipment } from '../services/api/types';
 
 export function useOpenEquipmentHistory(): (equipment: Equipment) => void {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
-import { countDaysBetween } from '../../domain/businessDay';
-import type { Closure } from '../../domain/calendar';
-import { formatCount, formatDate } from '../../domain/frenchFormat';
-import { formatPeriod } from '../../utils/dateLabels';
+import { countDaysBetween } from '../domain/businessDay';
+import type { Closure } from '../domain/calendar';
+import { formatCount, formatDate } from '../domain/frenchFormat';
+import { formatPeriod } from './dateLabels';
 
 type ClosureDates = Pick<Closure, 'startDate' | 'endDate'>;
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import type { DateRange, IsoDate } from '../../domain/businessDay';
-import { useToday } from '../../hooks/useNow';
-import { getPresetRange, type PeriodPreset } from '../../services/reports/periods';
-import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import type { DateRange, IsoDate } from '../domain/businessDay';
+import { getPresetRange, type PeriodPreset } from '../services/reports/periods';
+import { ERROR_MESSAGES } from '../utils/errorMessages';
+import { useToday } from './useNow';
 
 export type PeriodChoice = PeriodPreset | 'custom';
 
