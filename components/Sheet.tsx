@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { colors, layout, radii } from '../theme/tokens';
 import AppText from './AppText';
+import DoubleTapGuard from './DoubleTapGuard';
 import IconButton from './IconButton';
 
 /** The value of CloseRequestType.BACK_PRESS, an enum that the library does not export. */
@@ -71,6 +72,7 @@ export default function Sheet({
       overlayColor={colors.ink}
       defaultOverlayOpacity={0.45}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      ExtraOverlayComponent={<DoubleTapGuard />}
       containerStyle={styles.container}
       indicatorStyle={styles.indicator}
     >

@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
+import { markUnconfirmedMisses } from '../services/selectors/cleaningResults';
 import { selectDayOverview, selectDayPlan } from '../services/selectors/dayOverview';
 import { listTodoItems } from '../services/selectors/todoItems';
 import { useOpenAnomalies } from './useAnomalies';
 import { useTimeZone } from './useEstablishment';
 import { useNow } from './useNow';
 import { useRecords } from './useRows';
+import { useSyncState } from './useSyncStatus';
 import { useIsManager } from './useUsers';
 
 export function useHome() {
@@ -13,6 +15,7 @@ export function useHome() {
   const timeZone = useTimeZone();
   const isManager = useIsManager();
   const openAnomalies = useOpenAnomalies();
+  const lastSyncAt = useSyncState(state => state.lastSyncAt);
   return useMemo(() => {
     const plan = selectDayPlan(rows, now);
     return {
@@ -25,6 +28,7 @@ export function useHome() {
         now,
         timeZone,
       }),
+      cleaningItems: markUnconfirmedMisses(plan.cleaningItems, now, lastSyncAt, timeZone),
       openAnomalyCount: openAnomalies.length,
       hasRecords: [
         openAnomalies,
@@ -36,5 +40,5 @@ export function useHome() {
         rows.labelPhotos,
       ].some(records => records.length > 0),
     };
-  }, [rows, now, timeZone, isManager, openAnomalies]);
+  }, [rows, now, timeZone, isManager, openAnomalies, lastSyncAt]);
 }

@@ -43,7 +43,8 @@ function getFeedback({ field, limits, feedback }: KeypadDisplayProps): KeypadFee
   const tempC = parseDecimal(field.text);
   const error = tempC === null ? field.error : getDecimalError(field.text, TEMPERATURE_RANGE);
   if (error) {
-    return { tone: 'danger', message: error };
+    // Red is kept for a value that would be saved as an alert.
+    return { tone: 'warning', message: error };
   }
   if (tempC === null) {
     return { tone: 'neutral', message: 'Saisissez la température' };

@@ -1,6 +1,6 @@
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { openAnomaly, submitAction } from '../steps/anomalies';
-import { submitKeypad, submitReading } from '../steps/temperatures';
+import { openKeypad, submitKeypad, submitReading, typeOnKeypad } from '../steps/temperatures';
 import { expect, test } from '../support/fixtures';
 import { pushRows } from '../support/TestEnvironment';
 
@@ -66,4 +66,17 @@ test('swiping the sheet down asks before it discards a description', async ({ en
   await phone.answerDialog('Continuer la saisie');
 
   await expect(phone.page.getByLabel('Description')).toHaveValue('Porte refermée');
+});
+
+test('a double tap that saves an alert leaves its sheet open', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(manager, 'equipment', [buildEquipment()]);
+  const phone = await environment.openPhone(staff);
+  await openKeypad(phone, 'Frigo viandes');
+  await typeOnKeypad(phone, '6,5');
+
+  await phone.getButton('Enregistrer l’alerte').dblclick({ delay: 140 });
+  await submitAction(phone, 'Porte refermée');
+
+  await expect.poll(() => manager.pullRows('correctiveActions')).toHaveLength(1);
 });

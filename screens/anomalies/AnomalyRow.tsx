@@ -63,7 +63,7 @@ export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProp
       <>
         {recheckDueAt ? (
           <AppText variant="caption" font="medium" color="warning">
-            {`Recontrôle ${formatRelativeTime(recheckDueAt, now, timeZone)}`}
+            {`Recontrôle prévu ${formatRelativeTime(recheckDueAt, now, timeZone)}`}
           </AppText>
         ) : null}
         {hasUnsentSource ? (

@@ -215,3 +215,12 @@ it('opens a tab from its tile a second time', async () => {
 
   expect(screen.getByRole('tab', { name: 'Huiles' })).toBeSelected();
 });
+
+it('warns that colleagues may have done the cleaning after days offline', async () => {
+  const app = await renderApp({ role: 'staff', cleaningTasks: [buildCleaningTask()] });
+  await app.setOnline(false);
+
+  await app.setNow('2027-01-13T13:00:00.000Z');
+
+  expect(screen.getByText('Ce téléphone n’est pas à jour.')).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useCurrentUser, useIsManager } from '../../hooks/useUsers';
 import type { TabScreenProps } from '../../navigation/types';
 import { formatLongDate } from '../../utils/dateLabels';
+import UnconfirmedNotice from '../cleaning/UnconfirmedNotice';
 import NotificationPrompt from '../notifications/NotificationPrompt';
 import DayCard from './DayCard';
 import HeroCard from './HeroCard';
@@ -27,7 +28,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const today = useToday();
   const [firstName] = useCurrentUser().displayName.split(' ');
   const refresh = usePullToRefresh();
-  const { overview, todoItems, openAnomalyCount, hasRecords } = useHome();
+  const { overview, todoItems, cleaningItems, openAnomalyCount, hasRecords } = useHome();
   const { steps, finishedCount, isOnboarding, isAwaitingSetup, skipStep } = useOnboarding();
   const isManager = useIsManager();
   // Once the team records anything, the day's work comes before the remaining steps.
@@ -49,7 +50,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         <TabHeader
           overline={upperFirst(formatLongDate(today))}
           title={isFirstUse ? 'Bienvenue' : `Bonjour ${firstName}`}
-          trailing={<SyncBadge />}
+          status={<SyncBadge />}
         />
       }
     >
@@ -74,6 +75,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
           message="Demandez à votre responsable d’ajouter les équipements et le plan de nettoyage."
         />
       )}
+      <UnconfirmedNotice items={cleaningItems} />
       <TodoList items={todoItems} />
       {!isFirstUse && <NotificationPrompt />}
       {isOnboarding && !isFirstUse && (

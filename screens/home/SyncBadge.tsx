@@ -13,7 +13,7 @@ export default function SyncBadge() {
       role="button"
       accessibilityHint="Ouvre la file d’attente"
       onPress={() => navigation.navigate('SyncQueue')}
-      className="min-h-12 max-w-[52%] justify-center active:opacity-60"
+      className="-my-3 min-h-12 max-w-full justify-center active:opacity-60"
     >
       <Badge
         label={status === 'pending' ? `${pendingCount} en attente` : label}

@@ -7,7 +7,13 @@ import {
 } from 'react-hook-form';
 import Button from '../../components/Button';
 import DateTimeField from '../../components/DateTimeField';
-import { getZonedInstant, type Instant } from '../../domain/businessDay';
+import {
+  getBusinessDate,
+  getBusinessInstant,
+  getZonedInstant,
+  type Instant,
+  type WallTime,
+} from '../../domain/businessDay';
 import { getWallClock } from '../../domain/wallClock';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useAppServices } from '../../hooks/useServices';
@@ -55,6 +61,15 @@ export default function RecordTimeField<Values extends FieldValues>({
     );
   }
   const { date, time } = getWallClock(field.value ?? clock.getNow(), timeZone);
+
+  /** After midnight, an evening time means the evening of the same business day. */
+  function selectTime(newTime: WallTime): void {
+    const now = clock.getNow();
+    const instant = getZonedInstant(date, newTime, timeZone);
+    const businessInstant = getBusinessInstant(getBusinessDate(now, timeZone), newTime, timeZone);
+    field.onChange(instant > now && businessInstant <= now ? businessInstant : instant);
+  }
+
   return (
     <>
       <DateTimeField
@@ -68,7 +83,7 @@ export default function RecordTimeField<Values extends FieldValues>({
         label={`Heure ${labelSuffix}`.trim()}
         value={time}
         error={fieldState.error?.message}
-        onChange={newTime => field.onChange(getZonedInstant(date, newTime, timeZone))}
+        onChange={selectTime}
       />
     </>
   );

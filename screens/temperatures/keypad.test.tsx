@@ -114,6 +114,18 @@ describe('storage reading', () => {
     ]);
   });
 
+  it('dates 23:50 on the evening before when it is entered at 00:30', async () => {
+    const { server } = await renderStaffApp({ now: '2027-01-08T23:30:00.000Z' });
+    await openKeypad('Frigo viandes');
+    await pressButton('Autre heure');
+    await pickDateTime('Heure', '23:50');
+    await pressButton('Appliquer');
+
+    await submitKeypad('3');
+
+    expect(server.rows.tempReadings).toMatchObject([{ takenAt: '2027-01-08T22:50:00.000Z' }]);
+  });
+
   it('refuses a future time', async () => {
     await renderStaffApp();
     await openKeypad('Frigo viandes');

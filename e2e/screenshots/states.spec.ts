@@ -1,0 +1,77 @@
+import remove from 'lodash/remove';
+import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
+import { openEquipmentHistory, submitReading } from '../steps/temperatures';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { pushRows, type TestEnvironment } from '../support/TestEnvironment';
+
+const fridge = buildEquipment();
+const reading = buildReading(fridge, { takenAt: '2027-01-08T07:10:00.000Z' });
+
+async function openKitchen(environment: TestEnvironment) {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(manager, 'equipment', [fridge, buildEquipment({ name: 'Saladette' })]);
+  await pushRows(staff, 'tempReadings', [reading]);
+  return { manager, phone: await environment.openPhone(manager) };
+}
+
+test('a history that is loading, then unreadable', async ({ environment }) => {
+  const { phone } = await openKitchen(environment);
+
+  await phone.page.evaluate(() => {
+    Object.assign(IDBObjectStore.prototype, { get: () => new Promise(() => undefined) });
+  });
+  await openEquipmentHistory(phone, 'Frigo viandes');
+  await captureScreen(phone, 'state-loading');
+
+  await phone.restartApp();
+  await phone.openTab('Plus');
+  await phone.page.evaluate(() => {
+    Object.assign(IDBObjectStore.prototype, { get: () => Promise.reject(new Error('I/O error')) });
+  });
+  await phone.pressButton(/^Bilan/);
+  await captureScreen(phone, 'state-error');
+  // The preview logs crash reports, and the fixture fails on any log that remains.
+  expect(remove(phone.consoleErrors, message => message.includes('I/O error'))).not.toEqual([]);
+});
+
+test('a reading that is pending, then refused', async ({ environment }) => {
+  const { phone } = await openKitchen(environment);
+
+  await phone.page.route('**/ops', route => route.fulfill({ status: 503 }));
+  await submitReading(phone, 'Saladette', '3,2');
+  await phone.getText(/^Relevé enregistré/).waitFor();
+  await phone.getText(/^Relevé enregistré/).waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'state-pending-grid');
+  await phone.openTab('Accueil');
+  await captureScreen(phone, 'state-pending-home');
+
+  await phone.page.route('**/ops', route =>
+    route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
+  );
+  await phone.enterForeground();
+  await phone.getButton(/^Erreur de synchro/).waitFor();
+  await captureScreen(phone, 'state-sync-error-home');
+  await openEquipmentHistory(phone, 'Saladette');
+  await phone.pressButton(/^3,2\s°C/);
+  await captureScreen(phone, 'state-refused-reading');
+});
+
+test('a reading that another phone deletes during its edit', async ({ environment }) => {
+  const { manager, phone } = await openKitchen(environment);
+  await openEquipmentHistory(phone, 'Frigo viandes');
+  await phone.pressButton(/^3,0\s°C/);
+  await phone.pressButton('Modifier');
+  await phone.pressButton('Erreur de saisie');
+
+  const now = environment.getNow();
+  await manager.pushOperations([
+    {
+      table: 'tempReadings',
+      payload: { ...reading, deletedAt: now, editReason: 'Doublon' },
+      createdAt: now,
+    },
+  ]);
+  await phone.getHeading('Cette saisie a été supprimée').waitFor();
+  await captureScreen(phone, 'state-deleted-elsewhere');
+});
