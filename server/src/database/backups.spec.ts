@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 afterEach(() => rm(directory, { recursive: true }));
 
-/** Backs up a fixture that has a photo and a row in each table. */
+/** Backs up an establishment that has a photo and a row in each table. */
 async function backUpFixture() {
   const databaseUrl = await createDatabase();
   const server = await startInstance(databaseUrl);

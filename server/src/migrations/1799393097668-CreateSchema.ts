@@ -43,6 +43,10 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             CREATE INDEX "IDX_61c415df8b98b2b1d737b3da53" ON "anomalies" ("establishmentId", "revision")
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_8b6bd85367ec4509bcadffa2c0" ON "anomalies" ("establishmentId", "equipmentId")
+            WHERE status = 'open'
+        `);
+    await queryRunner.query(`
             CREATE TYPE "public"."corrective_actions_type_enum" AS ENUM(
                 'discarded',
                 'returned',
@@ -99,6 +103,18 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             CREATE INDEX "IDX_610102b60fea1455310ccd299d" ON "refresh_tokens" ("userId")
         `);
     await queryRunner.query(`
+            CREATE TYPE "public"."reset_codes_channel_enum" AS ENUM('direct', 'email')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "reset_codes" (
+                "userId" text NOT NULL,
+                "channel" "public"."reset_codes_channel_enum" NOT NULL,
+                "codeHash" text NOT NULL,
+                "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_532224b595bfcdb0a59c37d6704" PRIMARY KEY ("userId", "channel")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "calendars" (
                 "revision" bigint NOT NULL,
                 "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
@@ -138,6 +154,14 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             CREATE INDEX "IDX_3ab294800d549b09b73c4311fa" ON "closures" ("establishmentId", "revision")
         `);
     await queryRunner.query(`
+            CREATE TABLE "cleaning_checkpoints" (
+                "establishmentId" uuid NOT NULL,
+                "nextCheckAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "scheduleRevision" bigint NOT NULL,
+                CONSTRAINT "PK_d017cc2b2139112c4e4267758e2" PRIMARY KEY ("establishmentId")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TYPE "public"."cleaning_records_status_enum" AS ENUM('done', 'not_done', 'missed')
         `);
     await queryRunner.query(`
@@ -167,6 +191,10 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             CREATE INDEX "IDX_01d8e65562c084f4c50f388247" ON "cleaning_records" ("establishmentId", "revision")
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_54ba5709dfd7b2787c6052ac47" ON "cleaning_records" ("establishmentId", "dueDate")
+            WHERE status = 'missed'
+        `);
+    await queryRunner.query(`
             CREATE TYPE "public"."cleaning_tasks_frequency_enum" AS ENUM('daily', 'weekly', 'monthly', 'per_service')
         `);
     await queryRunner.query(`
@@ -189,6 +217,7 @@ export class CreateSchema1799393097668 implements MigrationInterface {
                 "contactTime" text,
                 "method" text,
                 "active" boolean NOT NULL,
+                "scheduleVersions" jsonb NOT NULL,
                 CONSTRAINT "PK_ba49cda737a841f7bf3cc7446f1" PRIMARY KEY ("establishmentId", "id")
             )
         `);
@@ -315,6 +344,31 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             CREATE INDEX "IDX_7400ae311e665911c633db258d" ON "label_photos" ("establishmentId", "photoKey")
         `);
     await queryRunner.query(`
+            CREATE TABLE "photos" (
+                "establishmentId" uuid NOT NULL,
+                "id" text NOT NULL,
+                "content" bytea NOT NULL,
+                "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_cb3bce9b973a8f35bfdfc2ce61e" PRIMARY KEY ("establishmentId", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "notification_settings" (
+                "userId" text NOT NULL,
+                "isEmailEnabled" boolean NOT NULL,
+                CONSTRAINT "PK_5a8ffc3b89343043c9440d631e2" PRIMARY KEY ("userId")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "pending_emails" (
+                "id" BIGSERIAL NOT NULL,
+                "establishmentId" uuid NOT NULL,
+                "anomalyId" text NOT NULL,
+                "userId" text NOT NULL,
+                CONSTRAINT "PK_bbbcfc470367bd7366822255e71" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TYPE "public"."oil_logs_type_enum" AS ENUM('check', 'change')
         `);
     await queryRunner.query(`
@@ -353,6 +407,9 @@ export class CreateSchema1799393097668 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_6780f0e518d11ff508131056e7" ON "oil_logs" ("establishmentId", "revision")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_de62e23b48d29cfab41467a763" ON "oil_logs" ("establishmentId", "loggedAt")
         `);
     await queryRunner.query(`
             CREATE TYPE "public"."receptions_category_enum" AS ENUM(
@@ -446,6 +503,13 @@ export class CreateSchema1799393097668 implements MigrationInterface {
     await queryRunner.query(`
             CREATE INDEX "IDX_54b48322e043bb79834a3026ab" ON "audit_entries" ("establishmentId", "revision")
             WHERE revision IS NOT NULL
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "restores" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "restoredAt" TIMESTAMP WITH TIME ZONE NOT NULL DEFAULT now(),
+                CONSTRAINT "PK_1616b6cbb2df0bdeb75607c91f8" PRIMARY KEY ("id")
+            )
         `);
     await queryRunner.query(`
             CREATE TYPE "public"."temp_readings_kind_enum" AS ENUM('storage', 'cooling', 'service')
@@ -543,6 +607,10 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             ADD CONSTRAINT "FK_610102b60fea1455310ccd299de" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "reset_codes"
+            ADD CONSTRAINT "FK_46ee21d2af258e0b7b46ca605fe" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "calendars"
             ADD CONSTRAINT "FK_581a2bfc62296935d3aca7a666e" FOREIGN KEY ("establishmentId") REFERENCES "establishments"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -557,6 +625,10 @@ export class CreateSchema1799393097668 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "closures"
             ADD CONSTRAINT "FK_710da68c1072cb1bdb0782fc65f" FOREIGN KEY ("establishmentId", "equipmentId") REFERENCES "equipment"("establishmentId", "id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "cleaning_checkpoints"
+            ADD CONSTRAINT "FK_d017cc2b2139112c4e4267758e2" FOREIGN KEY ("establishmentId") REFERENCES "establishments"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "cleaning_records"
@@ -597,6 +669,22 @@ export class CreateSchema1799393097668 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "label_photos"
             ADD CONSTRAINT "FK_b20f2e0409a881e50bcb582c2d2" FOREIGN KEY ("establishmentId", "userId") REFERENCES "users"("establishmentId", "id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "photos"
+            ADD CONSTRAINT "FK_e6d13635ac4bd6be2111c08cc9c" FOREIGN KEY ("establishmentId") REFERENCES "establishments"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notification_settings"
+            ADD CONSTRAINT "FK_5a8ffc3b89343043c9440d631e2" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "pending_emails"
+            ADD CONSTRAINT "FK_eb96ca0892bbdbb4aed19c23b33" FOREIGN KEY ("establishmentId", "userId") REFERENCES "users"("establishmentId", "id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "pending_emails"
+            ADD CONSTRAINT "FK_a9c8def029e0b026b45c2392b24" FOREIGN KEY ("establishmentId", "anomalyId") REFERENCES "anomalies"("establishmentId", "id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "oil_logs"
@@ -686,6 +774,18 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             ALTER TABLE "oil_logs" DROP CONSTRAINT "FK_5d98cf702dc837e0caa98bcf94d"
         `);
     await queryRunner.query(`
+            ALTER TABLE "pending_emails" DROP CONSTRAINT "FK_a9c8def029e0b026b45c2392b24"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "pending_emails" DROP CONSTRAINT "FK_eb96ca0892bbdbb4aed19c23b33"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notification_settings" DROP CONSTRAINT "FK_5a8ffc3b89343043c9440d631e2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "photos" DROP CONSTRAINT "FK_e6d13635ac4bd6be2111c08cc9c"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "label_photos" DROP CONSTRAINT "FK_b20f2e0409a881e50bcb582c2d2"
         `);
     await queryRunner.query(`
@@ -716,6 +816,9 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             ALTER TABLE "cleaning_records" DROP CONSTRAINT "FK_57b3e59059723c76b6060ccf1a3"
         `);
     await queryRunner.query(`
+            ALTER TABLE "cleaning_checkpoints" DROP CONSTRAINT "FK_d017cc2b2139112c4e4267758e2"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "closures" DROP CONSTRAINT "FK_710da68c1072cb1bdb0782fc65f"
         `);
     await queryRunner.query(`
@@ -726,6 +829,9 @@ export class CreateSchema1799393097668 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "calendars" DROP CONSTRAINT "FK_581a2bfc62296935d3aca7a666e"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reset_codes" DROP CONSTRAINT "FK_46ee21d2af258e0b7b46ca605fe"
         `);
     await queryRunner.query(`
             ALTER TABLE "refresh_tokens" DROP CONSTRAINT "FK_610102b60fea1455310ccd299de"
@@ -776,6 +882,9 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             DROP TYPE "public"."temp_readings_kind_enum"
         `);
     await queryRunner.query(`
+            DROP TABLE "restores"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_54b48322e043bb79834a3026ab"
         `);
     await queryRunner.query(`
@@ -803,6 +912,9 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             DROP TYPE "public"."receptions_category_enum"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_de62e23b48d29cfab41467a763"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_6780f0e518d11ff508131056e7"
         `);
     await queryRunner.query(`
@@ -813,6 +925,15 @@ export class CreateSchema1799393097668 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TYPE "public"."oil_logs_type_enum"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "pending_emails"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "notification_settings"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "photos"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_7400ae311e665911c633db258d"
@@ -860,6 +981,9 @@ export class CreateSchema1799393097668 implements MigrationInterface {
             DROP TYPE "public"."cleaning_tasks_frequency_enum"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_54ba5709dfd7b2787c6052ac47"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_01d8e65562c084f4c50f388247"
         `);
     await queryRunner.query(`
@@ -867,6 +991,9 @@ export class CreateSchema1799393097668 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TYPE "public"."cleaning_records_status_enum"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "cleaning_checkpoints"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_3ab294800d549b09b73c4311fa"
@@ -879,6 +1006,12 @@ export class CreateSchema1799393097668 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "calendars"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "reset_codes"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."reset_codes_channel_enum"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_610102b60fea1455310ccd299d"
@@ -903,6 +1036,9 @@ export class CreateSchema1799393097668 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TYPE "public"."corrective_actions_type_enum"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_8b6bd85367ec4509bcadffa2c0"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_61c415df8b98b2b1d737b3da53"
