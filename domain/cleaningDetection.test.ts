@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { buildCleaningTask } from '../test-utils/factories/cleaning';
 import { addDaysToDate, addMinutesToInstant, getBusinessDate, WEEKDAYS } from './businessDay';
 import { getDetectionStep } from './cleaningDetection';
 import { listCleaningOccurrences } from './cleaningOccurrences';
@@ -171,4 +172,21 @@ it('detects every occurrence whose deadline has passed', () => {
     }),
     PARAMETERS,
   );
+});
+
+it.each([
+  ['2020-01-01T08:00:00.000Z', '2027-01-08'],
+  ['2027-03-01T08:00:00.000Z', '2027-03-01'],
+])('catches up from %s with a step of 31 days that starts on %s', (checkFrom, firstDate) => {
+  const schedule = { timeZone: 'Europe/Paris', calendars: [], closures: [] };
+
+  const step = getDetectionStep(
+    [buildCleaningTask()],
+    schedule,
+    checkFrom,
+    '2028-01-01T08:00:00.000Z',
+  );
+
+  expect(step.expiredOccurrences).toHaveLength(31);
+  expect(step.expiredOccurrences[0]?.dueDate).toBe(firstDate);
 });

@@ -116,6 +116,16 @@ describe('closed days', () => {
     ]);
   });
 
+  it('moves nothing from a day that precedes the creation of the task', () => {
+    const task = buildCleaningTask({
+      frequency: 'weekly',
+      weekdays: [1],
+      createdAt: '2027-01-12T06:00:00.000Z',
+    });
+
+    expect(listDueDates(task, '2027-01-12', '2027-01-12', closedOnMonday)).toEqual([]);
+  });
+
   it('moves nothing to a day that precedes the declaration of the closure', () => {
     const closures = [
       buildClosure({
@@ -142,4 +152,19 @@ describe('closed days', () => {
 
 it.each(['task:2027-01-08', 'task:2027-01-08:lunch'])('reads the due date from the id %s', id => {
   expect(parseDueDate(id)).toBe('2027-01-08');
+});
+
+it('orders the occurrences of a day by due time', () => {
+  const tasks = [
+    buildCleaningTask({ id: 'evening', dueTime: '22:00' }),
+    buildCleaningTask({ id: 'morning' }),
+  ];
+  const schedule = { timeZone: 'Europe/Paris', calendars: [], closures: [] };
+
+  const occurrences = listCleaningOccurrences(tasks, schedule, {
+    from: '2027-01-08',
+    to: '2027-01-08',
+  });
+
+  expect(occurrences.map(({ id }) => id)).toEqual(['morning:2027-01-08', 'evening:2027-01-08']);
 });

@@ -1,5 +1,5 @@
 import { buildCalendar } from '../test-utils/factories/establishment';
-import { buildTemplateTasks, CLEANING_TEMPLATE } from './cleaningTemplate';
+import { buildTemplateTasks, CLEANING_TEMPLATE, getClosingTime } from './cleaningTemplate';
 
 const calendar = buildCalendar({
   mealServices: [
@@ -20,3 +20,19 @@ it('spreads weekly tasks over the open weekdays', () => {
 
   expect(weekdays).toEqual([2, 3, 4, 5, 2, 3]);
 });
+
+it('schedules monthly tasks one week apart', () => {
+  const tasks = buildTemplateTasks(CLEANING_TEMPLATE, calendar);
+
+  expect(tasks.flatMap(task => task.dayOfMonth ?? [])).toEqual([1, 8, 15, 22]);
+});
+
+it.each([
+  ['listed latest first', [...calendar.mealServices].reverse(), '00:30'],
+  ['absent', [], '23:00'],
+])(
+  'finds the closing time when the meal services are %s',
+  (_description, mealServices, expected) => {
+    expect(getClosingTime({ ...calendar, mealServices })).toBe(expected);
+  },
+);

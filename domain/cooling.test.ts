@@ -76,6 +76,10 @@ describe('listCoolingReadings', () => {
     expect(listCoolingReadings(cycle).map(reading => reading.userId)).toEqual(['staff', 'manager']);
   });
 
+  it('marks the end reading of a passing cycle as ok', () => {
+    expect(listCoolingReadings(buildEndedCoolingCycle())[1]?.status).toBe('ok');
+  });
+
   it('marks a cold but late end reading as an alert', () => {
     const cycle = buildEndedCoolingCycle({ endAt: addMinutesToInstant(TEST_NOW, 130) });
 

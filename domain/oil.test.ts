@@ -45,6 +45,21 @@ describe('getOilAnomaly', () => {
     );
   });
 
+  it.each([
+    [24.9, false],
+    [25, true],
+  ])('given bad oil at %d percent names the polar compounds: %s', (polarPct, expected) => {
+    const anomaly = getOilAnomaly(buildOilCheck(fryer, { polarPct, visual: 'bad' }), fryer.name);
+
+    expect(anomaly?.description.includes('composés polaires')).toBe(expected);
+  });
+
+  it('returns null for a failing check that was saved with a change', () => {
+    expect(
+      getOilAnomaly(buildOilCheck(fryer, { polarPct: 27, isOilChanged: true }), fryer.name),
+    ).toBeNull();
+  });
+
   it('returns null for the old oil described on a change', () => {
     expect(getOilAnomaly(buildOilChange(fryer, { polarPct: 30 }), fryer.name)).toBeNull();
   });
@@ -96,6 +111,15 @@ describe('getOilStatistics', () => {
     const range = { from: '2027-01-05', to: '2027-01-20' };
 
     expect(getOilStatistics(changes, range, 'Europe/Paris').changedLitres).toBe(24.3);
+  });
+
+  it.each([
+    ['2027-01-07', 12.1],
+    ['2027-01-08', null],
+  ])('gives the one-day range of %s the volume %s', (date, expected) => {
+    expect(getOilStatistics(changes, { from: date, to: date }, 'Europe/Paris').changedLitres).toBe(
+      expected,
+    );
   });
 
   it('has no mean life when the only ended bath has no recorded start', () => {

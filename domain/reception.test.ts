@@ -72,6 +72,15 @@ describe('getReceptionAnomaly', () => {
     );
   });
 
+  it.each([
+    ['refused', 'Livraison refusée'],
+    ['accepted', 'Livraison à 7,0\u00a0°C'],
+  ])('titles a warm delivery of an unknown supplier that is %s', (decision, expected) => {
+    expect(
+      getReceptionAnomaly(buildReception(supplier, { decision, tempC: 7 }), undefined).title,
+    ).toBe(expected);
+  });
+
   it('opens no anomaly for a reserve within the limit', () => {
     const reception = buildReception(supplier, { decision: 'reserve', packagingOk: false });
 

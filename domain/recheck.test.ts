@@ -37,6 +37,12 @@ describe('getRecheckDueAt', () => {
 });
 
 describe('findRecheckReading', () => {
+  it('does not take another dish as the recheck of a service alert', () => {
+    const laterDish = { ...alert, equipmentId: null, takenAt: '2027-01-08T08:30:00.000Z' };
+
+    expect(findRecheckReading({ ...alert, equipmentId: null }, [laterDish])).toBeUndefined();
+  });
+
   it('returns the earliest later reading of the same equipment', () => {
     const readings = [
       buildReading(fridge, { tempC: 1, takenAt: '2027-01-08T17:00:00.000Z' }),

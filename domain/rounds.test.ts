@@ -57,6 +57,21 @@ describe('listRoundProgress', () => {
     expect(listTodayRounds({ closures: [buildClosure({ equipmentId: fridge.id })] })).toEqual([]);
   });
 
+  it('counts the reading of equipment that went out of service afterwards', () => {
+    const rounds = listTodayRounds({
+      readings: [buildReading(fridge)],
+      closures: [buildClosure({ equipmentId: fridge.id })],
+    });
+
+    expect(rounds.map(round => round.state)).toEqual(['complete']);
+  });
+
+  it('does not expect equipment that is deactivated while its round is overdue', () => {
+    const activePeriods = [{ from: fridge.createdAt, until: '2027-01-08T12:00:00.000Z' }];
+
+    expect(listTodayRounds({ equipment: [{ ...fridge, activePeriods }] })).toEqual([]);
+  });
+
   it('does not expect equipment added after the due time', () => {
     const equipment = [buildEquipment({ createdAt: '2027-01-08T13:00:00.000Z' })];
 
