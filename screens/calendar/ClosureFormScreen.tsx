@@ -17,6 +17,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToday } from '../../hooks/useNow';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
+import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import type { Closure } from '../../services/api/types';
 import { formatClosureDuration } from '../../utils/closureLabels';
@@ -24,6 +25,7 @@ import { formatLongDate } from '../../utils/dateLabels';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { listSuggestions } from '../../utils/suggestions';
 import { trimToNull } from '../../utils/text';
+import ManagerOnlyScreen from '../settings/ManagerOnlyScreen';
 
 const COMMON_REASONS = ['Congés', 'Jour férié', 'Travaux'];
 
@@ -38,6 +40,7 @@ const DELETION_CONFIRMATION = {
 export default function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>) {
   const closureId = route.params?.closureId;
   const closure = useEstablishmentClosures().find(({ id }) => id === closureId);
+  const isManager = useIsManager();
   const today = useToday();
   const { dialogs } = useDevice();
   const { addClosure, editClosure, deleteClosure } = useCalendarCommands();
@@ -81,6 +84,9 @@ export default function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>)
     endDateController.field.onChange(date > endDate ? date : endDate);
   }
 
+  if (!isManager) {
+    return <ManagerOnlyScreen title="Fermetures" />;
+  }
   return (
     <Screen
       header={

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildCalendar, buildClosure } from '../../test-utils/factories/establishment';
+import { buildCalendar, buildClosure, buildUser } from '../../test-utils/factories/establishment';
 import { pickDateTime, pressButton, toggleCheckbox } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 import { openSettings } from '../../test-utils/steps/settings';
@@ -92,6 +92,15 @@ describe('closures', () => {
     expect(screen.getByRole('button', { name: /^Congés/ })).toHaveTextContent(
       /Du 02\/08\/2027 au 22\/08\/2027\s21 jours/,
     );
+  });
+
+  it('cannot be saved by a manager who is demoted while the form is open', async () => {
+    const { receiveRows } = await renderApp();
+    await openSettings(/^Fermetures/, 'Ajouter une fermeture');
+
+    await receiveRows({ users: [{ ...buildUser('manager'), role: 'staff' }] });
+
+    expect(screen.getByText('Réservé aux responsables')).toBeOnTheScreen();
   });
 
   it('refuses an end before its start', async () => {
