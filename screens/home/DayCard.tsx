@@ -15,6 +15,8 @@ import HeroCard, { type HeroCardProps } from './HeroCard';
 interface DayCardProps {
   overview: DayOverview;
   openAnomalyCount: number;
+  /** The cleaning tasks that look missed only because this phone has not synced. */
+  unconfirmedCount: number;
 }
 
 interface DayCount {
@@ -25,8 +27,7 @@ interface DayCount {
 }
 
 function describeDay(
-  overview: DayOverview,
-  openAnomalyCount: number,
+  { overview, openAnomalyCount, unconfirmedCount }: DayCardProps,
   timeZone: string,
 ): Pick<HeroCardProps, 'title' | 'subtitle' | 'ringIcon'> {
   const { checkCount, doneCount, pendingCount, overdueCount, nextDeadline } = overview;
@@ -56,9 +57,13 @@ function describeDay(
     };
   }
   if (doneCount < checkCount) {
+    const missedCount = checkCount - doneCount - unconfirmedCount;
     return {
       title: 'Journée terminée',
-      subtitle: formatCount(checkCount - doneCount, 'contrôle manqué', 'contrôles manqués'),
+      subtitle:
+        missedCount > 0
+          ? formatCount(missedCount, 'contrôle manqué', 'contrôles manqués')
+          : `${formatCount(unconfirmedCount, 'contrôle')} à confirmer`,
     };
   }
   return {
@@ -96,7 +101,8 @@ function listDayCounts({ overview, openAnomalyCount }: DayCardProps, today: IsoD
   ];
 }
 
-export default function DayCard({ overview, openAnomalyCount }: DayCardProps) {
+export default function DayCard(props: DayCardProps) {
+  const { overview } = props;
   const timeZone = useTimeZone();
   const today = useToday();
   const openTarget = useOpenTarget();
@@ -105,35 +111,33 @@ export default function DayCard({ overview, openAnomalyCount }: DayCardProps) {
     <HeroCard
       ratio={ratio}
       ringLabel={formatPercent(Math.floor(ratio * 100))}
-      {...describeDay(overview, openAnomalyCount, timeZone)}
+      {...describeDay(props, timeZone)}
     >
       <View className="mt-0.5 flex-row justify-between border-t border-primary-track pt-3">
-        {listDayCounts({ overview, openAnomalyCount }, today).map(
-          ({ value, label, target, isHighlighted }) => (
-            <Pressable
-              key={label}
-              role="button"
-              aria-label={`${value} ${label}`}
-              onPress={() => openTarget(target)}
-              className="min-h-12 min-w-12 active:opacity-60"
+        {listDayCounts(props, today).map(({ value, label, target, isHighlighted }) => (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={`${value} ${label}`}
+            onPress={() => openTarget(target)}
+            className="min-h-12 min-w-12 active:opacity-60"
+          >
+            <AppText
+              variant="figureSmall"
+              color={isHighlighted ? 'accent' : 'surface'}
+              isScaleLimited
             >
-              <AppText
-                variant="figureSmall"
-                color={isHighlighted ? 'accent' : 'surface'}
-                isScaleLimited
-              >
-                {value}
-              </AppText>
-              <AppText
-                variant="caption"
-                color={isHighlighted ? 'accent' : 'primary-soft'}
-                isScaleLimited
-              >
-                {label}
-              </AppText>
-            </Pressable>
-          ),
-        )}
+              {value}
+            </AppText>
+            <AppText
+              variant="caption"
+              color={isHighlighted ? 'accent' : 'primary-soft'}
+              isScaleLimited
+            >
+              {label}
+            </AppText>
+          </Pressable>
+        ))}
       </View>
     </HeroCard>
   );

@@ -222,5 +222,6 @@ it('warns that colleagues may have done the cleaning after days offline', async 
 
   await app.setNow('2027-01-13T13:00:00.000Z');
 
+  expect(screen.getByText('1 contrôle à confirmer')).toBeOnTheScreen();
   expect(screen.getByText('Ce téléphone n’est pas à jour.')).toBeOnTheScreen();
 });

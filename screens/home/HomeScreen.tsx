@@ -65,7 +65,11 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
           {checklist}
         </>
       ) : (
-        <DayCard overview={overview} openAnomalyCount={openAnomalyCount} />
+        <DayCard
+          overview={overview}
+          openAnomalyCount={openAnomalyCount}
+          unconfirmedCount={cleaningItems.filter(item => item.isUnconfirmed).length}
+        />
       )}
       {isAwaitingSetup && (
         <Banner
