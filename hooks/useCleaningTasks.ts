@@ -1,25 +1,16 @@
-import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
 import { getScheduleVersions } from '../domain/cleaningSchedule';
 import type { CleaningTaskFields } from '../domain/cleaningTemplate';
 import type { CleaningTask } from '../services/api/types';
+import { sortCleaningTasks } from '../services/selectors/cleaning';
 import { buildCreation, buildDeletion, buildEdit } from '../services/sync/pendingOp';
-import { normalizeSearchText } from '../utils/text';
 import { useRows } from './useRows';
 import { useAppServices, useUserServices } from './useServices';
 
 /** Returns the tasks of the plan by zone and name, paused ones included. */
 export function useCleaningTasks(): CleaningTask[] {
   const tasks = useRows('cleaningTasks');
-  return useMemo(
-    () =>
-      sortBy(tasks, [
-        task => normalizeSearchText(task.zone),
-        'zone',
-        task => normalizeSearchText(task.name),
-      ]),
-    [tasks],
-  );
+  return useMemo(() => sortCleaningTasks(tasks), [tasks]);
 }
 
 export function useCleaningTask(taskId: string | undefined): CleaningTask | undefined {

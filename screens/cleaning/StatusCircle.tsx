@@ -1,11 +1,11 @@
 import clsx from 'clsx';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
+import CheckCircle from '../../components/CheckCircle';
 import Icon from '../../components/Icon';
 import { useNowSelector } from '../../hooks/useNow';
 import { canTickItem, type DisplayedItem } from '../../services/selectors/cleaningResults';
 import { tones } from '../../theme/tones';
-import CheckCircle from './CheckCircle';
 import { getItemAppearance } from './cleaningAppearance';
 
 const CIRCLE_CLASS = 'h-11 w-11 items-center justify-center rounded-full';

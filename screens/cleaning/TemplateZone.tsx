@@ -1,11 +1,11 @@
 import { Pressable } from 'react-native';
+import CheckCircle from '../../components/CheckCircle';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
 import type { CleaningTaskFields } from '../../domain/cleaningTemplate';
 import { formatCount } from '../../domain/frenchFormat';
 import { formatRecurrence } from '../../utils/cleaningLabels';
-import CheckCircle from './CheckCircle';
 
 interface TemplateZoneProps {
   zone: string;

@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Check from 'lucide-react-native/icons/check';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import SprayCan from 'lucide-react-native/icons/spray-can';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
+import CheckCircle from '../../components/CheckCircle';
 import ListRow from '../../components/ListRow';
 import { formatCalendarSummary } from '../../domain/calendarLabels';
 import { formatCount } from '../../domain/frenchFormat';
@@ -92,12 +91,8 @@ export default function OnboardingStepRow({ step, onSkip }: OnboardingStepRowPro
     return (
       <ListRow
         leading={
-          <View
-            role="img"
-            aria-label="Étape terminée"
-            className="h-11 w-11 items-center justify-center rounded-full bg-success"
-          >
-            <Icon icon={Check} color="surface" size={22} strokeWidth={2.5} />
+          <View role="img" aria-label="Étape terminée">
+            <CheckCircle isChecked />
           </View>
         }
         title={title}

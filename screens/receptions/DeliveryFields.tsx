@@ -2,6 +2,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import ChoiceChips from '../../components/ChoiceChips';
 import { RECEPTION_CATEGORIES, type ReceptionCategory } from '../../domain/enums';
 import { RECEPTION_CATEGORY_LABELS } from '../../domain/frenchLabels';
+import { useRecentReceptions } from '../../hooks/useRecentReceptions';
 import { CATEGORY_ICONS } from './receptionAppearance';
 import {
   getBlankTemperature,
@@ -9,7 +10,6 @@ import {
   type ReceptionFormValues,
 } from './receptionFormValues';
 import SupplierField from './SupplierField';
-import { useRecentReceptions } from './useRecentReceptions';
 
 const CATEGORY_CHOICES = RECEPTION_CATEGORIES.map(category => ({
   value: category,

@@ -13,6 +13,7 @@ import { getReceptionMaxC } from '../../domain/reception';
 import { getReceptionAnomaly } from '../../domain/receptionAnomaly';
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useFormDraft } from '../../hooks/useFormDraft';
+import { useRecentReceptions } from '../../hooks/useRecentReceptions';
 import { useReceptionCommands } from '../../hooks/useReceptions';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useSeriesSubmit } from '../../hooks/useSeriesSubmit';
@@ -27,7 +28,6 @@ import DeliveryFields from './DeliveryFields';
 import DeliveryTemperatureField from './DeliveryTemperatureField';
 import ItemFields from './ItemFields';
 import { getInitialValues, NO_SUPPLIER, toReceptionInput } from './receptionFormValues';
-import { useRecentReceptions } from './useRecentReceptions';
 
 const SAVED_MESSAGE = 'Réception enregistrée';
 export default function ReceptionForm({

@@ -125,12 +125,19 @@ describe('queue', () => {
 });
 
 describe('sign-out with an unsent record', () => {
-  it('warns before and after', async () => {
+  it('counts it in the confirmation', async () => {
     const { device } = await renderWithUnsentEdit();
 
     await pressButton('Se déconnecter');
 
     expect(device.confirmations[0]?.message).toContain('1 saisie en attente');
+  });
+
+  it('mentions it on the sign-in screen', async () => {
+    await renderWithUnsentEdit();
+
+    await pressButton('Se déconnecter');
+
     expect(screen.getByText('Yanis : 1 saisie en attente.')).toBeOnTheScreen();
   });
 

@@ -146,10 +146,18 @@ describe('retention', () => {
     expect(context.device.photoFiles.documents.listFileNames()).toHaveLength(expected);
   });
 
-  it('deletes an abandoned draft, but never an unsent photo', async () => {
+  it('deletes an abandoned draft', async () => {
+    const context = await startHeadlessApp();
+    await capturePhoto(context.app);
+
+    await advanceDays(context, 8);
+
+    expect(context.device.photoFiles.documents.listFileNames()).toEqual([]);
+  });
+
+  it('never deletes an unsent photo', async () => {
     const context = await startHeadlessApp();
     failRoute(context.server, 'POST /media');
-    await capturePhoto(context.app);
     const unsentKey = await saveLabel(context.app);
 
     await advanceDays(context, 90);

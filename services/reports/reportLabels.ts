@@ -10,6 +10,7 @@ import { MARK_LABELS } from '../../utils/markLabels';
 import type { Anomaly, CoolingCycle } from '../api/types';
 import { isUnsentAnomaly } from '../selectors/anomalies';
 import type { DisplayedItem } from '../selectors/cleaningResults';
+import { getMarkedEntry } from '../selectors/cooling';
 import { getUserName } from '../selectors/establishment';
 import type { ReportData } from './reportData';
 
@@ -39,12 +40,9 @@ export function formatMarks(
   ]);
 }
 
-/** A cycle is a « Saisie différée » when its start or its end was entered late. */
 export function formatCoolingMarks(data: ReportData, cycle: CoolingCycle): string {
-  const { endAt, endEnteredAt } = cycle;
-  return endAt !== null && endEnteredAt !== null && isLateEntry(endAt, endEnteredAt)
-    ? formatMarks(data, { ...cycle, createdAt: endEnteredAt }, endAt)
-    : formatMarks(data, cycle, cycle.startAt);
+  const { record, recordedAt } = getMarkedEntry(cycle);
+  return formatMarks(data, record, recordedAt);
 }
 
 /** Only a manual report has an openedAt that a user chose. */

@@ -11,12 +11,22 @@ import {
 import { getCleaningAnomaly } from '../../domain/cleaningAnomaly';
 import { listCleaningOccurrences, type CleaningSchedule } from '../../domain/cleaningOccurrences';
 import { buildCleaningPlan, isUnrecordedMiss, type PlanItem } from '../../domain/cleaningPlan';
-import type { CleaningRecord, RowLists } from '../api/types';
+import { normalizeSearchText } from '../../utils/text';
+import type { CleaningRecord, CleaningTask, RowLists } from '../api/types';
 import { selectSchedule, selectTimeZone } from './establishment';
 
 type ScheduleRows = RowLists<'establishments' | 'calendars' | 'closures'>;
 export type CleaningRows = ScheduleRows & RowLists<'cleaningTasks' | 'cleaningRecords'>;
 export type CleaningItem = PlanItem<CleaningRecord>;
+
+/** Orders by zone, then name. Two spellings of a zone stay separate groups. */
+export function sortCleaningTasks(tasks: CleaningTask[]): CleaningTask[] {
+  return sortBy(tasks, [
+    task => normalizeSearchText(task.zone),
+    'zone',
+    task => normalizeSearchText(task.name),
+  ]);
+}
 
 function selectCleaningSchedule(rows: ScheduleRows): CleaningSchedule {
   return { ...selectSchedule(rows), closures: rows.closures };

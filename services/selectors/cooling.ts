@@ -2,6 +2,7 @@ import { minutesInDay } from 'date-fns/constants';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import { getElapsedMinutes, type Instant } from '../../domain/businessDay';
+import { isLateEntry } from '../../domain/recordRules';
 import type { CoolingCycle } from '../api/types';
 
 /**
@@ -20,4 +21,12 @@ export function splitCoolingCycles(
     activeCycles: orderBy(activeCycles, 'startAt', 'asc'),
     pastCycles: orderBy(pastCycles, 'startAt', 'desc'),
   };
+}
+
+/** Returns the entry that determines « Saisie différée »: the end if it was entered late, else the start. */
+export function getMarkedEntry(cycle: CoolingCycle): { record: CoolingCycle; recordedAt: Instant } {
+  const { endAt, endEnteredAt } = cycle;
+  return endAt !== null && endEnteredAt !== null && isLateEntry(endAt, endEnteredAt)
+    ? { record: { ...cycle, createdAt: endEnteredAt }, recordedAt: endAt }
+    : { record: cycle, recordedAt: cycle.startAt };
 }

@@ -1,10 +1,9 @@
 import findLast from 'lodash/findLast';
-import sortBy from 'lodash/sortBy';
 import { getBusinessDayEnd, getBusinessDayStart } from '../../../domain/businessDay';
 import { formatDateTime, formatTime } from '../../../domain/frenchFormat';
 import { formatRecurrence } from '../../../utils/cleaningLabels';
-import { normalizeSearchText } from '../../../utils/text';
 import type { CleaningTask } from '../../api/types';
+import { sortCleaningTasks } from '../../selectors/cleaning';
 import type { DisplayedItem } from '../../selectors/cleaningResults';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Column, type RowGroup } from '../pdf/table';
@@ -78,10 +77,7 @@ function listExceptionGroups(data: ReportData, item: DisplayedItem): RowGroup[] 
 }
 
 export function buildCleaningBlocks(data: ReportData): Block[] {
-  const tasks = sortBy(data.rows.cleaningTasks, [
-    task => normalizeSearchText(task.zone),
-    task => normalizeSearchText(task.name),
-  ]);
+  const tasks = sortCleaningTasks(data.rows.cleaningTasks);
   const blocks = [
     ...buildTable({
       title: 'Plan de nettoyage',

@@ -1,7 +1,7 @@
 import orderBy from 'lodash/orderBy';
 import { useMemo } from 'react';
-import { useRows } from '../../hooks/useRows';
-import type { Reception } from '../../services/api/types';
+import type { Reception } from '../services/api/types';
+import { useRows } from './useRows';
 
 /** Returns the receptions of the working set, newest first. */
 export function useRecentReceptions(): Reception[] {

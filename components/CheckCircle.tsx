@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import Icon from '../../components/Icon';
+import Icon from './Icon';
 
 interface CheckCircleProps {
   isChecked: boolean;

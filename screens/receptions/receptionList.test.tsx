@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
+import { fillField, openModule, pressButton } from '../../test-utils/interactions';
+import { renderApp } from '../../test-utils/renderApp';
+import { deleteRecord, openRecordForm } from '../../test-utils/steps/records';
+
+const supplier = buildSupplier({ name: 'Boucherie Morel' });
+const pastReception = buildReception(supplier, { receivedAt: '2027-01-05T07:00:00.000Z' });
+
+async function openReceptions(options = {}) {
+  const app = await renderApp({ role: 'staff', suppliers: [supplier], ...options });
+  await openModule(/^Réceptions/);
+  return app;
+}
+
+describe('a saved reception', () => {
+  it('is judged against its stored limit when it is corrected', async () => {
+    await openReceptions({ receptions: [buildReception(supplier, { tempC: 2, maxC: 3 })] });
+    await pressButton(/Boucherie Morel/);
+    await openRecordForm();
+    await fillField('Température', '3,5');
+
+    await pressButton('Enregistrer');
+
+    expect(screen.getByRole('heading', { name: 'Action corrective' })).toBeOnTheScreen();
+  });
+
+  it('shows only the products of a lot on that lot’s screen', async () => {
+    const items = [
+      { productName: 'Paleron', lot: 'L-42' },
+      { productName: 'Bavette', lot: 'L43' },
+    ];
+    await openReceptions({ receptions: [buildReception(supplier, { items })] });
+    await pressButton(/Boucherie Morel/);
+
+    await pressButton(/^Paleron/);
+
+    expect(screen.getByText('08/01/2027 à 9 h · Paleron')).toBeOnTheScreen();
+  });
+
+  it('leaves the list when it is deleted', async () => {
+    await openReceptions({ receptions: [buildReception(supplier)] });
+    await pressButton(/Boucherie Morel/);
+
+    await deleteRecord();
+
+    expect(screen.getByText('Ajoutez votre première réception')).toBeOnTheScreen();
+  });
+
+  it.each(['maree', 'cabillaud', 'cb 27-1', '8 janvier'])('is found by %j', async query => {
+    const otherSupplier = buildSupplier({ name: 'Marée du Nord' });
+    const reception = buildReception(otherSupplier, {
+      items: [{ productName: 'Cabillaud', lot: 'CB271' }],
+    });
+    await openReceptions({
+      suppliers: [supplier, otherSupplier],
+      receptions: [pastReception, reception],
+    });
+
+    await fillField('Rechercher', query);
+
+    expect(screen.getByText('Marée du Nord')).toBeOnTheScreen();
+    expect(screen.queryByText('Boucherie Morel')).toBeNull();
+  });
+});
