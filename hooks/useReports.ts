@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
+import type { LoadStatus } from '../components/LoadBoundary';
 import type { DateRange } from '../domain/businessDay';
 import { exportReport, type ReportType } from '../services/reports/exportReport';
 import { loadReportData } from '../services/reports/loadReportData';
@@ -14,11 +15,9 @@ import { useHistoryKey } from './useHistory';
 import { useUserServices } from './useServices';
 import { useSyncState } from './useSyncStatus';
 
-export interface ReportPreview {
+export interface ReportPreview extends LoadStatus {
   /** undefined while loading, after a failure, and without a valid range. */
   data: ReportData | undefined;
-  isLoading: boolean;
-  error: unknown;
 }
 
 /** Loads what a report of range would hold. It follows saves and syncs. */
@@ -40,7 +39,7 @@ export function useReportPreview(range: DateRange | null): ReportPreview {
     [services, refetch],
   );
 
-  return { data: data ?? undefined, isLoading, error };
+  return { data: data ?? undefined, isLoading, error, refetch };
 }
 
 /** Returns the limits that the report will state. A photo that the export can download is not missing. */

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import xor from 'lodash/xor';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -35,6 +36,7 @@ export default function AnomalyListScreen({ navigation, route }: ScreenProps<'An
   const openAnomalies = openItems.map(item => item.anomaly);
   const selectedAnomalies = openAnomalies.filter(({ id }) => selectedIds?.includes(id));
   const isAllSelected = selectedAnomalies.length === openAnomalies.length;
+  usePreventRemove(selectedIds !== null, () => setSelectedIds(null));
 
   function getSectionTitle({ anomaly, awaitedStep }: AnomalyItem): string {
     return awaitedStep ? AWAITED_STEP_STYLES[awaitedStep].label : formatDayTitle(anomaly.openedAt);

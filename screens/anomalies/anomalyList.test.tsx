@@ -144,6 +144,15 @@ describe('the list', () => {
 });
 
 describe('a selection', () => {
+  it('ends on a back press, which stays on the list', async () => {
+    await renderList({ anomalies: [pests, outage] });
+    await pressButton('Sélectionner');
+
+    await pressButton('Retour');
+
+    expect(screen.getByRole('button', { name: 'Sélectionner' })).toBeOnTheScreen();
+  });
+
   it('takes one corrective action and is closed together', async () => {
     const { server } = await renderList({ anomalies: [pests, outage, fridgeAnomaly] });
     await pressButton('Sélectionner');

@@ -19,12 +19,9 @@ interface ExportFooterProps {
 }
 
 function getStatus(
-  { data, isLoading, error }: ReportPreview,
+  { data, isLoading }: ReportPreview,
   { subject }: ReportType,
 ): { message: string | null; canExport: boolean } {
-  if (error) {
-    return { message: getErrorMessage(error), canExport: false };
-  }
   if (!data) {
     return {
       message: isLoading ? 'Lecture des registres…' : 'Vérifiez les dates de la période.',
@@ -51,6 +48,14 @@ export default function ExportFooter({ label, type, preview }: ExportFooterProps
 
   if (isPending) {
     return <ExportProgress percent={progressPercent} onCancel={cancelExport} />;
+  }
+  if (preview.error) {
+    return (
+      <>
+        <ErrorBanner message={getErrorMessage(preview.error)} />
+        <Button label="Réessayer" onPress={preview.refetch} />
+      </>
+    );
   }
   return (
     <>
