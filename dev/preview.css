@@ -33,6 +33,11 @@ body,
 * {
   scrollbar-width: none;
 }
+/* A hidden screen keeps its layout, as on a phone. A list whose rows measure 0 mounts all of them. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 
 dialog {
   width: 300px;
