@@ -1,9 +1,7 @@
-import clsx from 'clsx';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
+import CheckCircle from '../../components/CheckCircle';
 import ListRow from '../../components/ListRow';
 import { getElapsedMinutes, type Instant } from '../../domain/businessDay';
 import { formatCount, formatDuration } from '../../domain/frenchFormat';
@@ -87,19 +85,7 @@ export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProp
       onPress={() => onPress(anomaly.id)}
       className="active:opacity-60"
     >
-      <ListRow
-        {...rowProps}
-        trailing={
-          <View
-            className={clsx(
-              'h-7 w-7 items-center justify-center rounded-full',
-              isSelected ? 'bg-primary' : 'border-2 border-outline',
-            )}
-          >
-            {isSelected && <Icon icon={Check} color="surface" size={18} strokeWidth={3} />}
-          </View>
-        }
-      />
+      <ListRow {...rowProps} trailing={<CheckCircle isSelection isChecked={isSelected} />} />
     </Pressable>
   );
 }

@@ -1,8 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
-import FolderCheck from 'lucide-react-native/icons/folder-check';
 import Info from 'lucide-react-native/icons/info';
 import Banner from '../../components/Banner';
-import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
@@ -12,10 +10,10 @@ import { useToday } from '../../hooks/useNow';
 import { useOnboarding } from '../../hooks/useOnboarding';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useCurrentUser, useIsManager } from '../../hooks/useUsers';
-import type { TabScreenProps } from '../../navigation/types';
 import { formatLongDate } from '../../utils/dateLabels';
 import UnconfirmedNotice from '../cleaning/UnconfirmedNotice';
 import NotificationPrompt from '../notifications/NotificationPrompt';
+import InspectionFileRow from '../reports/InspectionFileRow';
 import DayCard from './DayCard';
 import HeroCard from './HeroCard';
 import ModuleTiles from './ModuleTiles';
@@ -24,7 +22,7 @@ import SummaryRow from './SummaryRow';
 import SyncBadge from './SyncBadge';
 import TodoList from './TodoList';
 
-export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
+export default function HomeScreen() {
   const today = useToday();
   const [firstName] = useCurrentUser().displayName.split(' ');
   const refresh = usePullToRefresh();
@@ -96,12 +94,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       {!isFirstUse && (
         <RowGroup>
           {isManager && <SummaryRow />}
-          <ListRow
-            icon={FolderCheck}
-            title="Dossier d’inspection"
-            subtitle="Tous les registres en un PDF"
-            onPress={() => navigation.navigate('InspectionFile')}
-          />
+          <InspectionFileRow />
         </RowGroup>
       )}
     </Screen>

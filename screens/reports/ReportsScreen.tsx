@@ -1,19 +1,17 @@
-import FolderCheck from 'lucide-react-native/icons/folder-check';
 import { useState } from 'react';
 import type { Choice } from '../../components/ChoiceChips';
 import Field from '../../components/Field';
-import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
 import { useReportPeriod } from '../../hooks/useReportPeriod';
 import { useReportPreview } from '../../hooks/useReports';
-import type { ScreenProps } from '../../navigation/types';
 import type { ReportFormat } from '../../services/reports/exportReport';
 import type { RegisterName } from '../../services/reports/registers';
 import { formatPeriod } from '../../utils/dateLabels';
 import ExportFooter from './ExportFooter';
+import InspectionFileRow from './InspectionFileRow';
 import PeriodField from './PeriodField';
 import RegisterPicker from './RegisterPicker';
 import ReportNotices from './ReportNotices';
@@ -23,7 +21,7 @@ const FORMAT_CHOICES: Choice<ReportFormat>[] = [
   { value: 'csv', label: 'CSV pour tableur' },
 ];
 
-export default function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
+export default function ReportsScreen() {
   const [subject, setSubject] = useState<RegisterName>('temperatures');
   const [format, setFormat] = useState<ReportFormat>('pdf');
   const period = useReportPeriod('last7Days');
@@ -54,12 +52,7 @@ export default function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
       </Field>
       <ReportNotices data={preview.data} type={type} />
       <RowGroup>
-        <ListRow
-          icon={FolderCheck}
-          title="Dossier d’inspection"
-          subtitle="Tous les registres en un PDF"
-          onPress={() => navigation.navigate('InspectionFile')}
-        />
+        <InspectionFileRow />
       </RowGroup>
     </Screen>
   );

@@ -16,13 +16,11 @@ export default function SupplierContact({ contact }: { contact: string }) {
   const device = useDevice();
 
   function openLink(url: string): void {
-    device
-      .openUrl(url)
-      .catch(() =>
-        showToast('Aucune application de cet appareil ne peut ouvrir ce contact.', {
-          isError: true,
-        }),
-      );
+    device.openUrl(url).catch(() =>
+      showToast('Aucune application de cet appareil ne peut ouvrir ce contact.', {
+        isError: true,
+      }),
+    );
   }
 
   return (

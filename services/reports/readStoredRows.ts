@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk';
-import { addDaysToDate, type DateRange, type IsoDate } from '../../domain/businessDay';
+import type { DateRange, IsoDate } from '../../domain/businessDay';
 import type { HistoryTable } from '../../domain/tables';
 import type { Equipment, OilLog, Row } from '../api/types';
-import { readHistoryPage } from '../storage/history';
+import { filterRangeDays, readHistoryPage } from '../storage/history';
 import { StorageError } from '../storage/JsonStorage';
 import { isDeletedRow } from '../storage/rows';
 import type { RowStorage } from '../storage/RowStorage';
@@ -23,9 +23,7 @@ export async function readAvailableRows<Table extends HistoryTable>(
   table: Table,
   range: DateRange,
 ): Promise<Row<Table>[]> {
-  const firstDay = addDaysToDate(range.from, -1);
-  const lastDay = addDaysToDate(range.to, 1);
-  const days = storage.listDays(table).filter(day => firstDay <= day && day <= lastDay);
+  const days = filterRangeDays(storage.listDays(table), range);
   const batches: Row<Table>[][] = [];
   for (const batchDays of chunk(days, DAYS_PER_READ)) {
     batches.push(await storage.readDays(table, batchDays).catch(skipUnreadableRows));

@@ -3,6 +3,7 @@ import {
   addDaysToDate,
   getBusinessDayEnd,
   getBusinessDayStart,
+  isDateInRange,
   type DateRange,
   type IsoDate,
 } from '../../domain/businessDay';
@@ -29,18 +30,19 @@ function listHistoryDays(storage: RowStorage, table: HistoryTable): IsoDate[] {
   return storage.listDays(table);
 }
 
+/** Keeps the storage days that can hold a row of range. A UTC date is within one day of the business date. */
+export function filterRangeDays(days: IsoDate[], { from, to }: DateRange): IsoDate[] {
+  const paddedRange = { from: addDaysToDate(from, -1), to: addDaysToDate(to, 1) };
+  return days.filter(day => isDateInRange(day, paddedRange));
+}
+
 /** Reads every storage day that can hold a row of range. Pass the result to selectRowsInRange. */
 export async function readStoredRange<Table extends HistoryTable>(
   storage: RowStorage,
   table: Table,
   range: DateRange,
 ): Promise<Row<Table>[]> {
-  const firstDay = addDaysToDate(range.from, -1);
-  const lastDay = addDaysToDate(range.to, 1);
-  return storage.readDays(
-    table,
-    listHistoryDays(storage, table).filter(day => day >= firstDay && day <= lastDay),
-  );
+  return storage.readDays(table, filterRangeDays(listHistoryDays(storage, table), range));
 }
 
 /** Lays liveRows over storedRows and returns the rows of range, oldest first, deleted ones included. */
