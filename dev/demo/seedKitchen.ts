@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import sortBy from 'lodash/sortBy';
 import {
   addDaysToDate,
@@ -75,19 +76,24 @@ async function generateHistory(
   const equipment = await manager.pullRows('equipment');
   const tasks = await manager.pullRows('cleaningTasks');
   const schedule = { timeZone: DEFAULT_TIME_ZONE, calendars: [calendar], closures: [] };
-  return listDates({
+  const days = listDates({
     from: getBusinessDate(calendar.effectiveFrom, DEFAULT_TIME_ZONE),
     to: getBusinessDate(now, DEFAULT_TIME_ZONE),
   })
     .filter(date => isOpenDay(schedule, date))
-    .map(date => new DemoDay(date, seed))
-    .flatMap((day, dayIndex) => [
+    .map(date => new DemoDay(date, seed));
+  const operations: DemoOperation[] = [];
+  for (const [dayIndex, day] of days.entries()) {
+    operations.push(
       ...generateTemperatures(day, equipment),
       ...generateOilLogs(day, dayIndex, equipment),
       ...generateCleaningRecords(day, tasks, schedule),
       ...generateTraceability(day, labelsPerDay),
-    ])
-    .filter(operation => operation.createdAt <= now);
+    );
+    // Years take seconds, and a blocked event loop would reuse a connection that the server has closed.
+    await setImmediate();
+  }
+  return operations.filter(operation => operation.createdAt <= now);
 }
 
 /** Creates a kitchen and its history up to now through the API. The server's jobs must be stopped. */
