@@ -1,21 +1,33 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { toJSONSchema, type ZodType } from 'zod';
 import { AppModule } from '../src/app.module';
 import { ErrorResponseDto } from '../src/common/dto/error-response.dto';
 
-/** No route signature names the payload classes, because POST /ops selects one per operation. */
-async function importPayloadClasses(): Promise<Type[]> {
+/** Parsing drops unknown fields; it does not refuse them. */
+function allowUnknownFields({ jsonSchema }: { jsonSchema: { additionalProperties?: unknown } }) {
+  delete jsonSchema.additionalProperties;
+}
+
+/** No route signature names the payload schemas, because POST /ops selects one per operation. */
+async function importPayloadSchemas(): Promise<Record<string, object>> {
   const sourceDirectory = join(__dirname, '../src');
   const paths = readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
     .filter(path => path.endsWith('-payload.dto.js'))
     .sort();
-  const modules: Record<string, Type>[] = await Promise.all(
+  const modules: Record<string, ZodType>[] = await Promise.all(
     paths.map(path => import(join(sourceDirectory, path))),
   );
-  return modules.flatMap(moduleExports => Object.values(moduleExports));
+  return Object.fromEntries(
+    modules
+      .flatMap(moduleExports => Object.entries(moduleExports))
+      .map(([name, schema]) => [
+        name.charAt(0).toUpperCase() + name.slice(1).replace(/Schema$/, 'Dto'),
+        toJSONSchema(schema, { target: 'openapi-3.0', override: allowUnknownFields }),
+      ]),
+  );
 }
 
 /** The compiler orders union members by first use, which unrelated edits change. */
@@ -31,9 +43,11 @@ async function main(): Promise<void> {
     .addBearerAuth()
     .addGlobalResponse({ status: 'default', description: 'Error', type: ErrorResponseDto })
     .build();
-  const document = SwaggerModule.createDocument(app, config, {
-    extraModels: await importPayloadClasses(),
-  });
+  const document = SwaggerModule.createDocument(app, config);
+  document.components = {
+    ...document.components,
+    schemas: { ...document.components?.schemas, ...(await importPayloadSchemas()) },
+  };
   writeFileSync('openapi.json', `${JSON.stringify(document, sortEnumValues, 2)}\n`);
 }
 

@@ -17,7 +17,7 @@ import {
 import { assertCanEdit, assertManager, capInstant, getReferencedRow } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { AnomalyLifecycleService } from './anomaly-lifecycle.service';
-import { AnomalyPayloadDto } from './dto/anomaly-payload.dto';
+import { anomalyPayloadSchema, type AnomalyPayloadDto } from './dto/anomaly-payload.dto';
 import { Anomaly } from './entities/anomaly.entity';
 
 type AnomalyWrite = RowWrite<Anomaly, AnomalyPayloadDto>;
@@ -88,7 +88,7 @@ function evaluateReport(write: AnomalyWrite, anomaly: RowFields<Anomaly>): Write
 export class AnomaliesService implements TableHandler<Anomaly, AnomalyPayloadDto> {
   readonly table = 'anomalies';
   readonly entity = Anomaly;
-  readonly payloadClass = AnomalyPayloadDto;
+  readonly payloadSchema = anomalyPayloadSchema;
 
   constructor(
     private readonly lifecycle: AnomalyLifecycleService,

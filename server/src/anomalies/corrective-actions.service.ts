@@ -9,7 +9,10 @@ import {
 import { assertCanEdit, capInstant } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { AnomalyLifecycleService } from './anomaly-lifecycle.service';
-import { CorrectiveActionPayloadDto } from './dto/corrective-action-payload.dto';
+import {
+  correctiveActionPayloadSchema,
+  type CorrectiveActionPayloadDto,
+} from './dto/corrective-action-payload.dto';
 import { CorrectiveAction } from './entities/corrective-action.entity';
 
 /** The action of an oil change has a natural id, so several phones can create the same row. */
@@ -30,7 +33,7 @@ export class CorrectiveActionsService implements TableHandler<
 > {
   readonly table = 'correctiveActions';
   readonly entity = CorrectiveAction;
-  readonly payloadClass = CorrectiveActionPayloadDto;
+  readonly payloadSchema = correctiveActionPayloadSchema;
 
   constructor(private readonly anomalies: AnomalyLifecycleService) {}
 

@@ -11,7 +11,7 @@ import {
 import { assertManager } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
 import type { RoundDto } from './dto/calendar-entry.dto';
-import { CalendarPayloadDto } from './dto/calendar-payload.dto';
+import { calendarPayloadSchema, type CalendarPayloadDto } from './dto/calendar-payload.dto';
 import { Calendar } from './entities/calendar.entity';
 
 function assertValidRounds(rounds: RoundDto[]): void {
@@ -37,7 +37,7 @@ function assertValidRounds(rounds: RoundDto[]): void {
 export class CalendarsService implements TableHandler<Calendar, CalendarPayloadDto> {
   readonly table = 'calendars';
   readonly entity = Calendar;
-  readonly payloadClass = CalendarPayloadDto;
+  readonly payloadSchema = calendarPayloadSchema;
 
   constructor(private readonly missWithdrawal: MissWithdrawalService) {}
 

@@ -15,7 +15,7 @@ import {
 } from '../sync/table-handler';
 import { assertManager, getReferencedRow } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { ClosurePayloadDto } from './dto/closure-payload.dto';
+import { closurePayloadSchema, type ClosurePayloadDto } from './dto/closure-payload.dto';
 import { Closure } from './entities/closure.entity';
 
 type ClosureWrite = RowWrite<Closure, ClosurePayloadDto>;
@@ -72,7 +72,7 @@ function evaluateClosure(write: ClosureWrite, today: IsoDate): WriteDecision<Clo
 export class ClosuresService implements TableHandler<Closure, ClosurePayloadDto> {
   readonly table = 'closures';
   readonly entity = Closure;
-  readonly payloadClass = ClosurePayloadDto;
+  readonly payloadSchema = closurePayloadSchema;
 
   constructor(private readonly missWithdrawal: MissWithdrawalService) {}
 

@@ -16,7 +16,10 @@ import {
 import { getReferencedRow } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { rewindCheckpointToDates } from './checkpoints';
-import { CleaningRecordPayloadDto } from './dto/cleaning-record-payload.dto';
+import {
+  cleaningRecordPayloadSchema,
+  type CleaningRecordPayloadDto,
+} from './dto/cleaning-record-payload.dto';
 import { CleaningRecord } from './entities/cleaning-record.entity';
 import { CleaningTask } from './entities/cleaning-task.entity';
 import { evaluateRecordWrite } from './evaluate-record-write';
@@ -41,7 +44,7 @@ export class CleaningRecordsService implements TableHandler<
 > {
   readonly table = 'cleaningRecords';
   readonly entity = CleaningRecord;
-  readonly payloadClass = CleaningRecordPayloadDto;
+  readonly payloadSchema = cleaningRecordPayloadSchema;
 
   constructor(private readonly anomalies: AnomalyLifecycleService) {}
 

@@ -19,7 +19,10 @@ import {
 import { assertManager, capInstant } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { rewindCheckpoint } from './checkpoints';
-import { CleaningTaskPayloadDto } from './dto/cleaning-task-payload.dto';
+import {
+  cleaningTaskPayloadSchema,
+  type CleaningTaskPayloadDto,
+} from './dto/cleaning-task-payload.dto';
 import { CleaningTask } from './entities/cleaning-task.entity';
 import { MissWithdrawalService } from './miss-withdrawal.service';
 import { loadSchedule } from './stored-schedule';
@@ -43,7 +46,7 @@ function getRecurrence(
 export class CleaningTasksService implements TableHandler<CleaningTask, CleaningTaskPayloadDto> {
   readonly table = 'cleaningTasks';
   readonly entity = CleaningTask;
-  readonly payloadClass = CleaningTaskPayloadDto;
+  readonly payloadSchema = cleaningTaskPayloadSchema;
 
   constructor(private readonly missWithdrawal: MissWithdrawalService) {}
 

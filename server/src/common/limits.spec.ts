@@ -73,7 +73,7 @@ describe('request body', () => {
   it('names the limit of a text that is too long', async () => {
     const result = await manager.pushRow('equipment', buildEquipment({ name: 'x'.repeat(121) }));
 
-    expect(result.message).toBe('name must be shorter than or equal to 120 characters');
+    expect(result.message).toBe('name: must be shorter than or equal to 120 characters');
   });
 });
 

@@ -12,7 +12,10 @@ import {
   type WriteEvaluator,
 } from '../sync/table-handler';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { CoolingCyclePayloadDto } from './dto/cooling-cycle-payload.dto';
+import {
+  coolingCyclePayloadSchema,
+  type CoolingCyclePayloadDto,
+} from './dto/cooling-cycle-payload.dto';
 import { CoolingCycle } from './entities/cooling-cycle.entity';
 import { evaluateCycleWrite } from './evaluate-cycle-write';
 
@@ -41,7 +44,7 @@ function hasLateEntry({ startAt, createdAt, endAt, endEnteredAt }: CoolingCycle)
 export class CoolingService implements TableHandler<CoolingCycle, CoolingCyclePayloadDto> {
   readonly table = 'coolingCycles';
   readonly entity = CoolingCycle;
-  readonly payloadClass = CoolingCyclePayloadDto;
+  readonly payloadSchema = coolingCyclePayloadSchema;
 
   constructor(private readonly anomalies: AnomalyLifecycleService) {}
 

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { HandlesTable, type TableHandler, type WriteEvaluator } from '../sync/table-handler';
 import { assertManager } from '../sync/write-rules';
-import { EquipmentPayloadDto } from './dto/equipment-payload.dto';
+import { equipmentPayloadSchema, type EquipmentPayloadDto } from './dto/equipment-payload.dto';
 import { Equipment } from './entities/equipment.entity';
 
 @Injectable()
@@ -12,7 +12,7 @@ import { Equipment } from './entities/equipment.entity';
 export class EquipmentService implements TableHandler<Equipment, EquipmentPayloadDto> {
   readonly table = 'equipment';
   readonly entity = Equipment;
-  readonly payloadClass = EquipmentPayloadDto;
+  readonly payloadSchema = equipmentPayloadSchema;
 
   createEvaluator(): WriteEvaluator<Equipment, EquipmentPayloadDto> {
     return ({ payload, current, user, writtenAt }) => {

@@ -13,7 +13,10 @@ import {
 } from '../sync/table-handler';
 import { assertManager } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { EstablishmentPayloadDto } from './dto/establishment-payload.dto';
+import {
+  establishmentPayloadSchema,
+  type EstablishmentPayloadDto,
+} from './dto/establishment-payload.dto';
 import { Establishment } from './entities/establishment.entity';
 import { InviteCodesService } from './invite-codes.service';
 
@@ -22,7 +25,7 @@ import { InviteCodesService } from './invite-codes.service';
 export class EstablishmentsService implements TableHandler<Establishment, EstablishmentPayloadDto> {
   readonly table = 'establishments';
   readonly entity = Establishment;
-  readonly payloadClass = EstablishmentPayloadDto;
+  readonly payloadSchema = establishmentPayloadSchema;
 
   constructor(
     private readonly clock: Clock,

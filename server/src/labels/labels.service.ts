@@ -10,7 +10,7 @@ import {
 } from '../sync/table-handler';
 import { assertCanEdit } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { LabelPhotoPayloadDto } from './dto/label-photo-payload.dto';
+import { labelPhotoPayloadSchema, type LabelPhotoPayloadDto } from './dto/label-photo-payload.dto';
 import { LabelPhoto } from './entities/label-photo.entity';
 
 @Injectable()
@@ -18,7 +18,7 @@ import { LabelPhoto } from './entities/label-photo.entity';
 export class LabelsService implements TableHandler<LabelPhoto, LabelPhotoPayloadDto> {
   readonly table = 'labelPhotos';
   readonly entity = LabelPhoto;
-  readonly payloadClass = LabelPhotoPayloadDto;
+  readonly payloadSchema = labelPhotoPayloadSchema;
 
   async createEvaluator(
     transaction: WriteTransaction,

@@ -13,7 +13,7 @@ import {
 } from '../sync/table-handler';
 import { assertCanEdit, capInstant, getReferencedRow } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { OilLogPayloadDto } from './dto/oil-log-payload.dto';
+import { oilLogPayloadSchema, type OilLogPayloadDto } from './dto/oil-log-payload.dto';
 import { OilLog } from './entities/oil-log.entity';
 import { OilChangeActionsService } from './oil-change-actions.service';
 
@@ -53,7 +53,7 @@ function listDisplacedOilChanges(changes: RowChange<OilLog>[]): OilLog[] {
 export class OilService implements TableHandler<OilLog, OilLogPayloadDto> {
   readonly table = 'oilLogs';
   readonly entity = OilLog;
-  readonly payloadClass = OilLogPayloadDto;
+  readonly payloadSchema = oilLogPayloadSchema;
 
   constructor(
     private readonly anomalies: AnomalyLifecycleService,

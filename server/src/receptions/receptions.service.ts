@@ -16,7 +16,7 @@ import {
 } from '../sync/table-handler';
 import { assertCanEdit, capInstant, getReferencedRow } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { ReceptionPayloadDto } from './dto/reception-payload.dto';
+import { receptionPayloadSchema, type ReceptionPayloadDto } from './dto/reception-payload.dto';
 import { Reception } from './entities/reception.entity';
 
 type ReceptionWrite = RowWrite<Reception, ReceptionPayloadDto>;
@@ -56,7 +56,7 @@ function getCategoryFields(
 export class ReceptionsService implements TableHandler<Reception, ReceptionPayloadDto> {
   readonly table = 'receptions';
   readonly entity = Reception;
-  readonly payloadClass = ReceptionPayloadDto;
+  readonly payloadSchema = receptionPayloadSchema;
 
   constructor(private readonly anomalies: AnomalyLifecycleService) {}
 

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { HandlesTable, type TableHandler, type WriteEvaluator } from '../sync/table-handler';
 import { assertManager } from '../sync/write-rules';
-import { SupplierPayloadDto } from './dto/supplier-payload.dto';
+import { supplierPayloadSchema, type SupplierPayloadDto } from './dto/supplier-payload.dto';
 import { Supplier } from './entities/supplier.entity';
 
 @Injectable()
@@ -9,7 +9,7 @@ import { Supplier } from './entities/supplier.entity';
 export class SuppliersService implements TableHandler<Supplier, SupplierPayloadDto> {
   readonly table = 'suppliers';
   readonly entity = Supplier;
-  readonly payloadClass = SupplierPayloadDto;
+  readonly payloadSchema = supplierPayloadSchema;
 
   createEvaluator(): WriteEvaluator<Supplier, SupplierPayloadDto> {
     return ({ payload, current, user }) => {

@@ -1,8 +1,6 @@
-import type { Type } from '@nestjs/common';
-import { plainToInstance } from 'class-transformer';
-import { validateSync } from 'class-validator';
-import { toValidationError } from '../common/validation-error';
-import { OperationDto } from './dto/push.dto';
+import type { ZodType } from 'zod';
+import { ApiError } from '../common/api-error';
+import { operationSchema } from './dto/push.dto';
 import type { RowPayloadDto } from './dto/row-payload.dto';
 import type { TableHandler } from './table-handler';
 import type { TableRegistry } from './table-registry';
@@ -14,18 +12,20 @@ export interface ParsedOperation {
   payload: RowPayloadDto;
 }
 
-function parseDto<Dto extends object>(dtoClass: Type<Dto>, input: object): Dto {
-  const dto = plainToInstance(dtoClass, input);
-  const errors = validateSync(dto, { whitelist: true });
-  if (errors.length > 0) {
-    throw toValidationError(errors);
+function parseInput<Output>(schema: ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    const messages = result.error.issues.map(
+      ({ path, message }) => `${path.join('.') || 'payload'}: ${message}`,
+    );
+    throw new ApiError('INVALID_INPUT', messages.join('; '));
   }
-  return dto;
+  return result.data;
 }
 
 /** Validates one item of `ops`. Throws an ApiError when it is malformed. */
 export function parseOperation(input: object, registry: TableRegistry): ParsedOperation {
-  const { id, createdAt, table, payload } = parseDto(OperationDto, input);
+  const { id, createdAt, table, payload } = parseInput(operationSchema, input);
   const handler = registry.getHandler(table);
-  return { id, createdAt, handler, payload: parseDto(handler.payloadClass, payload) };
+  return { id, createdAt, handler, payload: parseInput(handler.payloadSchema, payload) };
 }

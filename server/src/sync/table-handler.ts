@@ -2,6 +2,7 @@ import type { Instant } from '@domain/businessDay';
 import type { WritableTable } from '@domain/tables';
 import type { Type } from '@nestjs/common';
 import { DiscoveryService } from '@nestjs/core';
+import type { ZodType } from 'zod';
 import type { User } from '../users/entities/user.entity';
 import type { RowPayloadDto } from './dto/row-payload.dto';
 import type { SyncedRow } from './entities/synced-row.entity';
@@ -49,7 +50,7 @@ export interface TableHandler<
 > {
   readonly table: WritableTable;
   readonly entity: Type<Row>;
-  readonly payloadClass: Type<Payload>;
+  readonly payloadSchema: ZodType<Payload>;
 
   /** Called once per run of operations, so referenced rows load in one query. */
   createEvaluator(

@@ -13,7 +13,10 @@ import {
 } from '../sync/table-handler';
 import { assertCanEdit, capInstant, getReferencedRow } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { TempReadingPayloadDto } from './dto/temp-reading-payload.dto';
+import {
+  tempReadingPayloadSchema,
+  type TempReadingPayloadDto,
+} from './dto/temp-reading-payload.dto';
 import { TempReading } from './entities/temp-reading.entity';
 
 type ImmutableFields = Pick<TempReading, 'kind' | 'equipmentId' | 'serviceType' | 'minC' | 'maxC'>;
@@ -52,7 +55,7 @@ function getImmutableFields(
 export class TemperaturesService implements TableHandler<TempReading, TempReadingPayloadDto> {
   readonly table = 'tempReadings';
   readonly entity = TempReading;
-  readonly payloadClass = TempReadingPayloadDto;
+  readonly payloadSchema = tempReadingPayloadSchema;
 
   constructor(private readonly anomalies: AnomalyLifecycleService) {}
 

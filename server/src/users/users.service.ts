@@ -15,7 +15,7 @@ import {
 } from '../sync/table-handler';
 import type { WriteTransaction } from '../sync/write-transaction';
 import type { SyncTimeDto } from './dto/sync-time.dto';
-import { UserPayloadDto } from './dto/user-payload.dto';
+import { userPayloadSchema, type UserPayloadDto } from './dto/user-payload.dto';
 import { User } from './entities/user.entity';
 
 function precedesLastEdit(writtenAt: Instant, current: User): boolean {
@@ -77,7 +77,7 @@ function evaluateAccessChange(
 export class UsersService implements TableHandler<User, UserPayloadDto> {
   readonly table = 'users';
   readonly entity = User;
-  readonly payloadClass = UserPayloadDto;
+  readonly payloadSchema = userPayloadSchema;
 
   constructor(@InjectRepository(User) private readonly users: Repository<User>) {}
 

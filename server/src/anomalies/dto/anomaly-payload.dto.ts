@@ -1,39 +1,20 @@
-import {
-  ANOMALY_SOURCE_TYPES,
-  ANOMALY_STATUSES,
-  type AnomalySourceType,
-  type AnomalyStatus,
-} from '@domain/enums';
+import { ANOMALY_SOURCE_TYPES, ANOMALY_STATUSES } from '@domain/enums';
 import { MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsIn } from 'class-validator';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsId, IsInstant, IsRequiredText } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
 /** A generated description quotes several fields of its source, so it can exceed MAX_TEXT_LENGTH. */
 const MAX_DESCRIPTION_LENGTH = 10 * MAX_TEXT_LENGTH;
 
-export class AnomalyPayloadDto extends RowPayloadDto {
-  @IsIn(ANOMALY_SOURCE_TYPES)
-  sourceType!: AnomalySourceType;
+export const anomalyPayloadSchema = rowPayloadSchema.extend({
+  sourceType: z.enum(ANOMALY_SOURCE_TYPES),
+  sourceId: fields.id,
+  equipmentId: fields.allowBlank(fields.id),
+  title: fields.allowBlank(fields.buildRequiredText(MAX_TEXT_LENGTH)),
+  description: fields.buildRequiredText(MAX_DESCRIPTION_LENGTH),
+  status: z.enum(ANOMALY_STATUSES),
+  openedAt: fields.instant,
+});
 
-  @IsId()
-  sourceId!: string;
-
-  @IsOptionalString()
-  @IsId()
-  equipmentId?: string | null;
-
-  @IsOptionalString()
-  @IsRequiredText(MAX_TEXT_LENGTH)
-  title?: string | null;
-
-  @IsRequiredText(MAX_DESCRIPTION_LENGTH)
-  description!: string;
-
-  @IsIn(ANOMALY_STATUSES)
-  status!: AnomalyStatus;
-
-  @IsInstant()
-  openedAt!: string;
-}
+export type AnomalyPayloadDto = z.infer<typeof anomalyPayloadSchema>;

@@ -1,24 +1,15 @@
-import { CORRECTIVE_ACTION_TYPES, type CorrectiveActionType } from '@domain/enums';
+import { CORRECTIVE_ACTION_TYPES } from '@domain/enums';
 import { MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsIn } from 'class-validator';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsId, IsInstant, IsRequiredText } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-export class CorrectiveActionPayloadDto extends RowPayloadDto {
-  @IsId()
-  anomalyId!: string;
+export const correctiveActionPayloadSchema = rowPayloadSchema.extend({
+  anomalyId: fields.id,
+  type: z.enum(CORRECTIVE_ACTION_TYPES),
+  description: fields.buildRequiredText(MAX_TEXT_LENGTH),
+  photoKey: fields.allowBlank(fields.id),
+  at: fields.instant,
+});
 
-  @IsIn(CORRECTIVE_ACTION_TYPES)
-  type!: CorrectiveActionType;
-
-  @IsRequiredText(MAX_TEXT_LENGTH)
-  description!: string;
-
-  @IsOptionalString()
-  @IsId()
-  photoKey?: string | null;
-
-  @IsInstant()
-  at!: string;
-}
+export type CorrectiveActionPayloadDto = z.infer<typeof correctiveActionPayloadSchema>;

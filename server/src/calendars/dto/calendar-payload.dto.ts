@@ -1,27 +1,32 @@
 import { MAX_CALENDAR_ENTRY_COUNT } from '@domain/limits';
-import { ArrayUnique } from 'class-validator';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsInstant, IsListOf } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
-import { MealServiceDto, RoundDto, type CalendarEntryDto } from './calendar-entry.dto';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-function HasUniqueIds(): PropertyDecorator {
-  return ArrayUnique((entry: CalendarEntryDto | null) => entry?.id, {
-    message: '$property must have unique ids',
-  });
+const entrySchema = z.object({
+  /** Short and free of colons, because cleaning record ids embed it. */
+  id: z.string().regex(/^[\w-]{1,40}$/),
+  name: fields.name,
+  weekdays: fields.weekdays,
+});
+const mealServiceSchema = entrySchema.extend({ endTime: fields.wallTime });
+const roundSchema = entrySchema.extend({ startTime: fields.wallTime, dueTime: fields.wallTime });
+
+function hasUniqueIds(entries: { id: string }[]): boolean {
+  return new Set(entries.map(entry => entry.id)).size === entries.length;
 }
 
-export class CalendarPayloadDto extends RowPayloadDto {
+export const calendarPayloadSchema = rowPayloadSchema.extend({
   /** Raised to the operation's createdAt when it is earlier or absent. */
-  @IsOptionalString()
-  @IsInstant()
-  effectiveFrom?: string;
+  effectiveFrom: fields.allowBlank(fields.instant),
+  mealServices: z
+    .array(mealServiceSchema)
+    .max(MAX_CALENDAR_ENTRY_COUNT)
+    .refine(hasUniqueIds, 'must have unique ids'),
+  rounds: z
+    .array(roundSchema)
+    .max(MAX_CALENDAR_ENTRY_COUNT)
+    .refine(hasUniqueIds, 'must have unique ids'),
+});
 
-  @IsListOf(MealServiceDto, MAX_CALENDAR_ENTRY_COUNT)
-  @HasUniqueIds()
-  mealServices!: MealServiceDto[];
-
-  @IsListOf(RoundDto, MAX_CALENDAR_ENTRY_COUNT)
-  @HasUniqueIds()
-  rounds!: RoundDto[];
-}
+export type CalendarPayloadDto = z.infer<typeof calendarPayloadSchema>;

@@ -1,21 +1,12 @@
-import { MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsId, IsIsoDate, IsText } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-export class ClosurePayloadDto extends RowPayloadDto {
-  @IsOptionalString()
-  @IsId()
-  equipmentId?: string | null;
+export const closurePayloadSchema = rowPayloadSchema.extend({
+  equipmentId: fields.allowBlank(fields.id),
+  startDate: fields.date,
+  endDate: fields.allowBlank(fields.date),
+  reason: fields.allowBlank(fields.longText),
+});
 
-  @IsIsoDate()
-  startDate!: string;
-
-  @IsOptionalString()
-  @IsIsoDate()
-  endDate?: string | null;
-
-  @IsOptionalString()
-  @IsText(MAX_TEXT_LENGTH)
-  reason?: string | null;
-}
+export type ClosurePayloadDto = z.infer<typeof closurePayloadSchema>;

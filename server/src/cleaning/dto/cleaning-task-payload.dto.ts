@@ -1,52 +1,23 @@
 import { MAX_DAY_OF_MONTH } from '@domain/cleaningSchedule';
-import { CLEANING_FREQUENCIES, type CleaningFrequency } from '@domain/enums';
-import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsBoolean, IsIn, IsInt, IsOptional, Max, Min } from 'class-validator';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsRequiredText, IsText, IsWallTime, IsWeekdayList } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { CLEANING_FREQUENCIES } from '@domain/enums';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-export class CleaningTaskPayloadDto extends RowPayloadDto {
-  @IsRequiredText(MAX_NAME_LENGTH)
-  zone!: string;
-
-  @IsRequiredText(MAX_NAME_LENGTH)
-  name!: string;
-
-  @IsIn(CLEANING_FREQUENCIES)
-  frequency!: CleaningFrequency;
-
-  @IsWallTime()
-  dueTime!: string;
-
+export const cleaningTaskPayloadSchema = rowPayloadSchema.extend({
+  zone: fields.name,
+  name: fields.name,
+  frequency: z.enum(CLEANING_FREQUENCIES),
+  dueTime: fields.wallTime,
   /** When omitted, a weekly task keeps its weekdays or takes the weekday of the operation. */
-  @IsOptional()
-  @IsWeekdayList()
-  weekdays?: number[];
-
+  weekdays: fields.weekdays.nullish(),
   /** When omitted, a monthly task keeps its day or takes the day of the operation. */
-  @IsOptional()
-  @IsInt()
-  @Min(1)
-  @Max(MAX_DAY_OF_MONTH)
-  dayOfMonth?: number | null;
+  dayOfMonth: z.int().min(1).max(MAX_DAY_OF_MONTH).nullish(),
+  product: fields.allowBlank(fields.shortText),
+  dose: fields.allowBlank(fields.shortText),
+  contactTime: fields.allowBlank(fields.shortText),
+  method: fields.allowBlank(fields.longText),
+  active: z.boolean(),
+});
 
-  @IsOptionalString()
-  @IsText(MAX_NAME_LENGTH)
-  product?: string | null;
-
-  @IsOptionalString()
-  @IsText(MAX_NAME_LENGTH)
-  dose?: string | null;
-
-  @IsOptionalString()
-  @IsText(MAX_NAME_LENGTH)
-  contactTime?: string | null;
-
-  @IsOptionalString()
-  @IsText(MAX_TEXT_LENGTH)
-  method?: string | null;
-
-  @IsBoolean()
-  active!: boolean;
-}
+export type CleaningTaskPayloadDto = z.infer<typeof cleaningTaskPayloadSchema>;

@@ -1,34 +1,17 @@
-import { MAX_NAME_LENGTH } from '@domain/limits';
-import { IsOptional } from 'class-validator';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsId, IsInstant, IsRequiredText, IsTemperature } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-export class CoolingCyclePayloadDto extends RowPayloadDto {
-  @IsRequiredText(MAX_NAME_LENGTH)
-  product!: string;
-
-  @IsTemperature()
-  startTempC!: number;
-
-  @IsInstant()
-  startAt!: string;
-
-  @IsOptional()
-  @IsTemperature()
-  endTempC?: number | null;
-
-  @IsOptionalString()
-  @IsInstant()
-  endAt?: string | null;
-
+export const coolingCyclePayloadSchema = rowPayloadSchema.extend({
+  product: fields.name,
+  startTempC: fields.temperature,
+  startAt: fields.instant,
+  endTempC: fields.temperature.nullish(),
+  endAt: fields.allowBlank(fields.instant),
   /** Only distinguishes two ends with the same endAt. The stored endedBy is the sender. */
-  @IsOptionalString()
-  @IsId()
-  endedBy?: string | null;
-
+  endedBy: fields.allowBlank(fields.id),
   /** Only identifies the end that an edit corrects. The stored value is the operation's createdAt. */
-  @IsOptionalString()
-  @IsInstant()
-  endEnteredAt?: string | null;
-}
+  endEnteredAt: fields.allowBlank(fields.instant),
+});
+
+export type CoolingCyclePayloadDto = z.infer<typeof coolingCyclePayloadSchema>;

@@ -1,30 +1,16 @@
-import { EQUIPMENT_KINDS, type EquipmentKind } from '@domain/enums';
-import { MAX_NAME_LENGTH, MAX_SORT_ORDER } from '@domain/limits';
-import { IsBoolean, IsIn, IsInt, IsOptional, Max, Min } from 'class-validator';
-import { IsRequiredText, IsTemperature } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { EQUIPMENT_KINDS } from '@domain/enums';
+import { MAX_SORT_ORDER } from '@domain/limits';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-export class EquipmentPayloadDto extends RowPayloadDto {
-  @IsRequiredText(MAX_NAME_LENGTH)
-  name!: string;
+export const equipmentPayloadSchema = rowPayloadSchema.extend({
+  name: fields.name,
+  kind: z.enum(EQUIPMENT_KINDS),
+  minC: fields.temperature.nullish(),
+  maxC: fields.temperature.nullish(),
+  active: z.boolean(),
+  sortOrder: z.int().min(0).max(MAX_SORT_ORDER).nullish(),
+});
 
-  @IsIn(EQUIPMENT_KINDS)
-  kind!: EquipmentKind;
-
-  @IsOptional()
-  @IsTemperature()
-  minC?: number | null;
-
-  @IsOptional()
-  @IsTemperature()
-  maxC?: number | null;
-
-  @IsBoolean()
-  active!: boolean;
-
-  @IsOptional()
-  @IsInt()
-  @Min(0)
-  @Max(MAX_SORT_ORDER)
-  sortOrder?: number;
-}
+export type EquipmentPayloadDto = z.infer<typeof equipmentPayloadSchema>;

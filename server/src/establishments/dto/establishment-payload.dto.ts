@@ -1,52 +1,24 @@
-import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
 import { normalizeSiret, SIRET_PATTERN } from '@domain/siret';
-import { IsOptional, IsTimeZone, IsUUID, Matches } from 'class-validator';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsRequiredText, IsTemperature, IsText, TransformString } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { isTimeZone } from 'class-validator';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
 /** An absent optional field keeps its stored value. */
-export class EstablishmentPayloadDto extends RowPayloadDto {
-  @IsUUID()
-  declare id: string;
+export const establishmentPayloadSchema = rowPayloadSchema.extend({
+  id: z.uuid(),
+  name: fields.name,
+  timezone: fields.shortText.refine(isTimeZone, 'must be an IANA time zone'),
+  address: fields.allowBlank(fields.longText),
+  siret: fields.allowBlank(
+    z.string().overwrite(normalizeSiret).regex(SIRET_PATTERN, 'must have 14 digits'),
+  ),
+  hotServiceMinC: fields.temperature.nullish(),
+  coldServiceMaxC: fields.temperature.nullish(),
+  chilledMaxC: fields.temperature.nullish(),
+  frozenMaxC: fields.temperature.nullish(),
+  highlyPerishableMaxC: fields.temperature.nullish(),
+  produceMaxC: fields.temperature.nullish(),
+});
 
-  @IsRequiredText(MAX_NAME_LENGTH)
-  name!: string;
-
-  @IsTimeZone()
-  @IsText(MAX_NAME_LENGTH)
-  timezone!: string;
-
-  @IsOptionalString()
-  @IsText(MAX_TEXT_LENGTH)
-  address?: string | null;
-
-  @IsOptionalString()
-  @TransformString(normalizeSiret)
-  @Matches(SIRET_PATTERN, { message: '$property must have 14 digits' })
-  siret?: string | null;
-
-  @IsOptional()
-  @IsTemperature()
-  hotServiceMinC?: number;
-
-  @IsOptional()
-  @IsTemperature()
-  coldServiceMaxC?: number;
-
-  @IsOptional()
-  @IsTemperature()
-  chilledMaxC?: number;
-
-  @IsOptional()
-  @IsTemperature()
-  frozenMaxC?: number;
-
-  @IsOptional()
-  @IsTemperature()
-  highlyPerishableMaxC?: number;
-
-  @IsOptional()
-  @IsTemperature()
-  produceMaxC?: number;
-}
+export type EstablishmentPayloadDto = z.infer<typeof establishmentPayloadSchema>;

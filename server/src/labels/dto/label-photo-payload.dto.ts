@@ -1,22 +1,13 @@
-import { MAX_NAME_LENGTH } from '@domain/limits';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsId, IsIsoDate, IsRequiredText, IsText } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-export class LabelPhotoPayloadDto extends RowPayloadDto {
-  @IsRequiredText(MAX_NAME_LENGTH)
-  product!: string;
+export const labelPhotoPayloadSchema = rowPayloadSchema.extend({
+  product: fields.name,
+  producedOn: fields.date,
+  useBy: fields.date,
+  lot: fields.allowBlank(fields.shortText),
+  photoKey: fields.id,
+});
 
-  @IsIsoDate()
-  producedOn!: string;
-
-  @IsIsoDate()
-  useBy!: string;
-
-  @IsOptionalString()
-  @IsText(MAX_NAME_LENGTH)
-  lot?: string | null;
-
-  @IsId()
-  photoKey!: string;
-}
+export type LabelPhotoPayloadDto = z.infer<typeof labelPhotoPayloadSchema>;

@@ -1,53 +1,28 @@
-import {
-  RECEPTION_CATEGORIES,
-  RECEPTION_DECISIONS,
-  type ReceptionCategory,
-  type ReceptionDecision,
-} from '@domain/enums';
-import { MAX_RECEPTION_ITEM_COUNT, MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsBoolean, IsIn, IsOptional } from 'class-validator';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsId, IsInstant, IsListOf, IsTemperature, IsText } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
-import { ReceptionItemDto } from './reception-item.dto';
+import { RECEPTION_CATEGORIES, RECEPTION_DECISIONS } from '@domain/enums';
+import { MAX_RECEPTION_ITEM_COUNT } from '@domain/limits';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-export class ReceptionPayloadDto extends RowPayloadDto {
-  @IsId()
-  supplierId!: string;
+const receptionItemSchema = z.object({
+  productName: fields.name,
+  lot: fields.allowBlank(fields.shortText),
+  useBy: fields.allowBlank(fields.date),
+});
 
-  @IsInstant()
-  receivedAt!: string;
-
+export const receptionPayloadSchema = rowPayloadSchema.extend({
+  supplierId: fields.id,
+  receivedAt: fields.instant,
   /** Defaults to 'dry' without tempC; with it, to the category of the stored tempC, then to 'chilled'. */
-  @IsOptional()
-  @IsIn(RECEPTION_CATEGORIES)
-  category?: ReceptionCategory;
+  category: z.enum(RECEPTION_CATEGORIES).nullish(),
+  items: z.array(receptionItemSchema).max(MAX_RECEPTION_ITEM_COUNT),
+  tempC: fields.temperature.nullish(),
+  maxC: fields.temperature.nullish(),
+  packagingOk: z.boolean(),
+  vehicleOk: z.boolean(),
+  decision: z.enum(RECEPTION_DECISIONS),
+  reason: fields.allowBlank(fields.longText),
+  notePhotoKey: fields.allowBlank(fields.id),
+});
 
-  @IsListOf(ReceptionItemDto, MAX_RECEPTION_ITEM_COUNT)
-  items!: ReceptionItemDto[];
-
-  @IsOptional()
-  @IsTemperature()
-  tempC?: number | null;
-
-  @IsOptional()
-  @IsTemperature()
-  maxC?: number | null;
-
-  @IsBoolean()
-  packagingOk!: boolean;
-
-  @IsBoolean()
-  vehicleOk!: boolean;
-
-  @IsIn(RECEPTION_DECISIONS)
-  decision!: ReceptionDecision;
-
-  @IsOptionalString()
-  @IsText(MAX_TEXT_LENGTH)
-  reason?: string | null;
-
-  @IsOptionalString()
-  @IsId()
-  notePhotoKey?: string | null;
-}
+export type ReceptionPayloadDto = z.infer<typeof receptionPayloadSchema>;

@@ -1,20 +1,12 @@
-import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsBoolean } from 'class-validator';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsRequiredText, IsText } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-export class SupplierPayloadDto extends RowPayloadDto {
-  @IsRequiredText(MAX_NAME_LENGTH)
-  name!: string;
+export const supplierPayloadSchema = rowPayloadSchema.extend({
+  name: fields.name,
+  category: fields.shortText,
+  contact: fields.allowBlank(fields.longText),
+  archived: z.boolean(),
+});
 
-  @IsText(MAX_NAME_LENGTH)
-  category!: string;
-
-  @IsOptionalString()
-  @IsText(MAX_TEXT_LENGTH)
-  contact?: string | null;
-
-  @IsBoolean()
-  archived!: boolean;
-}
+export type SupplierPayloadDto = z.infer<typeof supplierPayloadSchema>;

@@ -1,19 +1,24 @@
 import { MAX_BATCH_OPERATION_COUNT } from '@domain/limits';
 import type { WritableTable } from '@domain/tables';
 import { ApiProperty } from '@nestjs/swagger';
-import { ArrayMaxSize, IsArray, IsObject, IsString } from 'class-validator';
+import { ArrayMaxSize, IsArray, IsObject } from 'class-validator';
+import { z } from 'zod';
 import type { ErrorCode } from '../../common/api-error';
-import { IsId, IsInstant, SkipTransformation } from '../../common/validators';
+import { SkipTransformation } from '../../common/validators';
+import * as fields from './fields';
+
+/** The handler of table validates payload. */
+export const operationSchema = z.object({
+  id: fields.id,
+  table: z.string(),
+  payload: z.unknown(),
+  createdAt: fields.instant,
+});
 
 export class OperationDto {
-  @IsId()
   id!: string;
-
-  @IsString()
   table!: WritableTable;
 
-  @IsObject()
-  @SkipTransformation()
   @ApiProperty({
     type: 'object',
     additionalProperties: true,
@@ -21,7 +26,6 @@ export class OperationDto {
   })
   payload!: object;
 
-  @IsInstant()
   createdAt!: string;
 }
 

@@ -1,22 +1,12 @@
-import { MAX_TEXT_LENGTH } from '@domain/limits';
-import { IsInt, IsOptional } from 'class-validator';
-import { IsOptionalString } from '../../common/is-optional-string';
-import { IsId, IsInstant, IsText } from '../../common/validators';
+import { z } from 'zod';
+import * as fields from './fields';
 
-export class RowPayloadDto {
-  @IsId()
-  id!: string;
-
+export const rowPayloadSchema = z.object({
+  id: fields.id,
   /** Above 0 when the phone received the row from the server. Such a payload never creates a row. */
-  @IsOptional()
-  @IsInt()
-  revision?: number | null;
+  revision: z.int().nullish(),
+  deletedAt: fields.allowBlank(fields.instant),
+  editReason: fields.allowBlank(fields.longText),
+});
 
-  @IsOptionalString()
-  @IsInstant()
-  deletedAt?: string | null;
-
-  @IsOptionalString()
-  @IsText(MAX_TEXT_LENGTH)
-  editReason?: string | null;
-}
+export type RowPayloadDto = z.infer<typeof rowPayloadSchema>;

@@ -1,16 +1,12 @@
-import { ROLES, type Role } from '@domain/enums';
-import { MAX_NAME_LENGTH } from '@domain/limits';
-import { IsBoolean, IsIn } from 'class-validator';
-import { IsRequiredText } from '../../common/validators';
-import { RowPayloadDto } from '../../sync/dto/row-payload.dto';
+import { ROLES } from '@domain/enums';
+import { z } from 'zod';
+import * as fields from '../../sync/dto/fields';
+import { rowPayloadSchema } from '../../sync/dto/row-payload.dto';
 
-export class UserPayloadDto extends RowPayloadDto {
-  @IsRequiredText(MAX_NAME_LENGTH)
-  displayName!: string;
+export const userPayloadSchema = rowPayloadSchema.extend({
+  displayName: fields.name,
+  role: z.enum(ROLES),
+  active: z.boolean(),
+});
 
-  @IsIn(ROLES)
-  role!: Role;
-
-  @IsBoolean()
-  active!: boolean;
-}
+export type UserPayloadDto = z.infer<typeof userPayloadSchema>;
