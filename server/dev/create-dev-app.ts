@@ -1,12 +1,14 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Test } from '@nestjs/testing';
 import { AppModule } from '../src/app.module';
+import { SecretHasher } from '../src/auth/secret-hasher';
 import { Clock } from '../src/common/clock';
 import { Environment, validateEnvironment } from '../src/config/environment';
 import { configureApp } from '../src/configure-app';
 import { AdjustableClock } from './adjustable-clock';
 import { getDatabaseUrl } from './databases';
 import { DevController } from './dev.controller';
+import { LowCostHasher } from './low-cost-hasher';
 
 const DEVELOPMENT_DEFAULTS = {
   JWT_SECRET: 'development-secret-never-used-in-production',
@@ -33,6 +35,8 @@ export async function createDevApp(
     .useValue(environment)
     .overrideProvider(Clock)
     .useClass(AdjustableClock)
+    .overrideProvider(SecretHasher)
+    .useClass(LowCostHasher)
     .compile();
   const app = rootModule.createNestApplication<NestExpressApplication>({
     forceCloseConnections: true,

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import minBy from 'lodash/minBy';
+import min from 'lodash/min';
 import { getBusinessDayStart, type Instant, type IsoDate } from '../../domain/businessDay';
 import { isDateInClosure, isOpenDay, isOutOfService } from '../../domain/calendar';
 import { formatDate } from '../../domain/frenchFormat';
@@ -78,7 +78,7 @@ function formatDeclaration(data: ReportData, equipmentId: string | null, date: I
   const closures = data.rows.closures.filter(
     closure => closure.equipmentId === equipmentId && isDateInClosure(closure, date),
   );
-  const declaredAt = minBy(closures, 'createdAt')?.createdAt;
+  const declaredAt = min(closures.map(closure => closure.editedAt ?? closure.createdAt));
   return declaredAt && declaredAt > getBusinessDayStart(date, data.timeZone)
     ? ` (déclaré le ${formatDate(getWallClock(declaredAt, data.timeZone).date)})`
     : '';

@@ -1,6 +1,5 @@
 import { canDeleteAccount, isLastManager } from '@domain/team';
 import { Injectable } from '@nestjs/common';
-import { hash, verify } from 'argon2';
 import { ApiError } from '../common/api-error';
 import { InviteCodesService } from '../establishments/invite-codes.service';
 import { TransactionsService } from '../sync/transactions.service';
@@ -11,31 +10,22 @@ import { auditAccountEvent } from './account-audit';
 import type { PasswordChangeDto } from './dto/password.dto';
 import { Credential } from './entities/credential.entity';
 import { revokeAccess } from './revoke-access';
+import { SecretHasher } from './secret-hasher';
 
 /** Runs under the establishment's lock, so a concurrent reset cannot be overwritten. */
-async function assertPassword(
-  { manager }: WriteTransaction,
-  userId: string,
-  currentPassword: string,
-): Promise<void> {
-  const credential = await manager.findOneBy(Credential, { userId });
-  if (!credential || !(await verify(credential.passwordHash, currentPassword))) {
-    throw new ApiError('WRONG_PASSWORD', 'currentPassword is incorrect');
-  }
-}
-
 @Injectable()
 export class AccountService {
   constructor(
+    private readonly hasher: SecretHasher,
     private readonly transactions: TransactionsService,
     private readonly inviteCodes: InviteCodesService,
   ) {}
 
   /** Ends every session of user except sessionId. */
   async changePassword(user: User, sessionId: string, dto: PasswordChangeDto): Promise<void> {
-    const passwordHash = await hash(dto.newPassword);
+    const passwordHash = await this.hasher.hashSecret(dto.newPassword);
     await this.transactions.runTransaction(user.establishmentId, async transaction => {
-      await assertPassword(transaction, user.id, dto.currentPassword);
+      await this.assertPassword(transaction, user.id, dto.currentPassword);
       await transaction.manager.save(Credential, { userId: user.id, passwordHash });
       await revokeAccess(transaction, user.id, sessionId);
       auditAccountEvent(transaction, user, 'Mot de passe modifié', user.id);
@@ -45,7 +35,7 @@ export class AccountService {
   /** Removes the e-mail address and the credentials. The row stays, so records keep their author's name. */
   deleteAccount({ id: userId, establishmentId }: User, currentPassword: string): Promise<void> {
     return this.transactions.runTransaction(establishmentId, async transaction => {
-      await assertPassword(transaction, userId, currentPassword);
+      await this.assertPassword(transaction, userId, currentPassword);
       const user = await getActiveUser(transaction.manager, userId);
       const members = await transaction.createQuery(User).getMany();
       if (!canDeleteAccount(user, members)) {
@@ -60,5 +50,19 @@ export class AccountService {
         await this.inviteCodes.replaceCode(transaction, userId);
       }
     });
+  }
+
+  private async assertPassword(
+    { manager }: WriteTransaction,
+    userId: string,
+    currentPassword: string,
+  ): Promise<void> {
+    const credential = await manager.findOneBy(Credential, { userId });
+    if (
+      !credential ||
+      !(await this.hasher.verifySecret(credential.passwordHash, currentPassword))
+    ) {
+      throw new ApiError('WRONG_PASSWORD', 'currentPassword is incorrect');
+    }
   }
 }

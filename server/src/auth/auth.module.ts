@@ -18,6 +18,7 @@ import { ResetCode } from './entities/reset-code.entity';
 import { PasswordResetController } from './password-reset.controller';
 import { PasswordResetService } from './password-reset.service';
 import { ResetCodesService } from './reset-codes.service';
+import { SecretHasher } from './secret-hasher';
 import { TokensService } from './tokens.service';
 
 @Module({
@@ -42,6 +43,7 @@ import { TokensService } from './tokens.service';
     AuthService,
     PasswordResetService,
     ResetCodesService,
+    SecretHasher,
     TokensService,
     { provide: APP_GUARD, useClass: AuthGuard },
   ],

@@ -1,7 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { hash, verify } from 'argon2';
 import { DataSource, QueryFailedError, Repository, type EntityManager } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { Environment } from '../config/environment';
@@ -13,10 +12,12 @@ import type { SignInDto, SignUpDto } from './dto/credentials.dto';
 import type { SessionDto } from './dto/session.dto';
 import { Credential } from './entities/credential.entity';
 import { TokensService } from './tokens.service';
+import { SecretHasher } from './secret-hasher';
 
 @Injectable()
 export class AuthService {
   constructor(
+    private readonly hasher: SecretHasher,
     @InjectRepository(User) private readonly users: Repository<User>,
     @InjectRepository(Credential) private readonly credentials: Repository<Credential>,
     private readonly dataSource: DataSource,
@@ -28,7 +29,7 @@ export class AuthService {
   ) {}
 
   async signUp(dto: SignUpDto): Promise<SessionDto> {
-    const passwordHash = await hash(dto.password);
+    const passwordHash = await this.hasher.hashSecret(dto.password);
     try {
       const user = await this.dataSource.transaction(manager =>
         this.createAccount(manager, dto, passwordHash),
@@ -48,7 +49,7 @@ export class AuthService {
   async signIn({ email, password }: SignInDto): Promise<SessionDto> {
     const user = await this.users.findOneBy({ email });
     const credential = user && (await this.credentials.findOneBy({ userId: user.id }));
-    if (!credential || !(await verify(credential.passwordHash, password))) {
+    if (!credential || !(await this.hasher.verifySecret(credential.passwordHash, password))) {
       throw new ApiError('INVALID_CREDENTIALS', 'email and password match no account');
     }
     return this.tokens.startSession(credential);

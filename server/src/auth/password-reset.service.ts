@@ -2,7 +2,6 @@ import { join } from 'node:path';
 import { formatResetCode } from '@domain/credentials';
 import { Injectable, Logger } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { hash } from 'argon2';
 import { Repository } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { MailService, type TemplatedMessage } from '../mail/mail.service';
@@ -16,6 +15,7 @@ import { ResetCode } from './entities/reset-code.entity';
 import { RESET_CODE_LIFETIME_MINUTES, ResetCodesService } from './reset-codes.service';
 import { revokeAccess } from './revoke-access';
 import { TokensService } from './tokens.service';
+import { SecretHasher } from './secret-hasher';
 
 function buildResetMessage(email: string, code: string): TemplatedMessage {
   return {
@@ -31,6 +31,7 @@ export class PasswordResetService {
   private readonly logger = new Logger(PasswordResetService.name);
 
   constructor(
+    private readonly hasher: SecretHasher,
     @InjectRepository(User) private readonly users: Repository<User>,
     private readonly transactions: TransactionsService,
     private readonly resetCodes: ResetCodesService,
@@ -59,7 +60,7 @@ export class PasswordResetService {
     if (!user || !resetCode) {
       throw new ApiError('INVALID_RESET_CODE', 'email and code match no unexpired reset code');
     }
-    const credential = { userId: user.id, passwordHash: await hash(newPassword) };
+    const credential = { userId: user.id, passwordHash: await this.hasher.hashSecret(newPassword) };
     await this.transactions.runTransaction(user.establishmentId, async transaction => {
       const { manager } = transaction;
       if (!(await manager.existsBy(ResetCode, { userId: user.id, codeHash: resetCode.codeHash }))) {

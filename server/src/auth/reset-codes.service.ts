@@ -2,7 +2,6 @@ import { addMinutesToInstant } from '@domain/businessDay';
 import { RESET_CODE_LENGTH } from '@domain/credentials';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { hash, verify } from 'argon2';
 import { MoreThan, Repository, type EntityManager } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
@@ -13,6 +12,7 @@ import { User } from '../users/entities/user.entity';
 import { auditAccountEvent } from './account-audit';
 import type { ResetCodeDto } from './dto/password.dto';
 import { ResetCode, type ResetChannel } from './entities/reset-code.entity';
+import { SecretHasher } from './secret-hasher';
 
 export const RESET_CODE_LIFETIME_MINUTES = 60;
 const MIN_MAIL_INTERVAL_MINUTES = 1;
@@ -20,6 +20,7 @@ const MIN_MAIL_INTERVAL_MINUTES = 1;
 @Injectable()
 export class ResetCodesService {
   constructor(
+    private readonly hasher: SecretHasher,
     @InjectRepository(User) private readonly users: Repository<User>,
     @InjectRepository(ResetCode) private readonly resetCodes: Repository<ResetCode>,
     private readonly transactions: TransactionsService,
@@ -60,7 +61,7 @@ export class ResetCodesService {
 
   async findValidCode(user: User, code: string): Promise<ResetCode | null> {
     for (const resetCode of await this.listRecentCodes(user, RESET_CODE_LIFETIME_MINUTES)) {
-      if (await verify(resetCode.codeHash, code)) {
+      if (await this.hasher.verifySecret(resetCode.codeHash, code)) {
         return resetCode;
       }
     }
@@ -88,7 +89,12 @@ export class ResetCodesService {
   ): Promise<ResetCodeDto> {
     const code = generateCode(RESET_CODE_LENGTH);
     const createdAt = this.clock.getNow();
-    const resetCode = { userId: user.id, channel, codeHash: await hash(code), createdAt };
+    const resetCode = {
+      userId: user.id,
+      channel,
+      codeHash: await this.hasher.hashSecret(code),
+      createdAt,
+    };
     await manager.upsert(ResetCode, resetCode, ['userId', 'channel']);
     return { code, expiresAt: addMinutesToInstant(createdAt, RESET_CODE_LIFETIME_MINUTES) };
   }
