@@ -1,30 +1,19 @@
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import Button from '../../components/Button';
-import Keypad from '../../components/keypad/Keypad';
-import KeypadDisplay from '../../components/keypad/KeypadDisplay';
-import { useKeypadField } from '../../components/keypad/useKeypadField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
-import SubmitButton from '../../components/SubmitButton';
 import { formatTemperature } from '../../domain/frenchFormat';
-import {
-  evaluateTemperature,
-  isLikelyTypo,
-  type TemperatureLimits,
-} from '../../domain/temperature';
+import { isLikelyTypo, type TemperatureLimits } from '../../domain/temperature';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { ReadingInput } from '../../hooks/useReadings';
 import { useDevice } from '../../hooks/useServices';
-import {
-  formatDecimalInput,
-  getDecimalError,
-  parseValidDecimal,
-  TEMPERATURE_RANGE,
-} from '../../utils/decimalInput';
+import { formatDecimalInput, parseValidDecimal } from '../../utils/decimalInput';
 import { formatDeviation } from '../../utils/temperatureLabels';
 import { trimToNull } from '../../utils/text';
+import ReadingDisplay from './ReadingDisplay';
+import ReadingKeypad from './ReadingKeypad';
 import ReadingOptions from './ReadingOptions';
 
 interface ReadingFormProps {
@@ -68,11 +57,7 @@ export default function ReadingForm({
       options: { comment: initialInput?.comment ?? '', takenAt: initialInput?.takenAt ?? null },
     },
   });
-  const field = useKeypadField(form.control, 'tempC');
   const { field: optionsField } = useController({ control: form.control, name: 'options' });
-  const isAlert =
-    getDecimalError(field.text, TEMPERATURE_RANGE) === null &&
-    evaluateTemperature(parseValidDecimal(field.text), limits) === 'alert';
 
   function confirmValue(tempC: number): Promise<boolean> {
     return dialogs.requestConfirmation({
@@ -113,18 +98,15 @@ export default function ReadingForm({
         </>
       }
       footer={
-        <>
-          <Keypad onKeyPress={field.pressKey} />
-          <SubmitButton
-            label={isAlert ? 'Enregistrer l’alerte' : 'Enregistrer'}
-            variant={isAlert ? 'danger' : 'primary'}
-            // KeypadDisplay shows the error of the value; a banner here would move the keys.
-            submission={field.error ? { ...submission, errorMessage: null } : submission}
-          />
-        </>
+        <ReadingKeypad
+          control={form.control}
+          name="tempC"
+          limits={limits}
+          submission={submission}
+        />
       }
     >
-      <KeypadDisplay field={field} limits={limits} />
+      <ReadingDisplay control={form.control} name="tempC" limits={limits} />
       {children}
       <ReadingOptions values={optionsField.value} onChange={optionsField.onChange} />
     </Screen>

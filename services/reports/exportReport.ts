@@ -121,9 +121,14 @@ export async function exportReport(
   range: DateRange,
   { onProgress, signal }: ExportOptions = {},
 ): Promise<void> {
+  let reportedPercent = -1;
   async function reportProgress(ratio: number): Promise<void> {
-    onProgress?.(ratio);
-    await yieldToEventLoop();
+    // A yield costs a frame, and a month has a step for each of its hundreds of photos.
+    if (Math.floor(100 * ratio) !== reportedPercent) {
+      reportedPercent = Math.floor(100 * ratio);
+      onProgress?.(ratio);
+      await yieldToEventLoop();
+    }
     if (signal?.aborted) {
       throw new Error(`Export of ${type.subject} was aborted`);
     }

@@ -45,7 +45,8 @@ export async function downloadMissingPhotos(
   if (!services.syncStore.getState().isOnline) {
     return;
   }
-  const photoKeys = await listMissingPhotoKeys(services, labels);
+  const uploadedLabels = labels.filter(label => label.uploadState === 'uploaded');
+  const photoKeys = await listMissingPhotoKeys(services, uploadedLabels);
   for (const [index, photoKey] of photoKeys.entries()) {
     try {
       await downloadPhoto(services, photoKey);
