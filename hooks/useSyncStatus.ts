@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { PullToRefresh } from '../components/ScreenFrame';
 import { MAX_ATTEMPT_COUNT } from '../services/sync/backoff';
 import type { SyncState } from '../stores/syncStore';
-import { usePhotoUploads } from './usePhotoUploads';
+import { usePhotoUploads } from './photos/usePhotoUploads';
 import { useQueue } from './useRows';
 import { useScreenStore } from './useScreenStore';
 import { useUserServices } from './useServices';

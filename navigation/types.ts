@@ -3,8 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IsoDate } from '../domain/businessDay';
 import type { EquipmentKind, ReadingKind } from '../domain/enums';
-import type { AnomalyFilter } from '../hooks/useAnomalyList';
-import type { Dish } from '../hooks/useReadings';
+import type { AnomalyFilter } from '../hooks/anomalies/useAnomalyList';
+import type { Dish } from '../hooks/temperatures/useReadings';
 
 export type TabParamList = {
   Home: undefined;

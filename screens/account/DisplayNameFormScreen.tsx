@@ -3,9 +3,9 @@ import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
-import { useTeamCommands } from '../../hooks/useTeam';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
+import { useTeamCommands } from '../../hooks/settings/useTeam';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 

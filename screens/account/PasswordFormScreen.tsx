@@ -4,9 +4,9 @@ import FormPasswordField from '../../components/form/FormPasswordField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { useAccountCommands } from '../../hooks/useAccount';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useAccountCommands } from '../../hooks/settings/useAccount';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 
 export default function PasswordFormScreen() {
   const { changePassword } = useAccountCommands();

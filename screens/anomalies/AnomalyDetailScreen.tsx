@@ -1,4 +1,4 @@
-import { useAnomalies } from '../../hooks/useAnomalies';
+import { useAnomalies } from '../../hooks/anomalies/useAnomalies';
 import type { ScreenProps } from '../../navigation/types';
 import RecordLoader from '../records/RecordLoader';
 import AnomalyDetail from './AnomalyDetail';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import { ANOMALY_STATUS_LABELS } from '../../domain/frenchLabels';
-import { useAnomaly, useOpenAnomalies } from '../../hooks/useAnomalies';
+import { useAnomaly, useOpenAnomalies } from '../../hooks/anomalies/useAnomalies';
 import { tones } from '../../theme/tones';
 import { ANOMALY_STATUS_STYLES, AWAITED_STEP_STYLES } from './anomalyAppearance';
 

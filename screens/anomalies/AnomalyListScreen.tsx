@@ -11,7 +11,7 @@ import LoadBoundary from '../../components/LoadBoundary';
 import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
 import { formatCount } from '../../domain/frenchFormat';
-import { useAnomalyList } from '../../hooks/useAnomalyList';
+import { useAnomalyList } from '../../hooks/anomalies/useAnomalyList';
 import { useDayTitles } from '../../hooks/useDayTitles';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';

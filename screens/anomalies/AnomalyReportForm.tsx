@@ -3,9 +3,9 @@ import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { useAnomalyCommands } from '../../hooks/useAnomalyCommands';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useAnomalyCommands } from '../../hooks/anomalies/useAnomalyCommands';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import type { Anomaly } from '../../services/api/types';
 import { listSuggestions } from '../../utils/suggestions';
 

@@ -8,7 +8,7 @@ import { formatTemperature } from '../../domain/frenchFormat';
 import { CORRECTIVE_ACTION_LABELS } from '../../domain/frenchLabels';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
-import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useOpenRecord } from '../../hooks/records/useOpenRecord';
 import { useUserNames } from '../../hooks/useUsers';
 import type { Anomaly, CorrectiveAction, TempReading } from '../../services/api/types';
 import type { AwaitedStep } from '../../services/selectors/anomalies';

@@ -2,10 +2,13 @@ import { useForm } from 'react-hook-form';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { useAnomaly } from '../../hooks/useAnomalies';
-import { useAnomalyCommands, type CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useAnomaly } from '../../hooks/anomalies/useAnomalies';
+import {
+  useAnomalyCommands,
+  type CorrectiveActionInput,
+} from '../../hooks/anomalies/useAnomalyCommands';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import type { CorrectiveAction } from '../../services/api/types';
 import { getActionSubject } from './correctiveActionChoices';
 import CorrectiveActionFields from './CorrectiveActionFields';

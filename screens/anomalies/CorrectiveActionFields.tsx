@@ -3,8 +3,8 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import ChoiceChips from '../../components/ChoiceChips';
 import FormTextField from '../../components/form/FormTextField';
 import SuggestionChips from '../../components/SuggestionChips';
-import type { CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
-import { useFormDraft } from '../../hooks/useFormDraft';
+import type { CorrectiveActionInput } from '../../hooks/anomalies/useAnomalyCommands';
+import { useFormDraft } from '../../hooks/form/useFormDraft';
 import PhotoField from '../photos/PhotoField';
 import {
   appendPhrase,

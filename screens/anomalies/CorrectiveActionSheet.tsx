@@ -8,13 +8,16 @@ import Icon from '../../components/Icon';
 import Sheet from '../../components/Sheet';
 import { formatCount, formatTime } from '../../domain/frenchFormat';
 import { isFailedRecheck } from '../../domain/recheck';
-import { useOpenAnomalies } from '../../hooks/useAnomalies';
-import { useAnomalyCommands, type CorrectiveActionInput } from '../../hooks/useAnomalyCommands';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useOpenAnomalies } from '../../hooks/anomalies/useAnomalies';
+import {
+  useAnomalyCommands,
+  type CorrectiveActionInput,
+} from '../../hooks/anomalies/useAnomalyCommands';
+import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useRows } from '../../hooks/useRows';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import { DEFAULT_ACTION_TYPES, getActionSubject } from './correctiveActionChoices';
 import CorrectiveActionFields from './CorrectiveActionFields';

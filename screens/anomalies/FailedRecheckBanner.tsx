@@ -4,7 +4,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import { useCommand } from '../../hooks/useCommand';
-import { useOutOfService } from '../../hooks/useOutOfService';
+import { useOutOfService } from '../../hooks/equipment/useOutOfService';
 
 /** Offers « Hors service » for equipment that is still out of range at its recheck. */
 export default function FailedRecheckBanner({ equipmentId }: { equipmentId: string }) {

@@ -8,7 +8,7 @@ import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import { INVITE_CODE_LENGTH } from '../../domain/limits';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useAppServices } from '../../hooks/useServices';
 import { getCodeError } from './codeInput';
 

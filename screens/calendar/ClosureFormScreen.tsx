@@ -11,11 +11,14 @@ import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import type { IsoDate } from '../../domain/businessDay';
-import { useCalendarCommands, useEstablishmentClosures } from '../../hooks/useCalendarSettings';
+import {
+  useCalendarCommands,
+  useEstablishmentClosures,
+} from '../../hooks/settings/useCalendarSettings';
 import { useCommand } from '../../hooks/useCommand';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useToday } from '../../hooks/useNow';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';

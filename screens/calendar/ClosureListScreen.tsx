@@ -8,7 +8,7 @@ import ListRow from '../../components/ListRow';
 import ListScreen from '../../components/ListScreen';
 import StackHeader from '../../components/StackHeader';
 import { hasClosureEnded } from '../../domain/calendar';
-import { useEstablishmentClosures } from '../../hooks/useCalendarSettings';
+import { useEstablishmentClosures } from '../../hooks/settings/useCalendarSettings';
 import { useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useIsManager } from '../../hooks/useUsers';

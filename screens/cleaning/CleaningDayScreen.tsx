@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import LoadBoundary from '../../components/LoadBoundary';
 import StackHeader from '../../components/StackHeader';
-import { useCleaningHistory } from '../../hooks/useCleaningPlan';
+import { useCleaningHistory } from '../../hooks/cleaning/useCleaningPlan';
 import { useToday } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
 import { formatLongDate } from '../../utils/dateLabels';

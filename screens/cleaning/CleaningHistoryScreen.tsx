@@ -15,7 +15,7 @@ import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import { addDaysToDate, type DateRange, type IsoDate } from '../../domain/businessDay';
-import { useCleaningHistory } from '../../hooks/useCleaningPlan';
+import { useCleaningHistory } from '../../hooks/cleaning/useCleaningPlan';
 import { useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';

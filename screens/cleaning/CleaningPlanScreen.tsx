@@ -12,7 +12,7 @@ import ListScreen from '../../components/ListScreen';
 import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import { formatCount } from '../../domain/frenchFormat';
-import { useCleaningTasks } from '../../hooks/useCleaningTasks';
+import { useCleaningTasks } from '../../hooks/cleaning/useCleaningTasks';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';

@@ -1,7 +1,7 @@
 import LoadBoundary from '../../components/LoadBoundary';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
-import { useCleaningItem } from '../../hooks/useCleaningPlan';
+import { useCleaningItem } from '../../hooks/cleaning/useCleaningPlan';
 import type { ScreenProps } from '../../navigation/types';
 import { toRecordItem } from '../../services/selectors/cleaningResults';
 import AuditHistory from '../records/AuditHistory';

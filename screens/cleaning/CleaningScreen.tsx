@@ -9,7 +9,7 @@ import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import TabHeader from '../../components/TabHeader';
 import type { IsoDate } from '../../domain/businessDay';
-import { useDayPlan } from '../../hooks/useCleaningPlan';
+import { useDayPlan } from '../../hooks/cleaning/useCleaningPlan';
 import { useToday } from '../../hooks/useNow';
 import { useRowsWithDeleted } from '../../hooks/useRows';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';

@@ -8,7 +8,7 @@ import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
 import StackHeader from '../../components/StackHeader';
-import { useTaskHistory } from '../../hooks/useCleaningPlan';
+import { useTaskHistory } from '../../hooks/cleaning/useCleaningPlan';
 import { useRowsWithDeleted } from '../../hooks/useRows';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';

@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
-import { useCleaningTask } from '../../hooks/useCleaningTasks';
+import { useCleaningTask } from '../../hooks/cleaning/useCleaningTasks';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import ManagerOnlyScreen from '../settings/ManagerOnlyScreen';

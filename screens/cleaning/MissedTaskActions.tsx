@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import ErrorState from '../../components/ErrorState';
-import { useCleaningItem } from '../../hooks/useCleaningPlan';
+import { useCleaningItem } from '../../hooks/cleaning/useCleaningPlan';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Anomaly } from '../../services/api/types';
 import { isUndoneMiss } from '../../services/selectors/cleaningResults';

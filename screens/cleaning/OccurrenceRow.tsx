@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import ErrorBanner from '../../components/ErrorBanner';
 import IconButton from '../../components/IconButton';
-import { useCleaningCommands } from '../../hooks/useCleaningCommands';
+import { useCleaningCommands } from '../../hooks/cleaning/useCleaningCommands';
 import { useCommand } from '../../hooks/useCommand';
 import { useAppServices } from '../../hooks/useServices';
 import {

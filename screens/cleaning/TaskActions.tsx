@@ -4,9 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
-import { useCleaningTaskCommands } from '../../hooks/useCleaningTasks';
+import { useCleaningTaskCommands } from '../../hooks/cleaning/useCleaningTasks';
 import { useCommand } from '../../hooks/useCommand';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
 import type { CleaningTask } from '../../services/api/types';
 

@@ -1,6 +1,6 @@
 import DetailRow from '../../components/DetailRow';
 import RowGroup from '../../components/RowGroup';
-import { useCleaningTask } from '../../hooks/useCleaningTasks';
+import { useCleaningTask } from '../../hooks/cleaning/useCleaningTasks';
 
 export const INSTRUCTION_FIELDS = [
   { name: 'product', label: 'Produit' },

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { addDaysToDate, getWeekday, type IsoDate } from '../../domain/businessDay';
 import { getDayOfMonth } from '../../domain/cleaningSchedule';
-import { useWeekPlan } from '../../hooks/useCleaningPlan';
+import { useWeekPlan } from '../../hooks/cleaning/useCleaningPlan';
 import { useToday } from '../../hooks/useNow';
 import { tones } from '../../theme/tones';
 import { formatDatePattern } from '../../utils/dateLabels';

@@ -5,7 +5,7 @@ import ErrorBanner from '../../components/ErrorBanner';
 import Icon from '../../components/Icon';
 import SectionHeader from '../../components/SectionHeader';
 import { joinWithAnd } from '../../domain/frenchFormat';
-import { useCleaningCommands } from '../../hooks/useCleaningCommands';
+import { useCleaningCommands } from '../../hooks/cleaning/useCleaningCommands';
 import { useCommand } from '../../hooks/useCommand';
 import { useNow } from '../../hooks/useNow';
 import { useDevice } from '../../hooks/useServices';

@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import FormTextField from '../../components/form/FormTextField';
 import Sheet from '../../components/Sheet';
 import SubmitButton from '../../components/SubmitButton';
-import { useCleaningTaskCommands, useCleaningTasks } from '../../hooks/useCleaningTasks';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useCleaningTaskCommands, useCleaningTasks } from '../../hooks/cleaning/useCleaningTasks';
+import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import { resolveZoneName } from './zones';
 
 interface ZoneRenameSheetProps {

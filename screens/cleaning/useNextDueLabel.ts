@@ -1,5 +1,5 @@
 import type { ScheduledTask } from '../../domain/cleaningOccurrences';
-import { useCleaningSchedule } from '../../hooks/useCleaningPlan';
+import { useCleaningSchedule } from '../../hooks/cleaning/useCleaningPlan';
 import { useNow } from '../../hooks/useNow';
 import { findNextDueAt } from '../../services/selectors/upcomingCleaning';
 import { formatDayAndTime } from './itemLabels';

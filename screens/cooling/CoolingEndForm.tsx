@@ -17,10 +17,10 @@ import {
   type CoolingFailureCause,
 } from '../../domain/cooling';
 import { formatDuration, formatLimits } from '../../domain/frenchFormat';
-import { useCoolingCommands } from '../../hooks/useCooling';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useCoolingCommands } from '../../hooks/temperatures/useCooling';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useNow } from '../../hooks/useNow';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import type { CoolingCycle } from '../../services/api/types';
 import { parseDecimal, parseValidDecimal } from '../../utils/decimalInput';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';

@@ -7,7 +7,7 @@ import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
 import { COOLING_END_MAX_C, COOLING_MAX_MINUTES, COOLING_START_MIN_C } from '../../domain/cooling';
 import { formatDuration, formatThreshold } from '../../domain/frenchFormat';
-import { useCoolingCycles } from '../../hooks/useCooling';
+import { useCoolingCycles } from '../../hooks/temperatures/useCooling';
 import { EQUIPMENT_ICONS } from '../equipment/equipmentKinds';
 import ActiveCycleCard from './ActiveCycleCard';
 import CoolingCycleRow from './CoolingCycleRow';

@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
 import type { Instant } from '../../domain/businessDay';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
 import RecordTimeField from '../records/RecordTimeField';
 
 export interface CoolingTimeRules {

@@ -6,7 +6,7 @@ import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SuggestionChips from '../../components/SuggestionChips';
 import type { Instant } from '../../domain/businessDay';
-import { useRecentCoolingProducts } from '../../hooks/useCooling';
+import { useRecentCoolingProducts } from '../../hooks/temperatures/useCooling';
 import { listSuggestions } from '../../utils/suggestions';
 
 export interface CoolingStartValues {

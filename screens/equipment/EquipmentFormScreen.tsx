@@ -9,10 +9,14 @@ import SubmitButton from '../../components/SubmitButton';
 import { EQUIPMENT_KINDS, type EquipmentKind } from '../../domain/enums';
 import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
 import { DEFAULT_EQUIPMENT_LIMITS } from '../../domain/temperature';
-import { useEquipment, useEquipmentCommands, useEquipmentList } from '../../hooks/useEquipment';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useOpenEquipmentHistory } from '../../hooks/useOpenEquipmentHistory';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import {
+  useEquipment,
+  useEquipmentCommands,
+  useEquipmentList,
+} from '../../hooks/equipment/useEquipment';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useOpenEquipmentHistory } from '../../hooks/equipment/useOpenEquipmentHistory';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDecimalInput, parseDecimal } from '../../utils/decimalInput';
 import { normalizeSearchText } from '../../utils/text';

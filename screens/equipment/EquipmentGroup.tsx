@@ -7,7 +7,7 @@ import SectionHeader from '../../components/SectionHeader';
 import { isOutOfService } from '../../domain/calendar';
 import { useSchedule } from '../../hooks/useEstablishment';
 import { useToday } from '../../hooks/useNow';
-import { useOpenEquipmentHistory } from '../../hooks/useOpenEquipmentHistory';
+import { useOpenEquipmentHistory } from '../../hooks/equipment/useOpenEquipmentHistory';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Equipment } from '../../services/api/types';
 import { formatEquipmentSummary } from '../../utils/temperatureLabels';

@@ -7,7 +7,7 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
-import { useEquipmentList } from '../../hooks/useEquipment';
+import { useEquipmentList } from '../../hooks/equipment/useEquipment';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';

@@ -13,9 +13,9 @@ import {
   useEquipmentCommands,
   useEquipmentList,
   type EquipmentInput,
-} from '../../hooks/useEquipment';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+} from '../../hooks/equipment/useEquipment';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import EquipmentCountRow from './EquipmentCountRow';
 

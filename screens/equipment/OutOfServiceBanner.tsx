@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import { formatDate } from '../../domain/frenchFormat';
 import { useCommand } from '../../hooks/useCommand';
-import { useOutOfService } from '../../hooks/useOutOfService';
+import { useOutOfService } from '../../hooks/equipment/useOutOfService';
 
 /** Renders nothing while the equipment is in service. */
 export default function OutOfServiceBanner({ equipmentId }: { equipmentId: string }) {

@@ -2,7 +2,7 @@ import ErrorBanner from '../../components/ErrorBanner';
 import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
 import { useCommand } from '../../hooks/useCommand';
-import { useOutOfService } from '../../hooks/useOutOfService';
+import { useOutOfService } from '../../hooks/equipment/useOutOfService';
 
 export default function OutOfServiceSwitch({ equipmentId }: { equipmentId: string }) {
   const { isOutOfService, markOutOfService, returnToService } = useOutOfService(equipmentId);

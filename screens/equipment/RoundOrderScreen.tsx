@@ -11,9 +11,9 @@ import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
 import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
-import { useEquipmentCommands, useEquipmentList } from '../../hooks/useEquipment';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useEquipmentCommands, useEquipmentList } from '../../hooks/equipment/useEquipment';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import type { ScreenProps } from '../../navigation/types';
 import { isOnTemperatureGrid } from '../../services/selectors/temperatures';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import StackHeader from '../../components/StackHeader';
-import { useLabelSearch } from '../../hooks/useLabels';
+import { useLabelSearch } from '../../hooks/traceability/useLabels';
 import type { ScreenProps } from '../../navigation/types';
 import SearchableHistory from '../records/SearchableHistory';
 import LabelRow from './LabelRow';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import { formatDate, NBSP } from '../../domain/frenchFormat';
-import { usePhotoUpload } from '../../hooks/usePhotoUploads';
+import { usePhotoUpload } from '../../hooks/photos/usePhotoUploads';
 import type { LabelPhoto } from '../../services/api/types';
 import PhotoThumbnail from '../photos/PhotoThumbnail';
 import UploadBadge from '../photos/UploadBadge';

@@ -3,7 +3,7 @@ import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
 import StackHeader from '../../components/StackHeader';
-import { useLotRecords } from '../../hooks/useLotRecords';
+import { useLotRecords } from '../../hooks/traceability/useLotRecords';
 import type { ScreenProps } from '../../navigation/types';
 import type { Reception } from '../../services/api/types';
 import { normalizeLot } from '../../utils/traceabilitySearch';

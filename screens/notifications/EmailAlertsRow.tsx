@@ -4,7 +4,7 @@ import ErrorBanner from '../../components/ErrorBanner';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import SwitchRow from '../../components/SwitchRow';
-import { useEmailAlerts } from '../../hooks/useEmailAlerts';
+import { useEmailAlerts } from '../../hooks/notifications/useEmailAlerts';
 import { useCurrentUser } from '../../hooks/useUsers';
 import { colors } from '../../theme/tokens';
 import { getErrorMessage } from '../../utils/errorMessages';

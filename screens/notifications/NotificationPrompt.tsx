@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import IconButton from '../../components/IconButton';
 import { useCommand } from '../../hooks/useCommand';
-import { useNotificationPermissions } from '../../hooks/useNotificationPermissions';
+import { useNotificationPermissions } from '../../hooks/notifications/useNotificationPermissions';
 import { usePreferences } from '../../hooks/usePreferences';
 import PermissionRequestCard from './PermissionRequestCard';
 

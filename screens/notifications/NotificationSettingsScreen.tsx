@@ -5,7 +5,7 @@ import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import SwitchRow from '../../components/SwitchRow';
-import { useNotificationKinds } from '../../hooks/useNotificationKinds';
+import { useNotificationKinds } from '../../hooks/notifications/useNotificationKinds';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ReminderKind } from '../../services/notifications/Reminder';
 import EmailAlertsRow from './EmailAlertsRow';

@@ -3,7 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import { useNotificationPermissions } from '../../hooks/useNotificationPermissions';
+import { useNotificationPermissions } from '../../hooks/notifications/useNotificationPermissions';
 import { useDevice } from '../../hooks/useServices';
 import PermissionRequestCard from './PermissionRequestCard';
 

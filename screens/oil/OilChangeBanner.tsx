@@ -3,7 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import { useFryerState } from '../../hooks/useFryers';
+import { useFryerState } from '../../hooks/oil/useFryers';
 
 /** Offers the oil change from an anomaly. It renders nothing unless the fryer is « À changer ». */
 export default function OilChangeBanner({ fryerId }: { fryerId: string }) {

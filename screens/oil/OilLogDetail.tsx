@@ -10,7 +10,7 @@ import { formatDateTime, formatPercent, formatTemperature } from '../../domain/f
 import { OIL_VISUAL_LABELS } from '../../domain/frenchLabels';
 import { evaluateOilCheck, isOilOverheated } from '../../domain/oil';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useFryer } from '../../hooks/useFryers';
+import { useFryer } from '../../hooks/oil/useFryers';
 import { useUserNames } from '../../hooks/useUsers';
 import type { OilLog } from '../../services/api/types';
 import { formatLitres } from '../../utils/oilLabels';

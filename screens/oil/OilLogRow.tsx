@@ -11,7 +11,7 @@ import { formatTemperature, formatTime } from '../../domain/frenchFormat';
 import { OIL_LOG_TYPE_LABELS } from '../../domain/frenchLabels';
 import { evaluateOilCheck, isOilOverheated } from '../../domain/oil';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useFryer } from '../../hooks/useFryers';
+import { useFryer } from '../../hooks/oil/useFryers';
 import { useNow } from '../../hooks/useNow';
 import { useUserNames } from '../../hooks/useUsers';
 import type { OilLog } from '../../services/api/types';

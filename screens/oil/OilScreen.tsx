@@ -8,7 +8,7 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
 import { formatCount } from '../../domain/frenchFormat';
-import { useFryerStates } from '../../hooks/useFryers';
+import { useFryerStates } from '../../hooks/oil/useFryers';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useIsManager } from '../../hooks/useUsers';
 import type { TabScreenProps } from '../../navigation/types';

@@ -1,7 +1,7 @@
 import type { Instant } from '../../domain/businessDay';
 import type { OilVisual } from '../../domain/enums';
 import { MAX_OIL_VOLUME_LITRES, MAX_POLAR_PCT } from '../../domain/limits';
-import type { OilLogInput } from '../../hooks/useOilCommands';
+import type { OilLogInput } from '../../hooks/oil/useOilCommands';
 import type { OilLog } from '../../services/api/types';
 import {
   formatDecimalInput,

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import type { OilLogType } from '../../domain/enums';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useFryer, useFryerState } from '../../hooks/useFryers';
-import { useOilCommands } from '../../hooks/useOilCommands';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useFryer, useFryerState } from '../../hooks/oil/useFryers';
+import { useOilCommands } from '../../hooks/oil/useOilCommands';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import { formatOilAge } from '../../utils/oilLabels';
 import { getDefaultValues, toOilLogInput, type OilFormProps, type OilFormValues } from './oilForm';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import IconButton from '../../components/IconButton';
-import type { FormDraft } from '../../hooks/useFormDraft';
-import { usePhotoCapture } from '../../hooks/usePhotoCapture';
+import type { FormDraft } from '../../hooks/form/useFormDraft';
+import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
 import AttachedPhoto from './AttachedPhoto';
 import CaptureFailureBanner from './CaptureFailureBanner';
 

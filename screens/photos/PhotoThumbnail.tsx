@@ -2,7 +2,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { Image, StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 
 /** A decorative square for a row. The row supplies the label and the press. */
 export default function PhotoThumbnail({ photoKey }: { photoKey: string }) {

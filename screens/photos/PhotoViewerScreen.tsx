@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { ActivityIndicator, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../components/IconButton';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import type { ScreenProps } from '../../navigation/types';
 import { colors, layout } from '../../theme/tokens';
 import PhotoUnavailable from './PhotoUnavailable';

@@ -3,7 +3,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import { useCommand } from '../../hooks/useCommand';
-import { usePhotoUploads, type PhotoUpload } from '../../hooks/usePhotoUploads';
+import { usePhotoUploads, type PhotoUpload } from '../../hooks/photos/usePhotoUploads';
 
 export default function UploadFailureBanner({ upload }: { upload: PhotoUpload }) {
   const { runCommand, errorMessage } = useCommand(usePhotoUploads().retryUpload);

@@ -2,7 +2,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import ChoiceChips from '../../components/ChoiceChips';
 import { RECEPTION_CATEGORIES, type ReceptionCategory } from '../../domain/enums';
 import { RECEPTION_CATEGORY_LABELS } from '../../domain/frenchLabels';
-import { useRecentReceptions } from '../../hooks/useRecentReceptions';
+import { useRecentReceptions } from '../../hooks/traceability/useRecentReceptions';
 import { CATEGORY_ICONS } from './receptionAppearance';
 import {
   getBlankTemperature,

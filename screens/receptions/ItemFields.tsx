@@ -9,7 +9,7 @@ import FormTextField from '../../components/form/FormTextField';
 import { MAX_RECEPTION_ITEM_COUNT } from '../../domain/limits';
 import { isUseByPassed } from '../../domain/reception';
 import { useCalendarDate } from '../../hooks/useCalendarDate';
-import { useDeliveredProducts } from '../../hooks/useReceptions';
+import { useDeliveredProducts } from '../../hooks/traceability/useReceptions';
 import ProductField from '../labels/ProductField';
 import UseByField from '../labels/UseByField';
 import { EMPTY_ITEM, type ReceptionFormValues } from './receptionFormValues';

@@ -7,7 +7,7 @@ import SectionHeader from '../../components/SectionHeader';
 import { getAnomalyId } from '../../domain/anomaly';
 import { formatDateTime } from '../../domain/frenchFormat';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useSupplierName } from '../../hooks/useSuppliers';
+import { useSupplierName } from '../../hooks/traceability/useSuppliers';
 import { useUserNames } from '../../hooks/useUsers';
 import type { Reception } from '../../services/api/types';
 import AnomalyLink from '../anomalies/AnomalyLink';

@@ -6,7 +6,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import StackHeader from '../../components/StackHeader';
-import { useReceptionSearch } from '../../hooks/useReceptions';
+import { useReceptionSearch } from '../../hooks/traceability/useReceptions';
 import type { ScreenProps } from '../../navigation/types';
 import SearchableHistory from '../records/SearchableHistory';
 import ReceptionRow from './ReceptionRow';

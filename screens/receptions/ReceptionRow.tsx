@@ -7,7 +7,7 @@ import ListRow from '../../components/ListRow';
 import { formatDateTime, formatTemperature, formatTime } from '../../domain/frenchFormat';
 import { isDeliveryTooWarm } from '../../domain/reception';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useSupplierName } from '../../hooks/useSuppliers';
+import { useSupplierName } from '../../hooks/traceability/useSuppliers';
 import type { Reception } from '../../services/api/types';
 import RecordMarks from '../records/RecordMarks';
 import { CATEGORY_ICONS, DECISION_BADGES } from './receptionAppearance';

@@ -12,8 +12,8 @@ import RowGroup from '../../components/RowGroup';
 import SuggestionChips from '../../components/SuggestionChips';
 import TextField from '../../components/TextField';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
-import { useRecentReceptions } from '../../hooks/useRecentReceptions';
-import { useSuppliers } from '../../hooks/useSuppliers';
+import { useRecentReceptions } from '../../hooks/traceability/useRecentReceptions';
+import { useSuppliers } from '../../hooks/traceability/useSuppliers';
 import { findSupplierByName, searchSuppliers } from '../../services/selectors/suppliers';
 import { NO_SUPPLIER, type ReceptionFormValues } from './receptionFormValues';
 

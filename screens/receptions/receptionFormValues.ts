@@ -1,6 +1,6 @@
 import type { Instant, IsoDate } from '../../domain/businessDay';
 import type { ReceptionCategory, ReceptionDecision } from '../../domain/enums';
-import type { ReceptionInput, SupplierChoice } from '../../hooks/useReceptions';
+import type { ReceptionInput, SupplierChoice } from '../../hooks/traceability/useReceptions';
 import type { Reception } from '../../services/api/types';
 import { formatDecimalInput, parseDecimal } from '../../utils/decimalInput';
 import { trimToNull } from '../../utils/text';

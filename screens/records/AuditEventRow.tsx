@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useNameTables } from '../../hooks/useNameTables';
+import { useNameTables } from '../../hooks/records/useNameTables';
 import { useNow } from '../../hooks/useNow';
 import { useUserNames } from '../../hooks/useUsers';
 import type { AuditEvent } from '../../services/selectors/audit';

@@ -2,7 +2,7 @@ import ErrorState from '../../components/ErrorState';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
 import type { WritableTable } from '../../domain/tables';
-import { useAuditEvents } from '../../hooks/useAuditEvents';
+import { useAuditEvents } from '../../hooks/records/useAuditEvents';
 import AuditEventRow from './AuditEventRow';
 
 interface AuditHistoryProps {

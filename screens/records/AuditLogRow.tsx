@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 import Icon from '../../components/Icon';
 import { isHistoryTable } from '../../domain/tables';
-import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useOpenRecord } from '../../hooks/records/useOpenRecord';
 import type { AuditEvent } from '../../services/selectors/audit';
 import AuditEventRow from './AuditEventRow';
 

@@ -9,7 +9,7 @@ import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
 import type { AuditAction } from '../../domain/enums';
 import { getWallClock } from '../../domain/wallClock';
-import { useAuditLog } from '../../hooks/useAuditEvents';
+import { useAuditLog } from '../../hooks/records/useAuditEvents';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';

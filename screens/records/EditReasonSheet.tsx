@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import FormTextField from '../../components/form/FormTextField';
 import Sheet from '../../components/Sheet';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
 
 const COMMON_REASON = 'Erreur de saisie';
 

@@ -9,8 +9,8 @@ import { getEditRestriction, type EditRestriction } from '../../domain/recordRul
 import type { RecordTable } from '../../domain/tables';
 import { useCommand } from '../../hooks/useCommand';
 import { useNow } from '../../hooks/useNow';
-import { useRecordDeletion } from '../../hooks/useRecordDeletion';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useRecordDeletion } from '../../hooks/records/useRecordDeletion';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { Row } from '../../services/api/types';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';

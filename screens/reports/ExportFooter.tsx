@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
-import { useReportExport, type ReportPreview } from '../../hooks/useReports';
+import { useReportExport, type ReportPreview } from '../../hooks/reports/useReports';
 import type { ReportType } from '../../services/reports/exportReport';
 import { countRecords, REGISTERS } from '../../services/reports/registers';
 import { getErrorMessage } from '../../utils/errorMessages';

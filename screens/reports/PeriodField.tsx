@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import ChoiceChips, { type Choice } from '../../components/ChoiceChips';
 import DateTimeField from '../../components/DateTimeField';
-import type { PeriodChoice, ReportPeriod } from '../../hooks/useReportPeriod';
+import type { PeriodChoice, ReportPeriod } from '../../hooks/reports/useReportPeriod';
 
 const CHOICES: Choice<PeriodChoice>[] = [
   { value: 'last7Days', label: '7 jours' },

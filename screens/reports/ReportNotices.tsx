@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Files from 'lucide-react-native/icons/files';
 import { useMemo } from 'react';
 import Banner from '../../components/Banner';
-import { useReportNotices } from '../../hooks/useReports';
+import { useReportNotices } from '../../hooks/reports/useReports';
 import type { ReportType } from '../../services/reports/exportReport';
 import { isTooLargeForOnePdf } from '../../services/reports/fileLimits';
 import type { ReportData } from '../../services/reports/reportData';

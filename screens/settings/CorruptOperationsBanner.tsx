@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import { formatCount } from '../../domain/frenchFormat';
-import { useQueueCommands } from '../../hooks/useSyncQueue';
+import { useQueueCommands } from '../../hooks/settings/useSyncQueue';
 import { useSyncState } from '../../hooks/useSyncStatus';
 import type { Discardable } from './QueueRow';
 

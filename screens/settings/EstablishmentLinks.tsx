@@ -11,10 +11,13 @@ import RowGroup from '../../components/RowGroup';
 import { hasClosureEnded } from '../../domain/calendar';
 import { formatCalendarSummary } from '../../domain/calendarLabels';
 import { formatCount } from '../../domain/frenchFormat';
-import { useCurrentCalendar, useEstablishmentClosures } from '../../hooks/useCalendarSettings';
+import {
+  useCurrentCalendar,
+  useEstablishmentClosures,
+} from '../../hooks/settings/useCalendarSettings';
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useToday } from '../../hooks/useNow';
-import { useMembers } from '../../hooks/useTeam';
+import { useMembers } from '../../hooks/settings/useTeam';
 import { formatClosureDates } from '../../utils/closureLabels';
 
 export default function EstablishmentLinks() {

@@ -6,7 +6,7 @@ import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import { ROLE_LABELS } from '../../domain/frenchLabels';
-import { useUnsentSummary } from '../../hooks/useSyncQueue';
+import { useUnsentSummary } from '../../hooks/settings/useSyncQueue';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';

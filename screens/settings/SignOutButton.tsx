@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import { useCommand } from '../../hooks/useCommand';
 import { useAppServices } from '../../hooks/useServices';
-import { useUnsentSummary } from '../../hooks/useSyncQueue';
+import { useUnsentSummary } from '../../hooks/settings/useSyncQueue';
 
 export default function SignOutButton() {
   const { device, session } = useAppServices();

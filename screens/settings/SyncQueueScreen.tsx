@@ -8,7 +8,7 @@ import ListScreen from '../../components/ListScreen';
 import StackHeader from '../../components/StackHeader';
 import { useCommand } from '../../hooks/useCommand';
 import { useDevice } from '../../hooks/useServices';
-import { useQueueCommands, useUnsentSummary } from '../../hooks/useSyncQueue';
+import { useQueueCommands, useUnsentSummary } from '../../hooks/settings/useSyncQueue';
 import { usePullToRefresh, useSyncState } from '../../hooks/useSyncStatus';
 import CorruptOperationsBanner from './CorruptOperationsBanner';
 import QueueRow, { type Discardable } from './QueueRow';

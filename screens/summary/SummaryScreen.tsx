@@ -11,7 +11,7 @@ import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import { formatCount } from '../../domain/frenchFormat';
 import { ANOMALY_SOURCE_LABELS } from '../../domain/frenchLabels';
-import { useSummary } from '../../hooks/useSummary';
+import { useSummary } from '../../hooks/home/useSummary';
 import type { ScreenProps } from '../../navigation/types';
 import { formatPeriod } from '../../utils/dateLabels';
 import { ANOMALY_SOURCE_ICONS } from '../anomalies/anomalyAppearance';

@@ -8,7 +8,7 @@ import { getTrailingRange } from '../../domain/businessDay';
 import { formatCount, formatPercent } from '../../domain/frenchFormat';
 import type { RefusalRate } from '../../domain/reception';
 import { useToday } from '../../hooks/useNow';
-import { useRefusalRate } from '../../hooks/useReceptions';
+import { useRefusalRate } from '../../hooks/traceability/useReceptions';
 import { formatPeriod } from '../../utils/dateLabels';
 
 function formatCounts({ refusedCount, receptionCount }: RefusalRate): string {

@@ -7,8 +7,8 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import { useCommand } from '../../hooks/useCommand';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
-import { useSupplierCommands } from '../../hooks/useSuppliers';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
+import { useSupplierCommands } from '../../hooks/traceability/useSuppliers';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Supplier } from '../../services/api/types';
 

@@ -2,10 +2,14 @@ import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import SubmitButton from '../../components/SubmitButton';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
-import { useSupplier, useSupplierCommands, useSuppliers } from '../../hooks/useSuppliers';
-import { useSyncedForm } from '../../hooks/useSyncedForm';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
+import {
+  useSupplier,
+  useSupplierCommands,
+  useSuppliers,
+} from '../../hooks/traceability/useSuppliers';
+import { useSyncedForm } from '../../hooks/form/useSyncedForm';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import { findSupplierByName } from '../../services/selectors/suppliers';

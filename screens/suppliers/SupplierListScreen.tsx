@@ -9,7 +9,7 @@ import ListRow from '../../components/ListRow';
 import ListScreen from '../../components/ListScreen';
 import SearchField from '../../components/SearchField';
 import StackHeader from '../../components/StackHeader';
-import { useSuppliers } from '../../hooks/useSuppliers';
+import { useSuppliers } from '../../hooks/traceability/useSuppliers';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
 import { searchSuppliers } from '../../services/selectors/suppliers';

@@ -5,9 +5,9 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import { useCommand } from '../../hooks/useCommand';
 import { useEstablishment } from '../../hooks/useEstablishment';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
+import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import { useDevice } from '../../hooks/useServices';
-import { useTeamCommands } from '../../hooks/useTeam';
+import { useTeamCommands } from '../../hooks/settings/useTeam';
 import CodeCard from './CodeCard';
 
 const RENEWAL_CONFIRMATION = {

@@ -4,7 +4,7 @@ import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
-import { useMembers } from '../../hooks/useTeam';
+import { useMembers } from '../../hooks/settings/useTeam';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import ReadOnlyBanner from '../settings/ReadOnlyBanner';

@@ -9,7 +9,7 @@ import { formatTime } from '../../domain/frenchFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useDevice } from '../../hooks/useServices';
-import { useTeamCommands } from '../../hooks/useTeam';
+import { useTeamCommands } from '../../hooks/settings/useTeam';
 import type { Schemas, User } from '../../services/api/types';
 import CodeCard from './CodeCard';
 

@@ -3,7 +3,7 @@ import ListScreen from '../../components/ListScreen';
 import StackHeader from '../../components/StackHeader';
 import { formatCount } from '../../domain/frenchFormat';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
-import { useInviteCode, useMembers } from '../../hooks/useTeam';
+import { useInviteCode, useMembers } from '../../hooks/settings/useTeam';
 import { useIsManager } from '../../hooks/useUsers';
 import ReadOnlyBanner from '../settings/ReadOnlyBanner';
 import InviteSection from './InviteSection';

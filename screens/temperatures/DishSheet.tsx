@@ -8,9 +8,9 @@ import SuggestionChips from '../../components/SuggestionChips';
 import { SERVICE_TYPES } from '../../domain/enums';
 import { SERVICE_TYPE_LABELS } from '../../domain/frenchLabels';
 import { getServiceLimits } from '../../domain/temperature';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
 import { useEstablishment } from '../../hooks/useEstablishment';
-import { useServiceReadings, type Dish } from '../../hooks/useReadings';
+import { useServiceReadings, type Dish } from '../../hooks/temperatures/useReadings';
 import { listSuggestions } from '../../utils/suggestions';
 import { formatLimitsCaption } from '../../utils/temperatureLabels';
 

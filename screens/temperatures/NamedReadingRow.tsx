@@ -6,7 +6,7 @@ import ListRow from '../../components/ListRow';
 import { formatTemperature, formatTime } from '../../domain/frenchFormat';
 import { SERVICE_TYPE_LABELS } from '../../domain/frenchLabels';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useReadingName } from '../../hooks/useReadings';
+import { useReadingName } from '../../hooks/temperatures/useReadings';
 import { useUserNames } from '../../hooks/useUsers';
 import type { TempReading } from '../../services/api/types';
 import RecordMarks from '../records/RecordMarks';

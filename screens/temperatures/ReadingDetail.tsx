@@ -9,7 +9,7 @@ import { getAnomalyId } from '../../domain/anomaly';
 import { formatDateTime, formatLimits, formatTemperature } from '../../domain/frenchFormat';
 import { isLateEntry } from '../../domain/recordRules';
 import { useTimeZone } from '../../hooks/useEstablishment';
-import { useReadingName } from '../../hooks/useReadings';
+import { useReadingName } from '../../hooks/temperatures/useReadings';
 import { useUserNames } from '../../hooks/useUsers';
 import type { TempReading } from '../../services/api/types';
 import { formatDeviation, formatServiceType } from '../../utils/temperatureLabels';

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import IconButton from '../../components/IconButton';
-import { useCloseReadingForm } from '../../hooks/useCloseReadingForm';
-import { useReadingCommands, useReadingName } from '../../hooks/useReadings';
+import { useCloseReadingForm } from '../../hooks/temperatures/useCloseReadingForm';
+import { useReadingCommands, useReadingName } from '../../hooks/temperatures/useReadings';
 import type { TempReading } from '../../services/api/types';
 import DishSheet from './DishSheet';
 import ReadingForm from './ReadingForm';

@@ -1,9 +1,9 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import IconButton from '../../components/IconButton';
 import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
-import { useCloseReadingForm } from '../../hooks/useCloseReadingForm';
-import { useEquipment } from '../../hooks/useEquipment';
-import { useReadingCommands } from '../../hooks/useReadings';
+import { useCloseReadingForm } from '../../hooks/temperatures/useCloseReadingForm';
+import { useEquipment } from '../../hooks/equipment/useEquipment';
+import { useReadingCommands } from '../../hooks/temperatures/useReadings';
 import type { ScreenProps } from '../../navigation/types';
 import MissingEquipmentScreen from '../equipment/MissingEquipmentScreen';
 import OutOfServiceBanner from '../equipment/OutOfServiceBanner';

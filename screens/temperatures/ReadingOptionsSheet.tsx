@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import FormTextField from '../../components/form/FormTextField';
 import Sheet from '../../components/Sheet';
 import type { Instant } from '../../domain/businessDay';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
 import RecordTimeField from '../records/RecordTimeField';
 
 export interface ReadingOptionValues {

@@ -9,7 +9,7 @@ import { listRoundProgress } from '../../domain/rounds';
 import { useSchedule } from '../../hooks/useEstablishment';
 import { useNow, useToday } from '../../hooks/useNow';
 import { useRows } from '../../hooks/useRows';
-import type { StorageOverview } from '../../hooks/useStorageOverview';
+import type { StorageOverview } from '../../hooks/temperatures/useStorageOverview';
 
 /** The button that opens the current round, or the notice that it is complete. */
 export default function RoundPrompt({ overview }: { overview: StorageOverview }) {

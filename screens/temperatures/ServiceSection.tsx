@@ -10,7 +10,7 @@ import { getBusinessDayStart } from '../../domain/businessDay';
 import { formatCount } from '../../domain/frenchFormat';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useToday } from '../../hooks/useNow';
-import { useServiceReadings } from '../../hooks/useReadings';
+import { useServiceReadings } from '../../hooks/temperatures/useReadings';
 import DishSheet from './DishSheet';
 import NamedReadingRow from './NamedReadingRow';
 

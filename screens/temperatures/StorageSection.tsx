@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Button from '../../components/Button';
 import Grid from '../../components/Grid';
-import type { StorageOverview } from '../../hooks/useStorageOverview';
+import type { StorageOverview } from '../../hooks/temperatures/useStorageOverview';
 import { useIsManager } from '../../hooks/useUsers';
 import NoEquipmentState from '../equipment/NoEquipmentState';
 import EquipmentCard from './EquipmentCard';

@@ -7,7 +7,7 @@ import LoadBoundary from '../../components/LoadBoundary';
 import StackHeader from '../../components/StackHeader';
 import { useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
-import { useTemperatureLog } from '../../hooks/useTemperatureLog';
+import { useTemperatureLog } from '../../hooks/temperatures/useTemperatureLog';
 import type { ScreenProps } from '../../navigation/types';
 import { formatRelativeDate } from '../../utils/dateLabels';
 import LogEntryRow from './LogEntryRow';

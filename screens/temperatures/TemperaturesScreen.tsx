@@ -5,7 +5,10 @@ import SegmentedControl from '../../components/SegmentedControl';
 import TabHeader from '../../components/TabHeader';
 import { READING_KINDS } from '../../domain/enums';
 import { READING_KIND_LABELS } from '../../domain/frenchLabels';
-import { useStorageOverview, type StorageOverview } from '../../hooks/useStorageOverview';
+import {
+  useStorageOverview,
+  type StorageOverview,
+} from '../../hooks/temperatures/useStorageOverview';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { TabScreenProps } from '../../navigation/types';
 import { formatRoundName } from '../../utils/temperatureLabels';
