@@ -1,14 +1,14 @@
-export class CalendarEntryDto {
+export class MealServiceDto {
   id!: string;
   name!: string;
   weekdays!: number[];
-}
-
-export class MealServiceDto extends CalendarEntryDto {
   endTime!: string;
 }
 
-export class RoundDto extends CalendarEntryDto {
+export class RoundDto {
+  id!: string;
+  name!: string;
+  weekdays!: number[];
   startTime!: string;
   dueTime!: string;
 }

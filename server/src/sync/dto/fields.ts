@@ -13,7 +13,7 @@ import { ID_PATTERN, STORABLE_TEXT_PATTERN } from '../../common/validators';
 
 const YEAR_PATTERN = /^(19|2\d)\d\d-/;
 
-export function buildText(maxLength: number) {
+function buildText(maxLength: number) {
   return z
     .string()
     .max(maxLength, `must be shorter than or equal to ${maxLength} characters`)
