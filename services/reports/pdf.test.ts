@@ -36,6 +36,10 @@ describe('temperatures', () => {
   it.each([
     [{ createdAt: DECEMBER }, '06/01 mer. Fermé 07/01'],
     [{ createdAt: '2027-01-07T09:00:00.000Z' }, '06/01 mer. Fermé (déclaré le 07/01/2027)'],
+    [
+      { createdAt: DECEMBER, editedAt: '2027-01-07T09:00:00.000Z' },
+      'Fermé (déclaré le 07/01/2027)',
+    ],
     [{ createdAt: DECEMBER, equipmentId: fridge.id }, '06/01 mer. Hors service 07/01'],
   ])('prints the closure %j as %s', async (fields, expected) => {
     const closures = [buildClosure({ startDate: '2027-01-06', endDate: '2027-01-06', ...fields })];
