@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
 import type { IsoDate } from '../../domain/businessDay';
 import { formatCount, formatPercent, formatTime, pluralizeNoun } from '../../domain/frenchFormat';
+import { getWholePercent } from '../../domain/percent';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useToday } from '../../hooks/useNow';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
@@ -106,11 +107,11 @@ export default function DayCard(props: DayCardProps) {
   const timeZone = useTimeZone();
   const today = useToday();
   const openTarget = useOpenTarget();
-  const ratio = overview.checkCount === 0 ? 0 : overview.doneCount / overview.checkCount;
+  const donePercent = getWholePercent(overview.doneCount, overview.checkCount);
   return (
     <HeroCard
-      ratio={ratio}
-      ringLabel={formatPercent(Math.floor(ratio * 100))}
+      ratio={donePercent / 100}
+      ringLabel={formatPercent(donePercent)}
       {...describeDay(props, timeZone)}
     >
       <View className="mt-0.5 flex-row justify-between border-t border-primary-track pt-3">

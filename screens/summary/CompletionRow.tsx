@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import { formatPercent } from '../../domain/frenchFormat';
+import { getWholePercent } from '../../domain/percent';
 import type { Completion } from '../../services/selectors/summary';
 import type { Tone } from '../../theme/tones';
 
@@ -21,7 +22,7 @@ export default function CompletionRow({
   if (expectedCount === 0) {
     return <ListRow {...rowProps} subtitle="Rien d’attendu sur la période" />;
   }
-  const percent = Math.floor((100 * doneCount) / expectedCount);
+  const percent = getWholePercent(doneCount, expectedCount);
   return (
     <ListRow
       {...rowProps}
