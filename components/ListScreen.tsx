@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ScreenFrame, {
   getColumnClass,
   renderRefreshControl,
@@ -80,8 +80,8 @@ export default function ListScreen<Item>({
             {children}
           </View>
         }
-        ListEmptyComponent={<View className={columnClass}>{placeholder}</View>}
-        contentContainerStyle={{ paddingBottom }}
+        ListEmptyComponent={<View className={clsx(columnClass, 'grow')}>{placeholder}</View>}
+        contentContainerStyle={[{ paddingBottom }, items.length === 0 && styles.emptyContent]}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -91,3 +91,6 @@ export default function ListScreen<Item>({
     </ScreenFrame>
   );
 }
+
+// Centres the placeholder, as Screen does.
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

@@ -34,7 +34,7 @@ const DEMO_OPTIONS = {
   emailPrefix: '',
 };
 
-type KitchenOptions = typeof DEMO_OPTIONS;
+export type KitchenOptions = typeof DEMO_OPTIONS;
 
 async function signUpTeam(apiUrl: string, emailPrefix: string): Promise<Team> {
   function signUpAuthor(author: Author, fields: object): Promise<ApiClient> {

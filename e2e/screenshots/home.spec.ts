@@ -1,4 +1,3 @@
-import { seedKitchen } from '../../dev/demo/seedKitchen';
 import { buildCalendar, buildClosure } from '../../test-utils/factories/establishment';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { captureScreen } from '../support/captureScreen';
@@ -6,12 +5,7 @@ import { test } from '../support/fixtures';
 import { pushRows } from '../support/TestEnvironment';
 
 test('the demo kitchen', async ({ environment }) => {
-  await environment.setNow('2027-01-08T10:40:00.000Z');
-  const { manager } = await seedKitchen(environment.server, environment.getNow(), {
-    imageCount: 8,
-    emailPrefix: `${Date.now()}-`,
-  });
-  const phone = await environment.openPhone(manager);
+  const phone = await environment.openDemoKitchen({ imageCount: 8 });
   await captureScreen(phone, 'home-manager');
   await phone.getButton(/^Dossier d’inspection/).evaluate(element => element.scrollIntoView());
   await captureScreen(phone, 'home-manager-scrolled');

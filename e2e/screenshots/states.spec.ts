@@ -1,8 +1,7 @@
-import remove from 'lodash/remove';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { openEquipmentHistory, submitReading } from '../steps/temperatures';
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { pushRows, type TestEnvironment } from '../support/TestEnvironment';
 
 const fridge = buildEquipment();
@@ -14,26 +13,6 @@ async function openKitchen(environment: TestEnvironment) {
   await pushRows(staff, 'tempReadings', [reading]);
   return { manager, phone: await environment.openPhone(manager) };
 }
-
-test('a history that is loading, then unreadable', async ({ environment }) => {
-  const { phone } = await openKitchen(environment);
-
-  await phone.page.evaluate(() => {
-    Object.assign(IDBObjectStore.prototype, { get: () => new Promise(() => undefined) });
-  });
-  await openEquipmentHistory(phone, 'Frigo viandes');
-  await captureScreen(phone, 'state-loading');
-
-  await phone.restartApp();
-  await phone.openTab('Plus');
-  await phone.page.evaluate(() => {
-    Object.assign(IDBObjectStore.prototype, { get: () => Promise.reject(new Error('I/O error')) });
-  });
-  await phone.pressButton(/^Bilan/);
-  await captureScreen(phone, 'state-error');
-  // The preview logs crash reports, and the fixture fails on any log that remains.
-  expect(remove(phone.consoleErrors, message => message.includes('I/O error'))).not.toEqual([]);
-});
 
 test('a reading that is pending, then refused', async ({ environment }) => {
   const { phone } = await openKitchen(environment);

@@ -1,11 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
-import { seedKitchen } from '../../dev/demo/seedKitchen';
 import { typeOnKeypad } from '../steps/temperatures';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { pressButtons, TEAM_ROW } from '../support/settingsSteps';
-import type { TestEnvironment } from '../support/TestEnvironment';
 
+const KITCHEN_OPTIONS = { dayCount: 2, imageCount: 1 };
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** Contrast is measured once a sheet has stopped and its DoubleTapGuard is gone. */
 const ANIMATION_DURATION_MS = 500;
@@ -37,16 +36,6 @@ async function checkTab(phone: Phone, name: string) {
   await expectNoViolation(phone, name);
 }
 
-async function openDemoKitchen(environment: TestEnvironment) {
-  await environment.setNow('2027-01-08T11:40:00.000Z');
-  const { manager } = await seedKitchen(environment.server, environment.getNow(), {
-    dayCount: 2,
-    imageCount: 1,
-    emailPrefix: `${Date.now()}-`,
-  });
-  return environment.openPhone(manager);
-}
-
 test('the sign-in and sign-up screens pass WCAG A and AA', async ({ environment }) => {
   const phone = await environment.openPhone();
 
@@ -54,7 +43,7 @@ test('the sign-in and sign-up screens pass WCAG A and AA', async ({ environment 
 });
 
 test('Home, temperatures, oil and cleaning pass WCAG A and AA', async ({ environment }) => {
-  const phone = await openDemoKitchen(environment);
+  const phone = await environment.openDemoKitchen(KITCHEN_OPTIONS);
 
   await checkTab(phone, 'Accueil');
   await checkScreens(phone, /^Frigo viandes à 6,5/);
@@ -83,7 +72,7 @@ test('Home, temperatures, oil and cleaning pass WCAG A and AA', async ({ environ
 });
 
 test('the modules of the « Plus » tab pass WCAG A and AA', async ({ environment }) => {
-  const phone = await openDemoKitchen(environment);
+  const phone = await environment.openDemoKitchen(KITCHEN_OPTIONS);
 
   await checkTab(phone, 'Plus');
   await checkScreens(phone, /^Réceptions/, 'Nouvelle réception');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Browser } from '@playwright/test';
 import { ApiClient } from '../../dev/ApiClient';
+import { seedKitchen, type KitchenOptions } from '../../dev/demo/seedKitchen';
 import type { DevServer } from '../../dev/DevServer';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import type { Role } from '../../domain/enums';
@@ -72,6 +73,16 @@ export class TestEnvironment {
       await phone.signIn(client.session.user.email);
     }
     return phone;
+  }
+
+  /** Seeds the demo kitchen up to a Friday at 11:40 in Paris, and opens its manager's phone. */
+  async openDemoKitchen(options: Partial<KitchenOptions>) {
+    await this.setNow('2027-01-08T10:40:00.000Z');
+    const { manager } = await seedKitchen(this.server, this.getNow(), {
+      emailPrefix: `${randomUUID().slice(0, 8)}.`,
+      ...options,
+    });
+    return this.openPhone(manager);
   }
 
   async closePhones() {
