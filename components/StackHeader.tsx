@@ -6,6 +6,9 @@ import { View } from 'react-native';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
+/** A longer title takes a smaller size. It is never cut: two names can differ by their last word. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 32;
+
 interface StackHeaderProps {
   title: string;
   subtitle?: string;
@@ -24,11 +27,16 @@ function StackHeader({ title, subtitle, isForm, trailing }: StackHeaderProps) {
         onPress={navigation.goBack}
       />
       <View className="flex-1">
-        <AppText role="heading" variant="heading" numberOfLines={2} isScaleLimited>
+        <AppText
+          role="heading"
+          variant={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'strong' : 'heading'}
+          font="serif"
+          isScaleLimited
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={2} isScaleLimited>
+          <AppText variant="caption" color="muted" isScaleLimited>
             {subtitle}
           </AppText>
         ) : null}

@@ -50,6 +50,11 @@ export function getDecimalError(text: string, { min, max, unit }: DecimalRange):
     : 'Saisissez un seul chiffre après la virgule.';
 }
 
+/** Returns the value of text, or null when getDecimalError refuses it. */
+export function parseDecimalInRange(text: string, range: DecimalRange): number | null {
+  return getDecimalError(text, range) === null ? parseDecimal(text) : null;
+}
+
 /** Returns the text that a field shows for a stored value. */
 export function formatDecimalInput(value: number | null): string {
   return value === null ? '' : formatNumber(value);

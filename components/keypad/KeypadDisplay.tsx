@@ -3,8 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import Delete from 'lucide-react-native/icons/delete';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { evaluateTemperature, type TemperatureLimits } from '../../domain/temperature';
+import type { TemperatureLimits } from '../../domain/temperature';
 import { typeScale } from '../../theme/tokens';
 import { tones } from '../../theme/tones';
 import { getDecimalError, parseDecimal, TEMPERATURE_RANGE } from '../../utils/decimalInput';
@@ -13,7 +14,7 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import { useIsShortWindow } from './useIsShortWindow';
-import type { KeypadField } from './useKeypadField';
+import { useKeypadField, type KeypadField, type KeypadFieldProps } from './useKeypadField';
 
 /** A longer text is scaled down to the width of this many characters. */
 const FULL_SIZE_CHARACTER_COUNT = 3.6;
@@ -28,35 +29,42 @@ const FEEDBACK_ICONS = {
 export interface KeypadFeedback {
   tone: keyof typeof FEEDBACK_ICONS;
   message: string;
-}
-
-interface KeypadDisplayProps {
-  field: KeypadField;
-  limits: TemperatureLimits;
   /** Replaces the line « Limites : … ». */
   caption?: string;
-  /** Replaces the feedback that limits give to a valid value. */
-  feedback?: KeypadFeedback;
 }
 
-function getFeedback({ field, limits, feedback }: KeypadDisplayProps): KeypadFeedback {
+export interface KeypadDisplayProps<Values extends FieldValues> extends KeypadFieldProps<Values> {
+  /** Returns what replaces the default feedback. Its tone and message apply to a valid value only. */
+  getFeedback?: (isOutsideLimits: boolean) => Partial<KeypadFeedback>;
+}
+
+function getFieldFeedback(
+  field: KeypadField,
+  limits: TemperatureLimits,
+  overrides: Partial<KeypadFeedback>,
+): KeypadFeedback {
   const tempC = parseDecimal(field.text);
   const error = tempC === null ? field.error : getDecimalError(field.text, TEMPERATURE_RANGE);
   if (error) {
     // Red is kept for a value that would be saved as an alert.
-    return { tone: 'warning', message: error };
+    return { ...overrides, tone: 'warning', message: error };
   }
   if (tempC === null) {
-    return { tone: 'neutral', message: 'Saisissez la température' };
+    return { ...overrides, tone: 'neutral', message: 'Saisissez la température' };
   }
-  const tone = evaluateTemperature(tempC, limits) === 'ok' ? 'success' : 'danger';
-  return feedback ?? { tone, message: formatDeviation(tempC, limits) };
+  const tone = field.isOutsideLimits ? 'danger' : 'success';
+  return { tone, message: formatDeviation(tempC, limits), ...overrides };
 }
 
 /** The typed temperature, its distance past limits and the delete key. */
-export default function KeypadDisplay(props: KeypadDisplayProps) {
-  const { field, limits, caption = formatLimitsCaption(limits) } = props;
-  const { tone, message } = getFeedback(props);
+export default function KeypadDisplay<Values extends FieldValues>({
+  getFeedback,
+  ...fieldProps
+}: KeypadDisplayProps<Values>) {
+  const { limits } = fieldProps;
+  const field = useKeypadField(fieldProps);
+  const overrides = getFeedback?.(field.isOutsideLimits) ?? {};
+  const { tone, message, caption } = getFieldFeedback(field, limits, overrides);
   const { color, backgroundClass } = tones[tone];
   const [fullFontSize, lineHeight] = typeScale.keypad;
   const fontSize = fullFontSize * Math.min(1, FULL_SIZE_CHARACTER_COUNT / field.text.length);
@@ -104,7 +112,7 @@ export default function KeypadDisplay(props: KeypadDisplayProps) {
         </AppText>
       </View>
       <AppText variant="caption" color="muted" className="text-center">
-        {caption}
+        {caption ?? formatLimitsCaption(limits)}
       </AppText>
     </View>
   );

@@ -5,21 +5,33 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { getDecimalError, TEMPERATURE_RANGE } from '../../utils/decimalInput';
+import { evaluateTemperature, type TemperatureLimits } from '../../domain/temperature';
+import { getDecimalError, parseDecimalInRange, TEMPERATURE_RANGE } from '../../utils/decimalInput';
 import { applyKey, type KeypadKey } from './keypadInput';
+
+export interface KeypadFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  /** Holds the typed text. Convert it with parseValidDecimal. */
+  name: FieldPathByValue<Values, string>;
+  limits: TemperatureLimits;
+}
 
 export interface KeypadField {
   text: string;
+  /** The error of the last submission, until text is valid. */
   error: string | undefined;
-  /** Keeps its identity, so a key press does not re-render the Keypad. */
+  /** false while text is empty or invalid. */
+  isOutsideLimits: boolean;
+  /** Keeps its identity, so a key press does not re-render KeypadKeys. */
   pressKey: (key: KeypadKey) => void;
 }
 
-/** Binds a required temperature to a Keypad and a KeypadDisplay. Convert it with parseValidDecimal. */
-export function useKeypadField<Values extends FieldValues>(
-  control: Control<Values>,
-  name: FieldPathByValue<Values, string>,
-): KeypadField {
+/** Subscribes the caller to a required temperature: it re-renders on each key. */
+export function useKeypadField<Values extends FieldValues>({
+  control,
+  name,
+  limits,
+}: KeypadFieldProps<Values>): KeypadField {
   const {
     field: { value, onChange },
     fieldState,
@@ -40,5 +52,7 @@ export function useKeypadField<Values extends FieldValues>(
     },
     [onChange],
   );
-  return { text: value, error: fieldState.error?.message, pressKey };
+  const tempC = parseDecimalInRange(value, TEMPERATURE_RANGE);
+  const isOutsideLimits = tempC !== null && evaluateTemperature(tempC, limits) === 'alert';
+  return { text: value, error: fieldState.error?.message, isOutsideLimits, pressKey };
 }

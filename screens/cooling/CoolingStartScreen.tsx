@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import IconButton from '../../components/IconButton';
 import StackHeader from '../../components/StackHeader';
+import { COOLING_START_LIMITS } from '../../domain/cooling';
+import { useTypoConfirmation } from '../../hooks/temperatures/useTypoConfirmation';
 import { useCoolingCommands } from '../../hooks/temperatures/useCooling';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
@@ -13,15 +15,18 @@ import StartTemperatureStep from './StartTemperatureStep';
 export default function CoolingStartScreen() {
   const { closeWithSuccess } = useSaveFeedback();
   const { startCycle } = useCoolingCommands();
+  const confirmValue = useTypoConfirmation(COOLING_START_LIMITS);
   const [step, setStep] = useState<'product' | 'temperature'>('product');
   const form = useForm<CoolingStartValues>({
-    mode: 'onChange',
     defaultValues: { product: '', startTempC: '', startAt: null },
   });
 
-  const submission = useFormSubmit(form, async ({ product, startTempC, startAt }) => {
-    await startCycle(product.trim(), parseValidDecimal(startTempC), startAt);
-    closeWithSuccess('Refroidissement lancé');
+  const submission = useFormSubmit(form, async values => {
+    const startTempC = parseValidDecimal(values.startTempC);
+    if (await confirmValue(startTempC)) {
+      await startCycle(values.product.trim(), startTempC, values.startAt);
+      closeWithSuccess('Refroidissement lancé');
+    }
   });
 
   if (step === 'product') {

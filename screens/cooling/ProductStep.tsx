@@ -47,6 +47,7 @@ export default function ProductStep({ form, onContinue }: ProductStepProps) {
         requiredMessage="Indiquez le produit à refroidir."
         autoFocus
         enterKeyHint="next"
+        onChange={() => form.clearErrors('product')}
         onSubmitEditing={confirmProduct}
       />
       <SuggestionChips

@@ -118,6 +118,25 @@ describe('the start form', () => {
     expect(server.rows.coolingCycles).toMatchObject([{ product: 'Navarin', startTempC: 70 }]);
   });
 
+  it('does not start at 7 °C when the cook declines the confirmation', async () => {
+    const { device, server } = await renderCycles();
+    device.confirmationAnswer = false;
+    await typeStart('7');
+
+    await pressButton('Lancer le cycle');
+
+    expect(server.rows.coolingCycles).toEqual([]);
+  });
+
+  it('shows no error for an erased value before any submission', async () => {
+    await renderCycles();
+    await typeStart('7');
+
+    await pressButton('Effacer');
+
+    expect(screen.getByText('Saisissez la température')).toBeOnTheScreen();
+  });
+
   it('requires a product', async () => {
     await renderCycles();
     await pressButton('Lancer un refroidissement');
@@ -146,6 +165,23 @@ describe('the end form', () => {
 
     expect(screen.getByText('Reste 2 h')).toBeOnTheScreen();
     expect(server.rows.coolingCycles).toMatchObject([{ endAt: null }]);
+  });
+
+  it('does not end at 85 °C when the cook declines the confirmation', async () => {
+    const { device, server } = await renderCycles([buildCoolingCycle()]);
+    device.confirmationAnswer = false;
+
+    await endCycle('85');
+
+    expect(server.rows.coolingCycles).toMatchObject([{ endAt: null }]);
+  });
+
+  it('does not offer to keep cooling for an invalid value', async () => {
+    await renderCycles([buildCoolingCycle()]);
+
+    await typeEnd('850');
+
+    expect(screen.queryByRole('button', { name: 'Poursuivre le refroidissement' })).toBeNull();
   });
 
   it('ends the expired cycle of a colleague and leaves the other cycle running', async () => {

@@ -9,16 +9,18 @@ import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import { evaluateOilCheck } from '../../domain/oil';
+import { parseDecimalInRange } from '../../utils/decimalInput';
 import RecordTimeField from '../records/RecordTimeField';
 import MaintenanceField from './MaintenanceField';
-import { parsePolarPct, VOLUME_RANGE, type OilFormProps, type OilFormValues } from './oilForm';
+import { POLAR_RANGE, VOLUME_RANGE, type OilFormProps, type OilFormValues } from './oilForm';
 import OilTemperatureField from './OilTemperatureField';
 import PolarField from './PolarField';
 import { useOilForm } from './useOilForm';
 import VisualField from './VisualField';
 
-function isFailingCheck({ polarPct, visual }: OilFormValues): boolean {
-  return evaluateOilCheck({ polarPct: parsePolarPct(polarPct), visual }) === 'change_required';
+function isFailingCheck(values: OilFormValues): boolean {
+  const polarPct = parseDecimalInRange(values.polarPct, POLAR_RANGE);
+  return evaluateOilCheck({ polarPct, visual: values.visual }) === 'change_required';
 }
 
 export default function OilCheckForm(props: OilFormProps) {

@@ -7,9 +7,9 @@ import Badge from '../../components/Badge';
 import Field from '../../components/Field';
 import { evaluateOilCheck } from '../../domain/oil';
 import { colors, fonts, shadows, typeScale } from '../../theme/tokens';
-import { getDecimalError, parseDecimal } from '../../utils/decimalInput';
+import { getDecimalError, parseDecimal, parseDecimalInRange } from '../../utils/decimalInput';
 import { OIL_FIGURE_COLORS, OIL_STATUS_BADGES } from './oilAppearance';
-import { parsePolarPct, POLAR_RANGE, type OilFormValues } from './oilForm';
+import { POLAR_RANGE, type OilFormValues } from './oilForm';
 import PolarGauge from './PolarGauge';
 
 const LABEL = 'Composés polaires';
@@ -28,7 +28,7 @@ export default function PolarField({ control }: { control: Control<OilFormValues
     name: 'polarPct',
     rules: { validate: getPolarError },
   });
-  const polarPct = parsePolarPct(field.value);
+  const polarPct = parseDecimalInRange(field.value, POLAR_RANGE);
   const error =
     parseDecimal(field.value) === null ? fieldState.error?.message : getPolarError(field.value);
   const color =

@@ -3,12 +3,7 @@ import type { OilVisual } from '../../domain/enums';
 import { MAX_OIL_VOLUME_LITRES, MAX_POLAR_PCT } from '../../domain/limits';
 import type { OilLogInput } from '../../hooks/oil/useOilCommands';
 import type { OilLog } from '../../services/api/types';
-import {
-  formatDecimalInput,
-  getDecimalError,
-  parseDecimal,
-  type DecimalRange,
-} from '../../utils/decimalInput';
+import { formatDecimalInput, parseDecimal, type DecimalRange } from '../../utils/decimalInput';
 import { trimToNull } from '../../utils/text';
 
 export const POLAR_RANGE: DecimalRange = { min: 0, max: MAX_POLAR_PCT, unit: '%' };
@@ -57,9 +52,4 @@ export function toOilLogInput(values: OilFormValues): OilLogInput {
     comment: trimToNull(values.comment),
     loggedAt: values.loggedAt,
   };
-}
-
-/** Returns the percentage in text, or null while text is empty or invalid. */
-export function parsePolarPct(text: string): number | null {
-  return getDecimalError(text, POLAR_RANGE) === null ? parseDecimal(text) : null;
 }

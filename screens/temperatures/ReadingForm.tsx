@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import Button from '../../components/Button';
-import Screen from '../../components/Screen';
+import KeypadScreen from '../../components/keypad/KeypadScreen';
 import StackHeader from '../../components/StackHeader';
-import { formatTemperature } from '../../domain/frenchFormat';
-import { isLikelyTypo, type TemperatureLimits } from '../../domain/temperature';
+import type { TemperatureLimits } from '../../domain/temperature';
 import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import type { ReadingInput } from '../../hooks/temperatures/useReadings';
-import { useDevice } from '../../hooks/useServices';
+import { useTypoConfirmation } from '../../hooks/temperatures/useTypoConfirmation';
 import { formatDecimalInput, parseValidDecimal } from '../../utils/decimalInput';
-import { formatDeviation } from '../../utils/temperatureLabels';
 import { trimToNull } from '../../utils/text';
-import ReadingDisplay from './ReadingDisplay';
-import ReadingKeypad from './ReadingKeypad';
 import ReadingOptions from './ReadingOptions';
 
 interface ReadingFormProps {
@@ -49,7 +45,7 @@ export default function ReadingForm({
   onSkip,
   onSave,
 }: ReadingFormProps) {
-  const { dialogs } = useDevice();
+  const confirmValue = useTypoConfirmation(limits);
   const confirmDiscard = useDiscardConfirmation();
   const form = useForm({
     defaultValues: {
@@ -59,21 +55,11 @@ export default function ReadingForm({
   });
   const { field: optionsField } = useController({ control: form.control, name: 'options' });
 
-  function confirmValue(tempC: number): Promise<boolean> {
-    return dialogs.requestConfirmation({
-      title: `Confirmer ${formatTemperature(tempC)} ?`,
-      message: `Cette valeur est ${formatDeviation(tempC, limits)}. Vérifiez la virgule et le signe.`,
-      confirmLabel: 'Confirmer',
-      cancelLabel: 'Corriger',
-    });
-  }
-
   const submission = useFormSubmit(
     form,
     async ({ tempC: text, options }) => {
       const tempC = parseValidDecimal(text);
-      const needsConfirmation = tempC !== initialInput?.tempC && isLikelyTypo(tempC, limits);
-      if (!needsConfirmation || (await confirmValue(tempC))) {
+      if (tempC === initialInput?.tempC || (await confirmValue(tempC))) {
         await onSave({ tempC, takenAt: options.takenAt, comment: trimToNull(options.comment) });
       }
     },
@@ -90,25 +76,28 @@ export default function ReadingForm({
     <Button label="Passer" variant="text" isCompact className="-mx-3" onPress={requestSkip} />
   );
   return (
-    <Screen
+    <KeypadScreen
+      control={form.control}
+      name="tempC"
+      limits={limits}
       header={
         <>
           <StackHeader isForm title={title} subtitle={subtitle} trailing={skipButton ?? trailing} />
           {progress}
         </>
       }
-      footer={
-        <ReadingKeypad
-          control={form.control}
-          name="tempC"
-          limits={limits}
-          submission={submission}
+      errorMessage={submission.errorMessage}
+      renderButtons={isAlert => (
+        <Button
+          label={isAlert ? 'Enregistrer l’alerte' : 'Enregistrer'}
+          variant={isAlert ? 'danger' : 'primary'}
+          isLoading={submission.isPending}
+          onPress={submission.submitForm}
         />
-      }
+      )}
     >
-      <ReadingDisplay control={form.control} name="tempC" limits={limits} />
       {children}
       <ReadingOptions values={optionsField.value} onChange={optionsField.onChange} />
-    </Screen>
+    </KeypadScreen>
   );
 }

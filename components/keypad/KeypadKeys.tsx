@@ -8,7 +8,7 @@ import { useIsShortWindow } from './useIsShortWindow';
 
 const KEY_LABELS: Partial<Record<KeypadKey, string>> = { sign: 'Changer le signe', ',': 'Virgule' };
 
-function Keypad({ onKeyPress }: { onKeyPress: (key: KeypadKey) => void }) {
+function KeypadKeys({ onKeyPress }: { onKeyPress: (key: KeypadKey) => void }) {
   const isShortWindow = useIsShortWindow();
   const gapClass = isShortWindow ? 'gap-1.5' : 'gap-2';
   return (
@@ -38,4 +38,4 @@ function Keypad({ onKeyPress }: { onKeyPress: (key: KeypadKey) => void }) {
   );
 }
 
-export default memo(Keypad);
+export default memo(KeypadKeys);

@@ -1,0 +1,28 @@
+import { useMemo, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import ErrorBanner from '../ErrorBanner';
+import KeypadKeys from './KeypadKeys';
+import { useKeypadField, type KeypadFieldProps } from './useKeypadField';
+
+export interface KeypadFooterProps<Values extends FieldValues> extends KeypadFieldProps<Values> {
+  /** The error of the last submission. */
+  errorMessage: string | null;
+  renderButtons: (isOutsideLimits: boolean) => ReactNode;
+}
+
+export default function KeypadFooter<Values extends FieldValues>({
+  errorMessage,
+  renderButtons,
+  ...fieldProps
+}: KeypadFooterProps<Values>) {
+  const { error, isOutsideLimits, pressKey } = useKeypadField(fieldProps);
+  const buttons = useMemo(() => renderButtons(isOutsideLimits), [renderButtons, isOutsideLimits]);
+  return (
+    <>
+      {/* KeypadDisplay shows the error of the value. */}
+      {!error && <ErrorBanner message={errorMessage} />}
+      <KeypadKeys onKeyPress={pressKey} />
+      {buttons}
+    </>
+  );
+}
