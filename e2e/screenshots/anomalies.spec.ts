@@ -125,12 +125,18 @@ test('anomalies on an offline staff phone', async ({ environment }) => {
 
   await phone.setOnline(false);
   await submitReading(phone, 'Chambre froide.*', '11,5');
-  await phone.pressButton('Enregistrer l’action');
   await captureScreen(phone, 'anomalies-action-sheet-offline');
+  await phone.pressButton('Enregistrer l’action');
+  await captureScreen(phone, 'anomalies-action-sheet-error');
+  await phone.page.evaluate(() => localStorage.setItem('cameraPermission', 'denied'));
+  await phone.pressButton('Ajouter une photo');
+  await phone.getButton('Ouvrir les réglages').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'anomalies-action-sheet-camera-denied');
   await submitAction(phone, 'Frigoriste appelé');
   await openAnomaly(phone, /Chambre froide/);
   await phone.pressButton('Recontrôler');
   await submitKeypad(phone, '12');
+  await captureScreen(phone, 'anomalies-action-sheet-failed-recheck');
   await phone.pressButton('Plus tard');
   await captureScreen(phone, 'anomalies-detail-failed-recheck');
   await phone.pressButton('Retour');

@@ -77,7 +77,7 @@ async function openKitchen(environment: TestEnvironment, now = NOW, undoneIds = 
   await environment.server.runJobs();
   const phone = await environment.openPhone(manager);
   await phone.openTab('Nettoyage');
-  return { phone, staff };
+  return { phone, manager, staff };
 }
 
 function pressCheckbox(phone: Phone, name: string) {
@@ -137,6 +137,64 @@ test('a finished day, then days without a connection', async ({ environment }) =
   await phone.setOnline(false);
   await environment.setNow('2027-01-13T13:00:00.000Z');
   await captureScreen(phone, 'cleaning-unconfirmed');
+});
+
+test('the filter, a zone ticked at once and the other days of the week', async ({
+  environment,
+}) => {
+  const { phone } = await openKitchen(environment, '2027-01-08T12:30:00.000Z');
+  await phone.selectRadio(/^À faire/);
+  await captureScreen(phone, 'cleaning-today-remaining');
+  await phone.selectRadio('Toutes');
+  await phone.selectRadio(/^jeudi/);
+  await captureScreen(phone, 'cleaning-week-past-day');
+  await phone.selectRadio(/^samedi/);
+  await captureScreen(phone, 'cleaning-week-future-day');
+});
+
+test('a tick that the server refuses', async ({ environment }) => {
+  const { phone } = await openKitchen(environment);
+  await phone.page.route('**/ops', route =>
+    route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
+  );
+  await pressCheckbox(phone, 'Trancheuse');
+  await phone.getText('Envoi refusé').waitFor();
+  await captureScreen(phone, 'cleaning-today-refused');
+  await phone.pressButton('Détails, Trancheuse');
+  await captureScreen(phone, 'cleaning-sheet-refused');
+});
+
+test('a task and an old record on a staff phone', async ({ environment }) => {
+  const { staff } = await openKitchen(environment);
+  const phone = await environment.openPhone(staff);
+  await phone.openTab('Nettoyage');
+  await phone.pressButton('Plan de nettoyage');
+  await phone.pressButton(/^Trancheuse/);
+  await captureScreen(phone, 'cleaning-task-staff');
+  await phone.pressButton(/^Mercredi 6 janvier/);
+  await captureScreen(phone, 'cleaning-record-read-only');
+});
+
+test('a task that another phone deletes during its edit', async ({ environment }) => {
+  const { manager } = await environment.createTeam();
+  const task = buildCleaningTask();
+  await pushRows(manager, 'cleaningTasks', [task]);
+  const phone = await environment.openPhone(manager);
+  await phone.openTab('Nettoyage');
+  await phone.pressButton('Historique du nettoyage');
+  await captureScreen(phone, 'cleaning-history-first-use');
+  await phone.pressButton('Retour');
+  await phone.pressButton('Plan de nettoyage');
+  await phone.pressButton(/^Trancheuse/);
+  await phone.pressButton('Modifier la tâche');
+  const now = environment.getNow();
+  await manager.pushOperations([
+    { table: 'cleaningTasks', payload: { ...task, deletedAt: now }, createdAt: now },
+  ]);
+  await phone.getHeading('Cette tâche a été supprimée').waitFor();
+  await captureScreen(phone, 'cleaning-task-form-deleted');
+  await phone.pressButton('Fermer');
+  await captureScreen(phone, 'cleaning-task-deleted');
 });
 
 test('a closed day', async ({ environment }) => {

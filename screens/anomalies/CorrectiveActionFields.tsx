@@ -1,17 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import ChoiceChips from '../../components/ChoiceChips';
 import FormTextField from '../../components/form/FormTextField';
 import SuggestionChips from '../../components/SuggestionChips';
 import type { CorrectiveActionInput } from '../../hooks/anomalies/useAnomalyCommands';
 import { useFormDraft } from '../../hooks/form/useFormDraft';
 import PhotoField from '../photos/PhotoField';
-import {
-  appendPhrase,
-  listActionChoices,
-  listActionPhrases,
-  type ActionSubject,
-} from './correctiveActionChoices';
+import ActionTypeField from './ActionTypeField';
+import { appendPhrase, listActionPhrases, type ActionSubject } from './correctiveActionChoices';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
@@ -35,12 +30,7 @@ export default function CorrectiveActionFields({
   const draft = useFormDraft(draftKey, form);
   return (
     <>
-      <ChoiceChips
-        label="Qu’avez-vous fait ?"
-        choices={listActionChoices(subject)}
-        value={type}
-        onChange={value => setValue('type', value, CHANGE_OPTIONS)}
-      />
+      <ActionTypeField value={type} onChange={value => setValue('type', value, CHANGE_OPTIONS)} />
       <FormTextField
         control={control}
         name="description"

@@ -71,9 +71,8 @@ const SUBJECT_PHRASES: Record<ActionSubject, Partial<PhrasesByType>> = {
   manual: { other: ['Prestataire appelé', 'Produits isolés', 'Zone condamnée'] },
 };
 
-/** Returns the five types, with the likeliest for subject first. */
-export function listActionChoices(subject: ActionSubject): Choice<CorrectiveActionType>[] {
-  return union([DEFAULT_ACTION_TYPES[subject]], CORRECTIVE_ACTION_TYPES).map(type => ({
+export function listActionChoices(firstType: CorrectiveActionType): Choice<CorrectiveActionType>[] {
+  return union([firstType], CORRECTIVE_ACTION_TYPES).map(type => ({
     value: type,
     label: CORRECTIVE_ACTION_LABELS[type],
     icon: CORRECTIVE_ACTION_ICONS[type],

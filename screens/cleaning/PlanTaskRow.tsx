@@ -5,7 +5,7 @@ import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import type { CleaningTask } from '../../services/api/types';
 import { formatRecurrence } from '../../utils/cleaningLabels';
-import RecordMarks from '../records/RecordMarks';
+import UnsentMark from '../records/UnsentMark';
 import { useNextDueLabel } from './useNextDueLabel';
 
 export default function PlanTaskRow({ task }: { task: CleaningTask }) {
@@ -24,7 +24,7 @@ export default function PlanTaskRow({ task }: { task: CleaningTask }) {
       ) : (
         <Badge tone="neutral" icon={Pause} label="En pause" className="mt-1 self-start" />
       )}
-      <RecordMarks table="cleaningTasks" record={{ ...task, editedAt: null }} />
+      <UnsentMark table="cleaningTasks" rowId={task.id} />
     </ListRow>
   );
 }
