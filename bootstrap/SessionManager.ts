@@ -11,6 +11,23 @@ import { startUserServices, type UserServices } from './startUserServices';
 
 const UNSENT_QUEUES_KEY = 'unsentQueues';
 
+/** Returns null when everything is sent. The name is read from the rows, which follow a rename. */
+function getUnsentQueue({
+  api,
+  userId,
+  queue,
+  photos,
+  recordsStore,
+}: UserServices): UnsentQueue | null {
+  const { users } = recordsStore.getState().rows;
+  const { displayName } = users.find(user => user.id === userId) ?? api.session.user;
+  const operationCount = queue.operations.length;
+  const photoCount = photos.captured.photos.filter(isPhotoUnsent).length;
+  return operationCount + photoCount > 0
+    ? { userId, displayName, operationCount, photoCount }
+    : null;
+}
+
 /** Starts a user's services at sign-in and stops them at sign-out. */
 export class SessionManager {
   readonly store = createSessionStore();
@@ -61,39 +78,34 @@ export class SessionManager {
     if (state.status !== 'signedIn') {
       return;
     }
-    const { api, queue, photos } = state.userServices;
-    const unsentCount =
-      queue.operations.length + photos.captured.photos.filter(isPhotoUnsent).length;
-    await this.closeSession(state.userServices, unsentCount);
+    const { userServices } = state;
+    await this.closeSession(userServices, getUnsentQueue(userServices));
     this.showSignIn(revocationCode);
     // Signing out works offline: the phone has deleted the only copy of the token either way.
     await Promise.allSettled([
       this.http.sendRequest({
         method: 'POST',
         url: '/auth/logout',
-        data: { refreshToken: api.session.refreshToken },
+        data: { refreshToken: userServices.api.session.refreshToken },
       }),
     ]);
   }
 
   /** Signs out of an account that the server has deleted, and removes its data from the phone. */
   async eraseAccount(userServices: UserServices): Promise<void> {
-    await this.closeSession(userServices, 0);
+    await this.closeSession(userServices, null);
     await eraseUserData(userServices).catch(this.device.crashReports.reportError);
     this.showSignIn(null);
   }
 
-  /** operationCount is the number of unsent records and photos that the sign-in screen mentions. */
   private async closeSession(
     { api, userId, stopServices }: UserServices,
-    operationCount: number,
+    unsentQueue: UnsentQueue | null,
   ): Promise<void> {
     api.closeSession();
     stopServices();
-    this.unsentQueues = [
-      ...this.unsentQueues.filter(unsent => unsent.userId !== userId),
-      { userId, displayName: api.session.user.displayName, operationCount },
-    ].filter(unsent => unsent.operationCount > 0);
+    const otherQueues = this.unsentQueues.filter(unsent => unsent.userId !== userId);
+    this.unsentQueues = unsentQueue ? [...otherQueues, unsentQueue] : otherQueues;
     this.device.crashReports.setUser(null);
     await Promise.all([
       this.device.keychain.deleteSecret(),

@@ -2,11 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { UserServices } from '../bootstrap/startUserServices';
 import type { ErrorCode } from '../services/api/types';
 
-/** Operations that wait on this phone for their author's next sign-in. */
+/** Operations and photos that wait on this phone for their author's next sign-in. */
 export interface UnsentQueue {
   userId: string;
   displayName: string;
   operationCount: number;
+  photoCount: number;
 }
 
 export type SessionState =

@@ -1,4 +1,5 @@
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
+import { openSettings } from '../steps/settings';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -7,12 +8,6 @@ import { pushRows } from '../support/TestEnvironment';
 async function restartWithPermissions(phone: Phone, permissions: Record<string, string>) {
   await phone.page.evaluate(values => Object.assign(localStorage, values), permissions);
   await phone.restartApp();
-}
-
-async function openSettings(phone: Phone) {
-  await phone.openTab('Plus');
-  await phone.pressButton(/^Réglages/);
-  await phone.pressButton(/^Notifications/);
 }
 
 test('notifications of a manager', async ({ environment }) => {
@@ -24,7 +19,7 @@ test('notifications of a manager', async ({ environment }) => {
   const phone = await environment.openPhone(manager);
 
   await restartWithPermissions(phone, { notificationPermission: 'requestable' });
-  await openSettings(phone);
+  await openSettings(phone, /^Notifications/);
   await captureScreen(phone, 'notifications-permission');
 
   await phone.pressButton('Activer les notifications');
@@ -39,13 +34,13 @@ test('notifications of a manager', async ({ environment }) => {
     route.fulfill({ json: { isEmailAvailable: true, isEmailEnabled: true } }),
   );
   await phone.restartApp();
-  await openSettings(phone);
+  await openSettings(phone, /^Notifications/);
   await captureScreen(phone, 'notifications-settings');
 
   await phone.page.unrouteAll();
   await phone.setOnline(false);
   await restartWithPermissions(phone, { notificationPermission: 'blocked' });
-  await openSettings(phone);
+  await openSettings(phone, /^Notifications/);
   await captureScreen(phone, 'notifications-blocked-offline');
 });
 
@@ -55,7 +50,7 @@ test('notifications of a staff member', async ({ environment }) => {
   const phone = await environment.openPhone(staff);
 
   await restartWithPermissions(phone, { alarmPermission: 'blocked' });
-  await openSettings(phone);
+  await openSettings(phone, /^Notifications/);
   await captureScreen(phone, 'notifications-staff-inexact-alarms');
 
   await restartWithPermissions(phone, { notificationPermission: 'requestable' });

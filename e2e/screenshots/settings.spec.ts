@@ -1,7 +1,7 @@
 import { buildClosure } from '../../test-utils/factories/establishment';
+import { openSettings, pressButtons, TEAM_ROW } from '../steps/settings';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { openSettings, pressButtons, TEAM_ROW } from '../support/settingsSteps';
 import { pushRows } from '../support/TestEnvironment';
 
 const LONG_NAME = 'Marie-Charlotte de La Rochefoucauld-Montmorency Saint-Exupéry';

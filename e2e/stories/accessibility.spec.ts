@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
+import { pressButtons, TEAM_ROW } from '../steps/settings';
 import { typeOnKeypad } from '../steps/temperatures';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { pressButtons, TEAM_ROW } from '../support/settingsSteps';
 
 const KITCHEN_OPTIONS = { dayCount: 2, imageCount: 1 };
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];

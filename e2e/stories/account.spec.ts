@@ -1,5 +1,5 @@
+import { openSettings, TEAM_ROW } from '../steps/settings';
 import { expect, test } from '../support/fixtures';
-import { openSettings, TEAM_ROW } from '../support/settingsSteps';
 
 test('a manager’s code resets a password and signs out the other phone', async ({
   environment,

@@ -1,10 +1,4 @@
-import NotificationSettingsScreen from '../../screens/notifications/NotificationSettingsScreen';
 import SummaryScreen from '../../screens/summary/SummaryScreen';
 import { Stack } from '../Stack';
 
-export const homeRoutes = (
-  <>
-    <Stack.Screen name="Summary" component={SummaryScreen} />
-    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-  </>
-);
+export const homeRoutes = <Stack.Screen name="Summary" component={SummaryScreen} />;

@@ -5,6 +5,7 @@ import PasswordFormScreen from '../../screens/account/PasswordFormScreen';
 import CalendarSettingsScreen from '../../screens/calendar/CalendarSettingsScreen';
 import ClosureFormScreen from '../../screens/calendar/ClosureFormScreen';
 import ClosureListScreen from '../../screens/calendar/ClosureListScreen';
+import NotificationSettingsScreen from '../../screens/notifications/NotificationSettingsScreen';
 import EstablishmentScreen from '../../screens/settings/EstablishmentScreen';
 import LimitsScreen from '../../screens/settings/LimitsScreen';
 import SettingsScreen from '../../screens/settings/SettingsScreen';
@@ -18,6 +19,7 @@ export const settingsRoutes = (
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="EstablishmentSettings" component={EstablishmentScreen} />
     <Stack.Screen name="LimitSettings" component={LimitsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
     <Stack.Screen name="CalendarSettings" component={CalendarSettingsScreen} />
     <Stack.Screen name="ClosureList" component={ClosureListScreen} />

@@ -11,11 +11,11 @@ import ErrorBanner from '../../components/ErrorBanner';
 import FormEmailField from '../../components/form/FormEmailField';
 import FormPasswordField from '../../components/form/FormPasswordField';
 import Screen from '../../components/Screen';
-import { formatCount } from '../../domain/frenchFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useAppServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import { formatUnsentSummary } from '../../utils/unsentLabels';
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { session } = useAppServices();
@@ -59,12 +59,12 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           message={ERROR_MESSAGES[signedOutState.revocationCode]}
         />
       )}
-      {signedOutState?.unsentQueues.map(({ userId, displayName, operationCount }) => (
+      {signedOutState?.unsentQueues.map(({ userId, displayName, operationCount, photoCount }) => (
         <Banner
           key={userId}
           tone="info"
           icon={CloudUpload}
-          title={`${displayName} : ${formatCount(operationCount, 'saisie')} en attente.`}
+          title={`${displayName} : ${formatUnsentSummary(operationCount, photoCount)}.`}
           message="L’envoi reprendra à sa prochaine connexion sur ce téléphone."
         />
       ))}

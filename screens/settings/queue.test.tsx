@@ -33,6 +33,19 @@ async function renderQueueWithRefusedEdit() {
   return app;
 }
 
+function renderWithRefusedPhoto() {
+  const photo = {
+    photoKey: 'label',
+    capturedAt: TEST_NOW,
+    state: 'failed',
+    errorCode: 'INVALID_PHOTO',
+  };
+  return renderApp({
+    configureDevice: device =>
+      device.openStorage('photos-manager').values.set('label', JSON.stringify(photo)),
+  });
+}
+
 describe('queue', () => {
   it('lists an unsent operation until the connection returns', async () => {
     const app = await renderWithUnsentEdit();
@@ -93,16 +106,7 @@ describe('queue', () => {
   });
 
   it('lists a refused photo with its cause until it is discarded', async () => {
-    const photo = {
-      photoKey: 'label',
-      capturedAt: TEST_NOW,
-      state: 'failed',
-      errorCode: 'INVALID_PHOTO',
-    };
-    await renderApp({
-      configureDevice: device =>
-        device.openStorage('photos-manager').values.set('label', JSON.stringify(photo)),
-    });
+    await renderWithRefusedPhoto();
     await openSettings(/^File d’attente/);
     expect(screen.getByText('Ce fichier est vide ou n’est pas une photo JPEG.')).toBeOnTheScreen();
 
@@ -124,6 +128,14 @@ describe('queue', () => {
   });
 });
 
+it('mentions an unsent photo on the sign-in screen', async () => {
+  await renderWithRefusedPhoto();
+
+  await openSettings('Se déconnecter');
+
+  expect(screen.getByText('Camille : 1 photo en attente.')).toBeOnTheScreen();
+});
+
 describe('sign-out with an unsent record', () => {
   it('counts it in the confirmation', async () => {
     const { device } = await renderWithUnsentEdit();
@@ -133,12 +145,12 @@ describe('sign-out with an unsent record', () => {
     expect(device.confirmations[0]?.message).toContain('1 saisie en attente');
   });
 
-  it('mentions it on the sign-in screen', async () => {
+  it('mentions it on the sign-in screen, under its author’s new name', async () => {
     await renderWithUnsentEdit();
 
     await pressButton('Se déconnecter');
 
-    expect(screen.getByText('Yanis : 1 saisie en attente.')).toBeOnTheScreen();
+    expect(screen.getByText('Yanis B. : 1 saisie en attente.')).toBeOnTheScreen();
   });
 
   it.each([
@@ -162,6 +174,6 @@ describe('sign-out with an unsent record', () => {
     await app.setOnline(true);
 
     expect(screen.getByText(/Ce compte est désactivé/)).toBeOnTheScreen();
-    expect(screen.getByText('Yanis : 1 saisie en attente.')).toBeOnTheScreen();
+    expect(screen.getByText('Yanis B. : 1 saisie en attente.')).toBeOnTheScreen();
   });
 });

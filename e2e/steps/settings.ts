@@ -1,4 +1,4 @@
-import type { Phone } from './Phone';
+import type { Phone } from '../support/Phone';
 
 export const TEAM_ROW = /^Équipe(?!ments)/;
 
