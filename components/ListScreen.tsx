@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ScreenFrame, {
   getColumnClass,
@@ -10,6 +10,9 @@ import ScreenFrame, {
   type ScreenFrameProps,
 } from './ScreenFrame';
 import SectionHeader from './SectionHeader';
+
+/** FlashList's default on phones. Its web default is double, which would mount more rows in the preview. */
+const DRAW_DISTANCE = 250;
 
 interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
   items: Item[];
@@ -23,6 +26,7 @@ interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
   placeholder?: ReactNode;
   onEndReached?: () => void;
   refresh?: PullToRefresh;
+  listRef?: Ref<FlashListRef<Item>>;
   /** Scrolls with the list, above the first item. */
   children?: ReactNode;
 }
@@ -37,6 +41,7 @@ export default function ListScreen<Item>({
   placeholder,
   onEndReached,
   refresh,
+  listRef,
   children,
   ...frameProps
 }: ListScreenProps<Item>) {
@@ -72,7 +77,9 @@ export default function ListScreen<Item>({
   return (
     <ScreenFrame {...frameProps}>
       <FlashList
+        ref={listRef}
         data={items}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getKey}
         renderItem={renderItem}
         ListHeaderComponent={
