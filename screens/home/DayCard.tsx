@@ -36,7 +36,7 @@ function describeDay(
     const countPrefix =
       nextDeadline.checkCount < pendingCount ? `dont ${nextDeadline.checkCount} ` : '';
     return {
-      title: `${formatCount(pendingCount, 'contrôle')} à faire`,
+      title: `${formatCount(pendingCount, 'contrôle')} à faire`,
       subtitle:
         overdueCount > 0
           ? `dont ${overdueCount} en retard`

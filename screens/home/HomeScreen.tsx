@@ -58,7 +58,7 @@ export default function HomeScreen() {
             ratio={finishedCount / steps.length}
             ringLabel={`${finishedCount}/${steps.length}`}
             title="Préparez votre cuisine"
-            subtitle="Partez de nos modèles, puis adaptez-les à votre cuisine."
+            subtitle="Partez de nos modèles, puis ajustez ce qui diffère."
           />
           {checklist}
         </>
