@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import orderBy from 'lodash/orderBy';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -6,7 +11,13 @@ import type { LoadStatus } from '../components/LoadBoundary';
 import type { DateRange, IsoDate } from '../domain/businessDay';
 import type { HistoryTable } from '../domain/tables';
 import type { Row } from '../services/api/types';
-import { readHistoryPage, readStoredRange, selectRowsInRange } from '../services/storage/history';
+import {
+  readHistoryPage,
+  readStoredRange,
+  selectRowsInRange,
+  type HistoryPage,
+  type RowFilter,
+} from '../services/storage/history';
 import { getRowTime, getStorageDay, isDeletedRow, mergeRows } from '../services/storage/rows';
 import { useTimeZone } from './useEstablishment';
 import { useRowsWithDeleted } from './useRows';
@@ -44,10 +55,9 @@ export function useHistory<Table extends HistoryTable>(
   return { rows, isLoading, error, refetch };
 }
 
-export interface HistoryFilter<Table extends HistoryTable> {
+export interface HistoryFilter<Table extends HistoryTable> extends RowFilter<Table> {
   /** Identifies isMatch in the query cache, so it must change whenever isMatch does. */
   key: string;
-  isMatch: (row: Row<Table>) => boolean;
 }
 
 /** Returns the non-deleted rows that match filter, newest first, by pages. filter must be memoized. */
@@ -68,6 +78,7 @@ export function usePagedHistory<Table extends HistoryTable>(
         beforeDay: pageParam,
         minRowCount: PAGE_ROW_COUNT,
         isMatch,
+        matchesTerms: filter?.matchesTerms,
         signal,
       }),
     initialPageParam: null,
@@ -104,23 +115,30 @@ export function usePagedHistory<Table extends HistoryTable>(
   };
 }
 
-/** Finds a row of any age, deleted or not. A row outside the working set costs a backward scan. */
+/** Finds a row of any age, deleted or not. An old row that no list has loaded costs a backward scan. */
 export function useHistoryRow<Table extends HistoryTable>(
   table: Table,
   id: string | undefined,
 ): LoadStatus & { row: Row<Table> | undefined } {
   const { rowStorage } = useUserServices();
-  const liveRow = useRowsWithDeleted(table).find(row => row.id === id);
+  const queryClient = useQueryClient();
+  const tableKey = [...useHistoryKey(), table];
+  const isMatch = (row: Row<Table>) => row.id === id;
+  const liveRow = useRowsWithDeleted(table).find(isMatch);
+
+  function findLoadedPage(): HistoryPage<Table> | undefined {
+    return queryClient
+      .getQueriesData<InfiniteData<HistoryPage<Table>>>({ queryKey: [...tableKey, 'pages'] })
+      .flatMap(([, list]) => list?.pages ?? [])
+      .find(page => page.rows.some(isMatch));
+  }
+
   const { data, isLoading, error, refetch } = useQuery({
-    queryKey: [...useHistoryKey(), table, 'row', id],
+    queryKey: [...tableKey, 'row', id],
     queryFn: ({ signal }) =>
-      readHistoryPage(rowStorage, table, {
-        beforeDay: null,
-        minRowCount: 1,
-        isMatch: row => row.id === id,
-        signal,
-      }),
+      findLoadedPage() ??
+      readHistoryPage(rowStorage, table, { beforeDay: null, minRowCount: 1, isMatch, signal }),
     enabled: id !== undefined && !liveRow,
   });
-  return { row: liveRow ?? data?.rows[0], isLoading, error, refetch };
+  return { row: liveRow ?? data?.rows.find(isMatch), isLoading, error, refetch };
 }

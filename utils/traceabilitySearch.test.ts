@@ -1,16 +1,20 @@
-import { createSearchPredicate } from './traceabilitySearch';
+import { buildSupplier } from '../test-utils/factories/traceability';
+import { matchesQuery, parseSearchQuery } from './traceabilitySearch';
 
-const fields = {
-  names: ['Œufs à la neige'],
-  lots: ['LT 4471-B'],
+const suppliers = [buildSupplier({ name: 'Ferme d’Éole' }), buildSupplier({ name: 'Metro' })];
+const terms = {
+  products: 'oeufs a la neige',
+  lots: 'lt4471b x9',
+  supplierIds: [suppliers[0].id],
   dates: ['2027-01-08', '2027-02-01'],
 };
 
-describe('createSearchPredicate', () => {
+describe('matchesQuery', () => {
   it.each([
     '',
     'oeuf',
     ' NEIGE  oeufs ',
+    "oeufs d'eole",
     'lt4471b',
     'LT-4471 b',
     '4471',
@@ -35,12 +39,14 @@ describe('createSearchPredicate', () => {
     '1er février',
     '1 fevrier',
   ])('matches %j', typedText => {
-    expect(createSearchPredicate(typedText)(fields)).toBe(true);
+    expect(matchesQuery(parseSearchQuery(typedText, suppliers), terms)).toBe(true);
   });
 
   it.each([
     'veau',
+    'metro',
     '4472',
+    '4471bx9',
     'veau 4471',
     '2027-08-01',
     '-',
@@ -52,6 +58,6 @@ describe('createSearchPredicate', () => {
     '8 juin',
     '8/13',
   ])('does not match %j', typedText => {
-    expect(createSearchPredicate(typedText)(fields)).toBe(false);
+    expect(matchesQuery(parseSearchQuery(typedText, suppliers), terms)).toBe(false);
   });
 });

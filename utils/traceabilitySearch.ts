@@ -1,5 +1,6 @@
-import type { IsoDate } from '../domain/businessDay';
+import type { Supplier } from '../services/api/types';
 import { formatDatePattern } from './dateLabels';
+import { normalizeLot, type SearchTerms } from './searchTerms';
 import { normalizeSearchText } from './text';
 
 /** Day, month as a number or a name, then an optional year. */
@@ -8,15 +9,13 @@ const DATE_PREFIX_PATTERN = /^(?:le |dlc )?(?:(?:lun|mar|mer|jeu|ven|sam|dim)[a-
 const LOT_PREFIX_PATTERN = /^(?:(?:n ?[°º]|(?:de )?lot(?![a-z]))[ :]*)+/;
 const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
 
-interface SearchedFields {
-  names: string[];
-  lots: (string | null | undefined)[];
-  dates: IsoDate[];
-}
-
-/** Folds case, accents, spaces and hyphens, so `l 27-008` equals `L27008`. */
-export function normalizeLot(lot: string | null | undefined): string {
-  return normalizeSearchText(lot ?? '').replace(/[ \-‑–—]/g, '');
+interface SearchQuery {
+  /** Each typed word, with its form as a lot and the suppliers whose name contains it. */
+  words: { text: string; lotPart: string; supplierIds: string[] }[];
+  /** The whole text as a lot. */
+  lotPart: string;
+  /** The whole text as a date. */
+  dateSuffix: string | null;
 }
 
 function parseMonth(text: string): string | undefined {
@@ -42,20 +41,31 @@ function parseDateSuffix(query: string): string | null {
   return day && month ? `${year}-${month}-${day.padStart(2, '0')}` : null;
 }
 
-/** Returns a predicate: typedText is words of the names and lots, part of a lot, or one of the dates. */
-export function createSearchPredicate(typedText: string): (fields: SearchedFields) => boolean {
+export function parseSearchQuery(typedText: string, suppliers: Supplier[]): SearchQuery {
   const query = normalizeSearchText(typedText);
-  const words = query.split(' ').map(word => ({ word, lotPart: normalizeLot(word) }));
-  const lotQuery = normalizeLot(query.replace(LOT_PREFIX_PATTERN, ''));
-  const dateSuffix = parseDateSuffix(query);
-  return fields => {
-    const text = normalizeSearchText(fields.names.join(' '));
-    const lots = fields.lots.map(normalizeLot);
-    const hasLot = (part: string) => part !== '' && lots.some(lot => lot.includes(part));
-    return (
-      words.every(({ word, lotPart }) => text.includes(word) || hasLot(lotPart)) ||
-      hasLot(lotQuery) ||
-      (dateSuffix !== null && fields.dates.some(date => date.endsWith(dateSuffix)))
-    );
+  return {
+    words: query.split(' ').map(text => ({
+      text,
+      lotPart: normalizeLot(text),
+      supplierIds: suppliers
+        .filter(supplier => normalizeSearchText(supplier.name).includes(text))
+        .map(supplier => supplier.id),
+    })),
+    lotPart: normalizeLot(query.replace(LOT_PREFIX_PATTERN, '')),
+    dateSuffix: parseDateSuffix(query),
   };
+}
+
+/** True when query is words of the products, lots and suppliers, part of a lot, or one of the dates. */
+export function matchesQuery(query: SearchQuery, terms: SearchTerms): boolean {
+  const { words, lotPart, dateSuffix } = query;
+  const hasLot = (part: string) => part !== '' && terms.lots.includes(part);
+  const hasEveryWord = words.every(
+    word =>
+      terms.products.includes(word.text) ||
+      hasLot(word.lotPart) ||
+      word.supplierIds.some(id => terms.supplierIds.includes(id)),
+  );
+  const hasDate = dateSuffix !== null && terms.dates.some(date => date.endsWith(dateSuffix));
+  return hasEveryWord || hasLot(lotPart) || hasDate;
 }

@@ -1,19 +1,17 @@
 import { useMemo } from 'react';
 import { combineLoadStatuses } from '../../components/LoadBoundary';
-import type { LabelPhoto, Reception } from '../../services/api/types';
-import { normalizeLot } from '../../utils/traceabilitySearch';
-import { usePagedHistory } from '../useHistory';
+import { isInLot, normalizeLot, type SearchableTable } from '../../utils/searchTerms';
+import { usePagedHistory, type HistoryFilter } from '../useHistory';
 
 /** Returns the receptions and the labels that carry lot, over the whole history. */
 export function useLotRecords(lot: string) {
-  const filter = useMemo(() => {
+  const filter = useMemo((): HistoryFilter<SearchableTable> => {
     const normalizedLot = normalizeLot(lot);
     return {
       key: `lot/${normalizedLot}`,
-      isMatch: (record: Reception | LabelPhoto) =>
-        ('items' in record ? record.items : [record]).some(
-          item => normalizeLot(item.lot) === normalizedLot,
-        ),
+      matchesTerms: terms => terms.lots.includes(normalizedLot),
+      isMatch: record =>
+        ('items' in record ? record.items : [record]).some(item => isInLot(item, lot)),
     };
   }, [lot]);
   const receptions = usePagedHistory('receptions', filter);

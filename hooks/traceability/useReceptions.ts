@@ -3,12 +3,8 @@ import type { DateRange } from '../../domain/businessDay';
 import { RECEPTION_CATEGORY_LABELS } from '../../domain/frenchLabels';
 import { getRefusalRate } from '../../domain/reception';
 import type { Reception } from '../../services/api/types';
-import { getRowBusinessDate } from '../../services/storage/rows';
 import { buildCreation, buildEdit } from '../../services/sync/pendingOp';
-import { createSearchPredicate } from '../../utils/traceabilitySearch';
-import { useTimeZone } from '../useEstablishment';
-import { useHistory, usePagedHistory } from '../useHistory';
-import { useRowsWithDeleted } from '../useRows';
+import { useHistory, usePagedHistory, type HistoryFilter } from '../useHistory';
 import { useUserServices } from '../useServices';
 
 /** id is null for a supplier that is created with the reception. */
@@ -31,38 +27,13 @@ export type ReceptionInput = { supplier: SupplierChoice } & Pick<
   | 'notePhotoKey'
 >;
 
-/** Searches the whole history by supplier, product, lot or day of reception. */
-export function useReceptionSearch(query: string) {
-  const suppliers = useRowsWithDeleted('suppliers');
-  const timeZone = useTimeZone();
-  const filter = useMemo(() => {
-    const matchesQuery = createSearchPredicate(query);
-    const namesById = new Map(suppliers.map(({ id, name }) => [id, name]));
-    return {
-      key: JSON.stringify(['search', query, timeZone, ...namesById]),
-      isMatch: (reception: Reception) =>
-        matchesQuery({
-          names: [
-            namesById.get(reception.supplierId) ?? '',
-            ...reception.items.map(item => item.productName),
-          ],
-          lots: reception.items.map(item => item.lot),
-          // A getter, because only a date query needs the time zone conversion.
-          get dates() {
-            return [getRowBusinessDate('receptions', reception, timeZone)];
-          },
-        }),
-    };
-  }, [query, suppliers, timeZone]);
-  return usePagedHistory('receptions', filter);
-}
-
-/** Returns the receptions of one supplier, or of all of them when supplierId is null. */
+/** Returns no reception when supplierId is null. */
 export function useSupplierReceptions(supplierId: string | null) {
   const filter = useMemo(
-    () => ({
+    (): HistoryFilter<'receptions'> => ({
       key: `supplier/${supplierId}`,
-      isMatch: (reception: Reception) => supplierId === null || reception.supplierId === supplierId,
+      matchesTerms: terms => terms.supplierIds.some(id => id === supplierId),
+      isMatch: reception => reception.supplierId === supplierId,
     }),
     [supplierId],
   );
@@ -72,10 +43,10 @@ export function useSupplierReceptions(supplierId: string | null) {
 /** Returns the product names of the supplier's last deliveries, newest first. */
 export function useDeliveredProducts(supplierId: string | null): string[] {
   const { rows } = useSupplierReceptions(supplierId);
-  return useMemo(() => {
-    const names = rows.flatMap(reception => reception.items.map(item => item.productName));
-    return supplierId === null ? [] : [...new Set(names)];
-  }, [rows, supplierId]);
+  return useMemo(
+    () => [...new Set(rows.flatMap(reception => reception.items.map(item => item.productName)))],
+    [rows],
+  );
 }
 
 export function useRefusalRate(supplierId: string, range: DateRange) {

@@ -1,22 +1,17 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Tag from 'lucide-react-native/icons/tag';
-import { useState } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import StackHeader from '../../components/StackHeader';
-import { useLabelSearch } from '../../hooks/traceability/useLabels';
 import type { ScreenProps } from '../../navigation/types';
-import SearchableHistory from '../records/SearchableHistory';
+import SearchScreen from './SearchScreen';
 import LabelRow from './LabelRow';
 
 export default function LabelListScreen({ navigation }: ScreenProps<'LabelList'>) {
-  const [query, setQuery] = useState('');
-  const history = useLabelSearch(query);
   return (
-    <SearchableHistory
+    <SearchScreen
       table="labelPhotos"
-      history={history}
-      search={{ placeholder: 'Produit, lot ou date', value: query, onChange: setQuery }}
+      searchPlaceholder="Produit, lot ou date"
       renderRow={label => <LabelRow label={label} />}
       header={<StackHeader title="Étiquettes" subtitle="Traçabilité des produits" />}
       footer={

@@ -6,7 +6,7 @@ import StackHeader from '../../components/StackHeader';
 import { useLotRecords } from '../../hooks/traceability/useLotRecords';
 import type { ScreenProps } from '../../navigation/types';
 import type { Reception } from '../../services/api/types';
-import { normalizeLot } from '../../utils/traceabilitySearch';
+import { isInLot } from '../../utils/searchTerms';
 import ReceptionRow from '../receptions/ReceptionRow';
 import LabelRow from './LabelRow';
 
@@ -14,7 +14,7 @@ import LabelRow from './LabelRow';
 function keepLotItems(reception: Reception, lot: string): Reception {
   return {
     ...reception,
-    items: reception.items.filter(item => normalizeLot(item.lot) === normalizeLot(lot)),
+    items: reception.items.filter(item => isInLot(item, lot)),
   };
 }
 

@@ -1,4 +1,3 @@
-import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { Image, StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
@@ -12,11 +11,8 @@ export default function PhotoThumbnail({ photoKey }: { photoKey: string }) {
       aria-hidden
       className="h-14 w-14 items-center justify-center overflow-hidden rounded-input bg-subtle"
     >
-      {uri ? (
-        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Icon icon={error ? ImageOff : ImageIcon} color="outline" size={22} />
-      )}
+      {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
+      {error && <Icon icon={ImageOff} color="outline" size={22} />}
     </View>
   );
 }

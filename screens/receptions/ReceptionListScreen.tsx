@@ -1,24 +1,19 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
-import { useState } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import StackHeader from '../../components/StackHeader';
-import { useReceptionSearch } from '../../hooks/traceability/useReceptions';
 import type { ScreenProps } from '../../navigation/types';
-import SearchableHistory from '../records/SearchableHistory';
+import SearchScreen from '../labels/SearchScreen';
 import ReceptionRow from './ReceptionRow';
 
 export default function ReceptionListScreen({ navigation }: ScreenProps<'ReceptionList'>) {
-  const [query, setQuery] = useState('');
-  const history = useReceptionSearch(query);
   return (
-    <SearchableHistory
+    <SearchScreen
       table="receptions"
-      history={history}
-      search={{ placeholder: 'Fournisseur, produit, lot', value: query, onChange: setQuery }}
+      searchPlaceholder="Fournisseur, produit, lot"
       renderRow={reception => <ReceptionRow reception={reception} variant="day" />}
       header={
         <StackHeader

@@ -2,10 +2,12 @@ import chunk from 'lodash/chunk';
 import union from 'lodash/union';
 import type { Instant, IsoDate } from '../../domain/businessDay';
 import { HISTORY_TABLES, type HistoryTable, type TableName } from '../../domain/tables';
+import { SEARCHABLE_TABLES } from '../../utils/searchTerms';
 import type { Anomaly, PullPage, Row } from '../api/types';
 import { MAX_KEYS_PER_CALL, StorageError, type JsonStorage } from './JsonStorage';
 import { getDayIndexKey, getDayKey, groupRowsByKey, listMovedRows } from './rowKeys';
 import { getStorageDay, mergeRows } from './rows';
+import { SearchIndex } from './SearchIndex';
 
 interface PullState {
   cursor: number;
@@ -48,12 +50,15 @@ export class RowStorage {
   pullState = INITIAL_PULL_STATE;
   /** Set by a failed read. The next sync then replaces every row with the server's. */
   needsReset = false;
+  readonly searchIndex: SearchIndex;
   private dayIndexes = new Map<string, IsoDate[]>();
 
   constructor(
     private readonly storage: JsonStorage,
     private readonly onReadError: (error: unknown) => void,
-  ) {}
+  ) {
+    this.searchIndex = new SearchIndex(storage, (table, days) => this.readDays(table, days));
+  }
 
   async loadIndexes(): Promise<void> {
     const values = await this.readValues<PullState>([PULL_STATE_KEY]);
@@ -87,6 +92,9 @@ export class RowStorage {
   async storePage(page: PullPage): Promise<void> {
     if (this.pullState.cursor === 0) {
       await this.removeRows();
+    }
+    for (const table of SEARCHABLE_TABLES) {
+      await this.searchIndex.addRows(table, page.changes[table]);
     }
     await this.writeRows(page.changes);
     const changedIndexes = HISTORY_TABLES.filter(table => page.changes[table].length > 0).flatMap(
@@ -132,6 +140,7 @@ export class RowStorage {
     const keys = await this.storage.listKeys();
     await this.storage.removeValues(keys.filter(key => key !== PULL_STATE_KEY));
     this.dayIndexes = new Map();
+    this.searchIndex.clearLoadedMonths();
   }
 
   private async writeRows(changes: PullPage['changes']): Promise<void> {

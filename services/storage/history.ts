@@ -8,6 +8,7 @@ import {
   type IsoDate,
 } from '../../domain/businessDay';
 import type { HistoryTable } from '../../domain/tables';
+import { isSearchableTable, type SearchTerms } from '../../utils/searchTerms';
 import type { Row } from '../api/types';
 import { StorageError } from './JsonStorage';
 import { getRowTime, mergeRows } from './rows';
@@ -15,6 +16,12 @@ import type { RowStorage } from './RowStorage';
 
 /** Parsing and filtering one read must be short enough not to delay a key press. */
 const DAYS_PER_READ = 20;
+
+export interface RowFilter<Table extends HistoryTable> {
+  isMatch: (row: Row<Table>) => boolean;
+  /** Skips the days of a searchable table. It must accept the terms of every day that holds a match. */
+  matchesTerms?: (terms: SearchTerms) => boolean;
+}
 
 export interface HistoryPage<Table extends HistoryTable> {
   rows: Row<Table>[];
@@ -68,17 +75,20 @@ export function selectRowsInRange<Table extends HistoryTable>(
 export async function readHistoryPage<Table extends HistoryTable>(
   storage: RowStorage,
   table: Table,
-  query: {
+  query: RowFilter<Table> & {
     beforeDay: IsoDate | null;
     minRowCount: number;
-    isMatch: (row: Row<Table>) => boolean;
     signal?: AbortSignal;
   },
 ): Promise<HistoryPage<Table>> {
-  const { beforeDay, minRowCount, isMatch, signal } = query;
-  const unreadDays = listHistoryDays(storage, table).filter(
+  const { beforeDay, minRowCount, isMatch, matchesTerms, signal } = query;
+  const olderDays = listHistoryDays(storage, table).filter(
     day => beforeDay === null || day < beforeDay,
   );
+  const unreadDays =
+    matchesTerms && isSearchableTable(table)
+      ? await storage.searchIndex.filterDays(table, olderDays, matchesTerms)
+      : olderDays;
   const rows: Row<Table>[] = [];
   let oldestDay = beforeDay;
   while (unreadDays.length > 0 && rows.length < minRowCount && !signal?.aborted) {

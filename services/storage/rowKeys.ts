@@ -12,6 +12,11 @@ export function getDayIndexKey(table: HistoryTable): string {
   return `days/${table}`;
 }
 
+/** The days of one month share a key. */
+export function getSearchIndexKey(table: HistoryTable, day: IsoDate): string {
+  return `search/${table}/${day.slice(0, 7)}`;
+}
+
 export function groupRowsByKey(changes: PullPage['changes']): Map<string, Row<TableName>[]> {
   return new Map(
     TABLES.flatMap((table): [string, Row<TableName>[]][] => {

@@ -22,7 +22,7 @@ function readStoredReadings(app) {
 it('records the version of the local format', async () => {
   const { device } = await startHeadlessApp();
 
-  expect(device.openStorage('user-manager').values.get('storageVersion')).toBe('1');
+  expect(device.openStorage('user-manager').values.get('storageVersion')).toBe('2');
 });
 
 it('keeps one copy of a row whose time is edited to another day', async () => {

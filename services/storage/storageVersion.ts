@@ -1,13 +1,16 @@
 import { StorageError, type JsonStorage } from './JsonStorage';
 
-/** Increase it when a stored format changes, and convert the older data in checkStorageVersion. */
-const STORAGE_VERSION = 1;
+/**
+ * Increase it when a stored format changes, and convert the older data in checkStorageVersion.
+ * Version 1 needs no conversion: it only lacks the search index, which its first search builds.
+ */
+const STORAGE_VERSION = 2;
 const VERSION_KEY = 'storageVersion';
 
 /** Records the format of one user's data, and refuses data that a newer app has written. */
 export async function checkStorageVersion(userStorage: JsonStorage): Promise<void> {
   const version = await userStorage.readValue<number>(VERSION_KEY);
-  if (version === undefined) {
+  if (version === undefined || version < STORAGE_VERSION) {
     await userStorage.writeValues({ [VERSION_KEY]: STORAGE_VERSION });
   } else if (version > STORAGE_VERSION) {
     throw new StorageError('newerVersion', `${VERSION_KEY} ${version} exceeds ${STORAGE_VERSION}`);

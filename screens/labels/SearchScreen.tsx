@@ -1,23 +1,24 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import upperFirst from 'lodash/upperFirst';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
-import LoadBoundary, { type LoadStatus } from '../../components/LoadBoundary';
-import SearchField from '../../components/SearchField';
-import type { HistoryTable } from '../../domain/tables';
+import LoadBoundary from '../../components/LoadBoundary';
+import { useTraceabilitySearch } from '../../hooks/traceability/useTraceabilitySearch';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { Row } from '../../services/api/types';
 import { getRowBusinessDate } from '../../services/storage/rows';
 import { formatRelativeDate } from '../../utils/dateLabels';
+import type { SearchableTable } from '../../utils/searchTerms';
+import DeferredSearchField from './DeferredSearchField';
 
-interface SearchableHistoryProps<Table extends HistoryTable> {
+interface SearchScreenProps<Table extends SearchableTable> {
   table: Table;
-  history: LoadStatus & { earlyRows: Row<Table>[]; loadNextPage: () => void };
-  search: { placeholder: string; value: string; onChange: (query: string) => void };
+  searchPlaceholder: string;
   renderRow: (row: Row<Table>) => ReactNode;
   header: ReactNode;
   footer: ReactNode;
@@ -26,29 +27,45 @@ interface SearchableHistoryProps<Table extends HistoryTable> {
 }
 
 /** A screen that lists the rows of table by day, under a search field. */
-export default function SearchableHistory<Table extends HistoryTable>({
+export default function SearchScreen<Table extends SearchableTable>({
   table,
-  history,
-  search,
+  searchPlaceholder,
   renderRow,
   header,
   footer,
   firstUseState,
-}: SearchableHistoryProps<Table>) {
+}: SearchScreenProps<Table>) {
+  const [query, setQuery] = useState('');
+  const history = useTraceabilitySearch(table, query);
   const timeZone = useTimeZone();
   const today = useToday();
   const refresh = usePullToRefresh();
-  const isFirstUse = search.value === '' && !history.isLoading && history.earlyRows.length === 0;
+  const listRef = useRef<FlashListRef<Row<Table>>>(null);
+  const isFirstUse = query === '' && !history.isLoading && history.rows.length === 0;
+
+  function handleQueryChange(newQuery: string): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setQuery(newQuery);
+  }
+
   return (
     <ListScreen
+      listRef={listRef}
       header={
         <View className="gap-3">
           {header}
-          {!isFirstUse && <SearchField {...search} isBusy={history.isLoading} />}
+          {!isFirstUse && (
+            <DeferredSearchField
+              placeholder={searchPlaceholder}
+              onChange={handleQueryChange}
+              isBusy={history.isLoading}
+            />
+          )}
         </View>
       }
       footer={footer}
-      items={history.earlyRows}
+      // A list that ends at an unreadable page would look complete during a recall.
+      items={history.error ? [] : history.rows}
       getKey={row => row.id}
       renderRow={renderRow}
       getSectionTitle={row =>
