@@ -1,7 +1,7 @@
 import type { ApiClient } from '../../dev/ApiClient';
 import { drawLabelImage, drawLabelJpeg } from '../../dev/demo/labelImages';
 import { buildLabel, buildReception, buildSupplier } from '../../test-utils/factories/traceability';
-import { openModule, takePhoto } from '../steps/traceability';
+import { fillNewLabel, openModule } from '../steps/traceability';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -25,7 +25,10 @@ async function pushRecords(client: ApiClient) {
     buildReception(butcher, {
       receivedAt: '2027-01-08T06:40:00.000Z',
       tempC: 2.4,
-      items: [veal, { productName: 'Bavette d’aloyau' }],
+      items: [
+        veal,
+        ...['Bavette', 'Paleron', 'Jarret', 'Onglet'].map(productName => ({ productName })),
+      ],
     }),
     buildReception(butcher, { receivedAt: '2027-01-05T06:55:00.000Z' }),
     buildReception(butcher, {
@@ -83,6 +86,19 @@ function scrollToText(phone: Phone, text: string) {
     .evaluate(element => element.scrollIntoView());
 }
 
+async function waitUntilToastCloses(phone: Phone, message: string) {
+  await phone.getText(message).waitFor();
+  await phone.getText(message).waitFor({ state: 'hidden' });
+}
+
+async function reconnectAndRefuseQueue(phone: Phone) {
+  await phone.page.route('**/ops', route =>
+    route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
+  );
+  await phone.setOnline(true);
+  await phone.getButton('Ouvrir la file d’attente').waitFor();
+}
+
 test('first use of receptions, suppliers and labels', async ({ environment }) => {
   const phone = await environment.openPhone((await environment.createTeam()).staff);
   await openModule(phone, 'Réceptions');
@@ -97,12 +113,16 @@ test('first use of receptions, suppliers and labels', async ({ environment }) =>
   await captureScreen(phone, 'suppliers-empty');
   await phone.pressButton('Ajouter un fournisseur');
   await captureScreen(phone, 'suppliers-form');
+  await phone.pressButton('Enregistrer');
+  await captureScreen(phone, 'suppliers-form-errors');
   await phone.page.evaluate(() => localStorage.setItem('cameraPermission', 'denied'));
   await phone.restartApp();
   await openModule(phone, 'Étiquettes');
   await captureScreen(phone, 'labels-empty');
   await phone.pressButton('Nouvelle étiquette');
   await captureScreen(phone, 'labels-camera-denied');
+  await phone.pressButton('Enregistrer');
+  await captureScreen(phone, 'labels-form-errors');
 });
 
 test('receptions and suppliers', async ({ environment }) => {
@@ -116,10 +136,15 @@ test('receptions and suppliers', async ({ environment }) => {
   await scrollToText(phone, 'Produits');
   await captureScreen(phone, 'receptions-detail-products');
   await phone.pressButton('Retour');
+  await phone.fillField('Rechercher', 'homard');
+  await captureScreen(phone, 'receptions-no-result');
   await phone.pressButton('Nouvelle réception');
   await captureScreen(phone, 'receptions-form');
   await phone.pressButton(LONG_NAME);
   await phone.fillField('Température', '6,5');
+  await captureScreen(phone, 'receptions-form-compliant');
+  await phone.fillField('Température', '11,5');
+  await scrollToText(phone, 'Catégorie');
   await captureScreen(phone, 'receptions-form-too-warm');
   await phone.pressButton('Poireaux');
   await phone.pickDateTime('DLC', '2027-01-07');
@@ -127,7 +152,7 @@ test('receptions and suppliers', async ({ environment }) => {
   await scrollToText(phone, 'Produits reçus');
   await captureScreen(phone, 'receptions-form-products');
   await phone.selectRadio('Refusée');
-  await scrollToText(phone, 'Véhicule propre');
+  await scrollToText(phone, 'Refus conseillé');
   await captureScreen(phone, 'receptions-form-decision');
 
   await phone.restartApp();
@@ -135,6 +160,9 @@ test('receptions and suppliers', async ({ environment }) => {
   await captureScreen(phone, 'suppliers-list');
   await phone.pressButton(/Boucherie Morel/);
   await captureScreen(phone, 'suppliers-detail');
+  await phone.pressButton('Modifier');
+  await captureScreen(phone, 'suppliers-form-edit');
+  await phone.pressButton('Fermer');
   await phone.pressButton('Retour');
   await phone.pressButton(/Givre/);
   await captureScreen(phone, 'suppliers-archived');
@@ -154,8 +182,10 @@ test('a reception saved offline, then deleted on another phone', async ({ enviro
   await phone.fillField('Température', '2,8');
   await phone.fillField('Produit', 'Paleron');
   await phone.pressButton('Enregistrer');
+  await waitUntilToastCloses(phone, 'Réception enregistrée');
   await captureScreen(phone, 'receptions-list-offline');
   await phone.pressButton(/Paleron/);
+  await captureScreen(phone, 'receptions-detail-offline');
   await phone.setOnline(true);
   await expect.poll(() => manager.pullRows('receptions')).toHaveLength(1);
   const now = environment.getNow();
@@ -170,16 +200,58 @@ test('a reception saved offline, then deleted on another phone', async ({ enviro
   await captureScreen(phone, 'receptions-deleted');
 });
 
+test('a reception and a supplier that staff cannot edit', async ({ environment }) => {
+  const { staff } = await environment.createTeam();
+  await pushRecords(staff);
+  const phone = await environment.openPhone(staff);
+  await openModule(phone, 'Réceptions');
+  await phone.pressButton(/^Coopérative/);
+  await captureScreen(phone, 'receptions-read-only');
+  await phone.pressButton(/^Coopérative/);
+  await captureScreen(phone, 'suppliers-read-only');
+});
+
+test('a supplier saved offline, then refused', async ({ environment }) => {
+  const phone = await environment.openPhone((await environment.createTeam()).manager);
+  await phone.setOnline(false);
+  await openModule(phone, 'Fournisseurs');
+  await phone.pressButton('Ajouter un fournisseur');
+  await phone.fillField('Nom', 'Laiterie des Monts');
+  await phone.pressButton('Crèmerie');
+  await phone.pressButton('Enregistrer');
+  await waitUntilToastCloses(phone, 'Fournisseur enregistré');
+  await captureScreen(phone, 'suppliers-list-offline');
+  await phone.pressButton(/Laiterie des Monts/);
+  await reconnectAndRefuseQueue(phone);
+  await captureScreen(phone, 'suppliers-sync-refused');
+});
+
+test('a label saved offline, then refused', async ({ environment }) => {
+  const { staff } = await environment.createTeam();
+  await pushRecords(staff);
+  const phone = await environment.openPhone(staff);
+  await phone.setOnline(false);
+  await openModule(phone, 'Étiquettes');
+  await fillNewLabel(phone, 'Crème pâtissière');
+  await phone.pressButton('Enregistrer');
+  await waitUntilToastCloses(phone, 'Étiquette enregistrée');
+  await captureScreen(phone, 'labels-list-offline');
+  await phone.pressButton(/^Velouté/);
+  await captureScreen(phone, 'labels-photo-offline');
+  await phone.pressButton('Retour');
+  await phone.pressButton(/Crème pâtissière/);
+  await captureScreen(phone, 'labels-detail-offline');
+  await reconnectAndRefuseQueue(phone);
+  await captureScreen(phone, 'labels-sync-refused');
+});
+
 test('labels and photos', async ({ environment }) => {
   const { staff } = await environment.createTeam();
   await pushRecords(staff);
   const phone = await environment.openPhone(staff);
   await phone.page.route('**/media', route => route.fulfill({ status: 413 }));
   await openModule(phone, 'Étiquettes');
-  await takePhoto(phone, 'Nouvelle étiquette', await drawLabelJpeg('Crème pâtissière'));
-  await phone.getText('Photo ajoutée').waitFor();
-  await phone.fillField('Produit', 'Crème pâtissière');
-  await phone.selectRadio('J+2');
+  await fillNewLabel(phone, 'Crème pâtissière');
   await captureScreen(phone, 'labels-form');
   await phone.pressButton('Enregistrer');
   await phone.getText('Photo non envoyée').waitFor();

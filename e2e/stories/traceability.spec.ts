@@ -1,10 +1,7 @@
-import { drawLabelJpeg } from '../../dev/demo/labelImages';
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
-import { openModule, takePhoto } from '../steps/traceability';
+import { fillNewLabel, openModule } from '../steps/traceability';
 import { expect, test } from '../support/fixtures';
 import { pushRows } from '../support/TestEnvironment';
-
-const CAMERA_PHOTO_WIDTH = 2400;
 
 test('a refused delivery asks for a corrective action and raises the refusal rate', async ({
   environment,
@@ -41,16 +38,9 @@ test('a label photographed offline survives a restart and opens on another phone
   const phone = await environment.openPhone(staff);
   await phone.setOnline(false);
   await openModule(phone, 'Étiquettes');
-  await takePhoto(
-    phone,
-    'Nouvelle étiquette',
-    await drawLabelJpeg('Crème pâtissière', [], CAMERA_PHOTO_WIDTH),
-  );
-  await expect(phone.getText('Photo ajoutée')).toBeVisible();
-  await phone.fillField('Produit', 'Crème pâtissière');
-  await phone.selectRadio('J+2');
+  await fillNewLabel(phone, 'Crème pâtissière');
   await phone.pressButton('Enregistrer');
-  await expect(phone.getText('Photo en attente')).toBeVisible();
+  await expect(phone.getText('En attente d’envoi')).toBeVisible();
 
   await phone.restartApp();
   await openModule(phone, 'Étiquettes');

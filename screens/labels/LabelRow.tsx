@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import { formatDate, NBSP } from '../../domain/frenchFormat';
 import { usePhotoUpload } from '../../hooks/photos/usePhotoUploads';
+import { useRowOperation } from '../../hooks/useRows';
 import type { LabelPhoto } from '../../services/api/types';
 import PhotoThumbnail from '../photos/PhotoThumbnail';
 import UploadBadge from '../photos/UploadBadge';
@@ -12,6 +13,9 @@ import RecordMarks from '../records/RecordMarks';
 function LabelRow({ label }: { label: LabelPhoto }) {
   const navigation = useNavigation();
   const uploadState = usePhotoUpload(label.photoKey)?.state ?? label.uploadState;
+  const isRowUnsent = useRowOperation('labelPhotos', label.id) !== undefined;
+  // The mark of an unsent row also stands for its pending photo.
+  const hasUploadBadge = uploadState === 'failed' || (uploadState === 'pending' && !isRowUnsent);
   return (
     <ListRow
       leading={<PhotoThumbnail photoKey={label.photoKey} />}
@@ -24,9 +28,7 @@ function LabelRow({ label }: { label: LabelPhoto }) {
           .filter(Boolean)
           .join(' · ')}
       </AppText>
-      {uploadState !== 'uploaded' && (
-        <UploadBadge state={uploadState} className="mt-1 self-start" />
-      )}
+      {hasUploadBadge && <UploadBadge state={uploadState} className="mt-1 self-start" />}
       <RecordMarks table="labelPhotos" record={label} />
     </ListRow>
   );

@@ -26,36 +26,36 @@ export default function UseByField({
 }: UseByFieldProps) {
   return (
     <View className="gap-2">
-      <DateTimeField
-        mode="date"
-        label="DLC"
-        isOptional={isOptional}
-        value={value || baseDate}
-        isEmpty={value === ''}
-        error={error}
-        onChange={onChange}
-      />
-      <View className="flex-row items-center">
-        <View
-          role="radiogroup"
-          aria-label="Raccourcis de DLC"
-          className="flex-1 flex-row flex-wrap gap-2"
-        >
-          {SHORTCUT_DAY_COUNTS.map(dayCount => {
-            const date = addDaysToDate(baseDate, dayCount);
-            return (
-              <Chip
-                key={dayCount}
-                label={`J+${dayCount}`}
-                isSelected={date === value}
-                onPress={() => onChange(date)}
-              />
-            );
-          })}
+      <View className="flex-row items-end">
+        <View className="flex-1">
+          <DateTimeField
+            mode="date"
+            label="DLC"
+            isOptional={isOptional}
+            value={value || baseDate}
+            isEmpty={value === ''}
+            error={error}
+            onChange={onChange}
+          />
         </View>
         {isOptional && value !== '' && (
-          <IconButton isFlat icon={X} label="Effacer la DLC" onPress={() => onChange('')} />
+          <View className="-mr-2 pb-0.5">
+            <IconButton isFlat icon={X} label="Effacer la DLC" onPress={() => onChange('')} />
+          </View>
         )}
+      </View>
+      <View role="radiogroup" aria-label="Raccourcis de DLC" className="flex-row flex-wrap gap-2">
+        {SHORTCUT_DAY_COUNTS.map(dayCount => {
+          const date = addDaysToDate(baseDate, dayCount);
+          return (
+            <Chip
+              key={dayCount}
+              label={`J+${dayCount}`}
+              isSelected={date === value}
+              onPress={() => onChange(date)}
+            />
+          );
+        })}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildLabel, buildReception, buildSupplier } from '../../test-utils/factories/traceability';
 import { failRoute } from '../../test-utils/failRoute';
 import { FAKE_JPEG } from '../../test-utils/FakePhotoPicker';
@@ -36,6 +36,16 @@ async function submitLabel() {
 }
 
 describe('a label taken in airplane mode', () => {
+  it('has a single pending badge in the list', async () => {
+    const { setOnline } = await renderApp({ role: 'staff' });
+    await setOnline(false);
+
+    await submitLabel();
+
+    const row = screen.getByRole('button', { name: /Crème pâtissière/ });
+    expect(within(row).getAllByText(/en attente/i)).toHaveLength(1);
+  });
+
   it('goes from pending to uploaded when the connection returns, after a restart', async () => {
     const { setOnline, restartApp } = await renderApp({ role: 'staff' });
     await setOnline(false);
@@ -221,6 +231,19 @@ describe('a saved label', () => {
     await pressButton('Enregistrer');
 
     expect(screen.getByText('N° de lot : L41 → L42')).toBeOnTheScreen();
+  });
+
+  it('does not share the lot « - » with the labels that have none', async () => {
+    await renderApp({
+      labelPhotos: [buildLabel({ lot: '-' }), buildLabel({ product: 'Terrine' })],
+    });
+    await openLabels();
+    await pressButton(/Blanquette de veau/);
+
+    await pressButton(/^Lot -/);
+
+    expect(screen.getByText('Blanquette de veau')).toBeOnTheScreen();
+    expect(screen.queryByText('Terrine')).toBeNull();
   });
 
   it('leads to the receptions of the same lot', async () => {

@@ -41,6 +41,8 @@ export default function ZoomableImage({ uri }: { uri: string }) {
             accessible
             aria-label="Photo en plein écran"
             resizeMode="contain"
+            // By default Android decodes a local file at the size of its view, which blurs a zoom.
+            resizeMethod="scale"
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>

@@ -42,7 +42,7 @@ export default function DecisionPicker({ value, onChange, error }: DecisionPicke
             >
               <IconSquare icon={icon} tone={tone} />
               <AppText
-                variant="strong"
+                variant="label"
                 color={isSelected ? tone : 'ink'}
                 isScaleLimited
                 className="text-center"

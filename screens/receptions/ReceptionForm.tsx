@@ -30,6 +30,7 @@ import ItemFields from './ItemFields';
 import { getInitialValues, NO_SUPPLIER, toReceptionInput } from './receptionFormValues';
 
 const SAVED_MESSAGE = 'Réception enregistrée';
+
 export default function ReceptionForm({
   navigation,
   route,

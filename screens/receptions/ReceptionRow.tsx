@@ -4,7 +4,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
-import { formatDateTime, formatTemperature, formatTime } from '../../domain/frenchFormat';
+import {
+  formatCount,
+  formatDateTime,
+  formatTemperature,
+  formatTime,
+} from '../../domain/frenchFormat';
 import { isDeliveryTooWarm } from '../../domain/reception';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useSupplierName } from '../../hooks/traceability/useSuppliers';
@@ -12,10 +17,18 @@ import type { Reception } from '../../services/api/types';
 import RecordMarks from '../records/RecordMarks';
 import { CATEGORY_ICONS, DECISION_BADGES } from './receptionAppearance';
 
+const MAX_LISTED_PRODUCT_COUNT = 3;
+
 interface ReceptionRowProps {
   reception: Reception;
   /** What the rows of the list share, which a row does not repeat. */
   variant: 'day' | 'supplier' | 'lot';
+}
+
+function formatProducts({ items }: Reception): string {
+  const names = items.slice(0, MAX_LISTED_PRODUCT_COUNT).map(item => item.productName);
+  const otherCount = items.length - names.length;
+  return names.join(', ') + (otherCount > 0 ? ` et ${formatCount(otherCount, 'autre')}` : '');
 }
 
 function ReceptionRow({ reception, variant }: ReceptionRowProps) {
@@ -23,7 +36,7 @@ function ReceptionRow({ reception, variant }: ReceptionRowProps) {
   const timeZone = useTimeZone();
   const supplierName = useSupplierName(reception.supplierId);
   const { receivedAt, tempC } = reception;
-  const products = reception.items.map(item => item.productName).join(', ');
+  const products = formatProducts(reception);
   const dateTime = formatDateTime(receivedAt, timeZone);
   const textsByVariant = {
     day: { title: supplierName, subtitle: `${formatTime(receivedAt, timeZone)} · ${products}` },

@@ -4,12 +4,15 @@ import Badge from '../../components/Badge';
 import { ALERT_STYLE, COMPLIANT_STYLE } from '../../components/badgeStyles';
 import Card from '../../components/Card';
 import IconSquare from '../../components/IconSquare';
-import { formatLimits, formatTemperature } from '../../domain/frenchFormat';
+import { formatTemperature, formatThreshold } from '../../domain/frenchFormat';
 import { RECEPTION_CATEGORY_LABELS, RECEPTION_DECISION_LABELS } from '../../domain/frenchLabels';
 import { isDeliveryTooWarm } from '../../domain/reception';
 import type { Reception } from '../../services/api/types';
 import RecordMarks from '../records/RecordMarks';
 import { DECISION_BADGES } from './receptionAppearance';
+
+const TOO_WARM_BADGE = { ...ALERT_STYLE, label: 'Trop chaud' };
+const COMPLIANT_BADGE = { ...COMPLIANT_STYLE, label: 'Température conforme' };
 
 export default function ReceptionSummaryCard({ reception }: { reception: Reception }) {
   const { decision, category, tempC, maxC, reason } = reception;
@@ -24,20 +27,21 @@ export default function ReceptionSummaryCard({ reception }: { reception: Recepti
             {RECEPTION_DECISION_LABELS[decision]}
           </AppText>
           <AppText variant="caption" color="muted">
-            {`${RECEPTION_CATEGORY_LABELS[category]} · ${formatLimits({ minC: null, maxC })}`}
+            {RECEPTION_CATEGORY_LABELS[category]}
           </AppText>
         </View>
       </View>
       {tempC !== null && (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <AppText variant="figureLarge" color={isTooWarm ? 'danger' : 'ink'}>
-            {formatTemperature(tempC)}
-          </AppText>
-          {isTooWarm ? (
-            <Badge {...ALERT_STYLE} label="Trop chaud" />
-          ) : (
-            <Badge {...COMPLIANT_STYLE} label="Température conforme" />
-          )}
+          <View>
+            <AppText variant="figureLarge" color={isTooWarm ? 'danger' : 'ink'}>
+              {formatTemperature(tempC)}
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {maxC === null ? 'Sans limite' : `Limite : ${formatThreshold(maxC)}`}
+            </AppText>
+          </View>
+          {maxC !== null && <Badge {...(isTooWarm ? TOO_WARM_BADGE : COMPLIANT_BADGE)} />}
         </View>
       )}
       {reason ? <AppText>{`Motif : ${reason}`}</AppText> : null}

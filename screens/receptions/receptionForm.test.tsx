@@ -29,16 +29,24 @@ async function openFilledForm(options = {}) {
 }
 
 describe('a refused reception', () => {
-  it('opens the Corrective Action sheet and raises the supplier’s refusal rate', async () => {
-    await openFilledForm({ receptions: [pastReception] });
+  it('opens the Corrective Action sheet', async () => {
+    await openFilledForm();
     await selectRadio('Refusée');
 
     await pressButton('Enregistrer');
 
     expect(screen.getByRole('heading', { name: 'Action corrective' })).toBeOnTheScreen();
+  });
+
+  it('raises the supplier’s refusal rate', async () => {
+    await openFilledForm({ receptions: [pastReception] });
+    await selectRadio('Refusée');
+    await pressButton('Enregistrer');
     await pressButton('Plus tard');
+
     await pressButton('Fournisseurs');
     await pressButton(/Boucherie Morel/);
+
     expect(screen.getByText('50 %')).toBeOnTheScreen();
     expect(screen.getByText('1 refus sur 2 réceptions')).toBeOnTheScreen();
   });
@@ -163,7 +171,7 @@ describe('the reception form', () => {
     expect(screen.queryByRole('button', { name: 'Cabillaud' })).toBeNull();
   });
 
-  it('judges the temperature while it is typed', async () => {
+  it('evaluates the temperature while it is typed', async () => {
     await openFilledForm();
 
     await fillField('Température', '4,8');
@@ -228,14 +236,30 @@ describe('the reception form', () => {
     },
   );
 
-  it('needs a temperature except for dry goods', async () => {
-    const { server } = await openFilledForm();
+  it('needs a temperature for chilled goods', async () => {
+    await openFilledForm();
+    await fillField('Température', '');
+
+    await pressButton('Enregistrer');
+
+    expect(screen.getByText('Saisissez une valeur.')).toBeOnTheScreen();
+  });
+
+  it('clears the error of a missing temperature once the goods are dry', async () => {
+    await openFilledForm();
     await fillField('Température', '');
     await pressButton('Enregistrer');
-    expect(screen.getByText('Saisissez une valeur.')).toBeOnTheScreen();
 
     await selectRadio('Sec');
+
     expect(screen.queryByText('Saisissez une valeur.')).toBeNull();
+  });
+
+  it('saves dry goods without a temperature', async () => {
+    const { server } = await openFilledForm();
+    await fillField('Température', '');
+    await selectRadio('Sec');
+
     await pressButton('Enregistrer');
 
     expect(server.rows.receptions).toMatchObject([{ tempC: null, maxC: null }]);

@@ -14,7 +14,7 @@ async function openReceptions(options = {}) {
 }
 
 describe('a saved reception', () => {
-  it('is judged against its stored limit when it is corrected', async () => {
+  it('is evaluated against its stored limit when it is corrected', async () => {
     await openReceptions({ receptions: [buildReception(supplier, { tempC: 2, maxC: 3 })] });
     await pressButton(/Boucherie Morel/);
     await openRecordForm();
@@ -36,6 +36,26 @@ describe('a saved reception', () => {
     await pressButton(/^Paleron/);
 
     expect(screen.getByText('08/01/2027 à 9 h · Paleron')).toBeOnTheScreen();
+  });
+
+  it('does not call a temperature compliant when it has no limit', async () => {
+    const dryGoods = buildReception(supplier, { category: 'dry', tempC: 45, maxC: null });
+    await openReceptions({ receptions: [dryGoods] });
+
+    await pressButton(/Boucherie Morel/);
+
+    expect(screen.getByText('Sans limite')).toBeOnTheScreen();
+    expect(screen.queryByText('Température conforme')).toBeNull();
+  });
+
+  it('names only three of its products in the list', async () => {
+    const items = ['Paleron', 'Bavette', 'Jarret', 'Onglet', 'Joue'].map(productName => ({
+      productName,
+    }));
+
+    await openReceptions({ receptions: [buildReception(supplier, { items })] });
+
+    expect(screen.getByText('9 h · Paleron, Bavette, Jarret et 2 autres')).toBeOnTheScreen();
   });
 
   it('leaves the list when it is deleted', async () => {

@@ -16,6 +16,7 @@ import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
 import ReceptionRow from '../receptions/ReceptionRow';
 import RefusedOperationBanner from '../records/RefusedOperationBanner';
+import UnsentMark from '../records/UnsentMark';
 import RefusalRateCard from './RefusalRateCard';
 import SupplierActions from './SupplierActions';
 import SupplierContact from './SupplierContact';
@@ -50,7 +51,7 @@ export default function SupplierDetailScreen({ navigation, route }: ScreenProps<
           />
         )
       }
-      items={history.rows}
+      items={history.error ? [] : history.rows}
       getKey={reception => reception.id}
       renderRow={reception => <ReceptionRow reception={reception} variant="supplier" />}
       refresh={refresh}
@@ -60,12 +61,13 @@ export default function SupplierDetailScreen({ navigation, route }: ScreenProps<
           <Banner
             tone="neutral"
             icon={Truck}
-            message="Ses livraisons apparaîtront ici dès la première réception."
+            message="Aucune livraison enregistrée pour ce fournisseur."
           />
         </LoadBoundary>
       }
     >
       <RefusedOperationBanner table="suppliers" recordId={supplierId} />
+      <UnsentMark table="suppliers" rowId={supplierId} />
       {supplier.archived && (
         <Banner
           tone="neutral"
@@ -74,7 +76,7 @@ export default function SupplierDetailScreen({ navigation, route }: ScreenProps<
           message="Ce fournisseur n’est plus proposé à la réception."
         />
       )}
-      <RefusalRateCard supplierId={supplierId} />
+      {!history.error && <RefusalRateCard supplierId={supplierId} />}
       {supplier.contact ? <SupplierContact contact={supplier.contact} /> : null}
       <SupplierActions supplier={supplier} />
       <SectionHeader title="Réceptions" />

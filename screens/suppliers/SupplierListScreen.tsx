@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
+import { View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
@@ -22,7 +23,14 @@ export default function SupplierListScreen({ navigation }: ScreenProps<'Supplier
   const hasSuppliers = suppliers.length > 0;
   return (
     <ListScreen
-      header={<StackHeader title="Fournisseurs" subtitle="Contacts et taux de refus" />}
+      header={
+        <View className="gap-3">
+          <StackHeader title="Fournisseurs" subtitle="Contacts et taux de refus" />
+          {hasSuppliers && (
+            <SearchField placeholder="Nom ou catégorie" value={query} onChange={setQuery} />
+          )}
+        </View>
+      }
       footer={
         <Button
           label="Ajouter un fournisseur"
@@ -62,10 +70,6 @@ export default function SupplierListScreen({ navigation }: ScreenProps<'Supplier
           />
         )
       }
-    >
-      {hasSuppliers && (
-        <SearchField placeholder="Nom ou catégorie" value={query} onChange={setQuery} />
-      )}
-    </ListScreen>
+    />
   );
 }

@@ -5,13 +5,16 @@ import type { MediaClient } from './MediaClient';
 import { getCachedFile, getOriginalFile, PHOTO_FORMATS, type PhotoSize } from './photoFormats';
 
 const MAX_CACHE_BYTES = 100 * 1024 * 1024;
+/** An eviction lists the whole cache, so it follows the first write and then one in this many. */
+const WRITES_PER_EVICTION = 20;
 /** A photo that the user opened is downloaded before the thumbnails that a list has requested. */
 const DOWNLOAD_PRIORITIES: Record<PhotoSize, number> = { full: 2, report: 1, thumbnail: 0 };
 
-/** Downloads and downscales photos on demand, one at a time, into a cache of MAX_CACHE_BYTES. */
+/** Downloads and downscales photos on demand, one at a time, into a cache of about MAX_CACHE_BYTES. */
 export class PhotoCache {
   private readonly downloadMutex = new Mutex();
   private readonly resizeMutex = new Mutex();
+  private writeCount = 0;
 
   constructor(
     private readonly userId: string,
@@ -72,7 +75,10 @@ export class PhotoCache {
   private async createFileOnce(file: PhotoFile, writeFile: () => Promise<void>): Promise<string> {
     if (!(await this.files.findFileUri(file))) {
       await writeFile();
-      await this.evictOldestFiles();
+      this.writeCount += 1;
+      if (this.writeCount % WRITES_PER_EVICTION === 1) {
+        await this.evictOldestFiles();
+      }
     }
     const uri = await this.files.findFileUri(file);
     if (!uri) {

@@ -56,7 +56,7 @@ describe('upload', () => {
     expect(server.mediaDirectory.listFileNames()).toEqual([photoKey]);
   });
 
-  it('holds back no record while it fails', async () => {
+  it('delays no record while it fails', async () => {
     const { app, server } = await startHeadlessApp();
     failRoute(server, 'POST /media');
 
@@ -78,7 +78,7 @@ describe('upload', () => {
     expect(listStates(app)).toEqual(['uploaded']);
   });
 
-  it('goes on past a photo that always gets a server error', async () => {
+  it('continues after a photo that always gets a server error', async () => {
     const { app, device, server } = await startHeadlessApp();
     const failingKey = await capturePhoto(app);
     const storePhoto = server.routes['POST /media'];
@@ -137,7 +137,7 @@ describe('retention', () => {
   it.each([
     [7, 1],
     [7.1, 0],
-  ])('keeps %d days after its upload %d file of a photo', async (dayCount, expected) => {
+  ])('leaves, %d days after an upload, a file count of %d', async (dayCount, expected) => {
     const context = await startHeadlessApp();
     await saveLabel(context.app);
 
@@ -204,16 +204,32 @@ describe('cache', () => {
     expect(device.photoFiles.writtenFormats).toEqual([{ maxEdgePx: 240, quality: 0.7 }]);
   });
 
-  it('evicts the oldest file beyond 100 MB', async () => {
-    const { cache, device } = await startWithRemotePhoto();
-    const directory = device.photoFiles.cache;
+  function fillCache(directory) {
     directory.writeFile('old.jpg', FAKE_JPEG);
     truncateSync(directory.getPath('old.jpg'), 104_857_600);
     utimesSync(directory.getPath('old.jpg'), 0, 0);
+  }
+
+  it('evicts the oldest file beyond 100 MB', async () => {
+    const { cache, device } = await startWithRemotePhoto();
+    fillCache(device.photoFiles.cache);
 
     await cache.loadPhotoUri('remote', 'full');
 
-    expect(directory.listFileNames()).toEqual(['manager-remote-full.jpg']);
+    expect(device.photoFiles.cache.listFileNames()).toEqual(['manager-remote-full.jpg']);
+  });
+
+  it('evicts again within 20 downloads', async () => {
+    const { cache, device, server } = await startWithRemotePhoto();
+    await cache.loadPhotoUri('remote', 'full');
+    fillCache(device.photoFiles.cache);
+
+    for (let index = 0; index < 20; index++) {
+      server.mediaDirectory.writeFile(`photo-${index}`, FAKE_JPEG);
+      await cache.loadPhotoUri(`photo-${index}`, 'full');
+    }
+
+    expect(device.photoFiles.cache.listFileNames()).not.toContain('old.jpg');
   });
 
   it('reads no base64 for a photo that is not on the phone', async () => {
