@@ -161,7 +161,7 @@ const EDITABLE_FIELDS: Record<WritableTable, FieldFormats> = {
   },
   anomalies: {
     title: ['Objet', formatters.text],
-    description: ['Description', formatters.text],
+    description: ['Constat', formatters.text],
     status: ['État', createLabelFormatter(labels.ANOMALY_STATUS_LABELS)],
   },
   correctiveActions: {

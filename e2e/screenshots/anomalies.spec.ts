@@ -50,6 +50,7 @@ async function createTeamWithAnomalies(environment: TestEnvironment) {
     buildReception(supplier, {
       tempC: 9,
       decision: 'refused',
+      reason: 'Groupe froid du camion en panne',
       receivedAt: '2027-01-06T07:20:00.000Z',
     }),
   ]);
@@ -66,7 +67,7 @@ test('anomalies on the manager’s phone', async ({ environment }) => {
   await phone.pressButton('Sélectionner');
   await phone.page.getByRole('checkbox', { name: /Frigo viandes/ }).click();
   await captureScreen(phone, 'anomalies-selection');
-  await phone.pressButton('Quitter la sélection');
+  await phone.pressButton('Fermer');
 
   const titlesBySource = {
     cleaning: /Trancheuse/,
@@ -128,11 +129,9 @@ test('anomalies on an offline staff phone', async ({ environment }) => {
   await captureScreen(phone, 'anomalies-action-sheet-offline');
   await phone.pressButton('Enregistrer l’action');
   await captureScreen(phone, 'anomalies-action-sheet-error');
-  await phone.page.evaluate(() => localStorage.setItem('cameraPermission', 'denied'));
-  await phone.pressButton('Ajouter une photo');
-  await phone.getButton('Ouvrir les réglages').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'anomalies-action-sheet-camera-denied');
   await submitAction(phone, 'Frigoriste appelé');
+  await phone.getText('Action corrective enregistrée').waitFor();
+  await phone.getText('Action corrective enregistrée').waitFor({ state: 'hidden' });
   await openAnomaly(phone, /Chambre froide/);
   await phone.pressButton('Recontrôler');
   await submitKeypad(phone, '12');
@@ -141,4 +140,11 @@ test('anomalies on an offline staff phone', async ({ environment }) => {
   await captureScreen(phone, 'anomalies-detail-failed-recheck');
   await phone.pressButton('Retour');
   await captureScreen(phone, 'anomalies-list-offline');
+
+  await phone.page.route('**/ops', route =>
+    route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
+  );
+  await phone.setOnline(true);
+  await phone.pressButton(/11,5.*Envoi refusé/);
+  await captureScreen(phone, 'anomalies-detail-refused');
 });

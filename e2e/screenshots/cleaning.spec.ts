@@ -100,6 +100,13 @@ test('first use and the template', async ({ environment }) => {
   await staffPhone.enterForeground();
   await staffPhone.pressButton('Plan de nettoyage');
   await captureScreen(staffPhone, 'cleaning-plan-staff');
+  await phone.pressButton('Plan de nettoyage');
+  await phone.pressButton('Compléter avec le modèle');
+  await phone.pressButton('Ajouter 9 tâches');
+  await phone.getText(/^9\stâches ajoutées/).waitFor();
+  await phone.getText(/^9\stâches ajoutées/).waitFor({ state: 'hidden' });
+  await phone.pressButton('Compléter avec le modèle');
+  await captureScreen(phone, 'cleaning-template-complete');
 });
 
 test('today and the task sheet', async ({ environment }) => {
@@ -122,9 +129,8 @@ test('today and the task sheet', async ({ environment }) => {
   await pressCheckbox(phone, 'Lave-mains');
   await captureScreen(phone, 'cleaning-sheet-missed');
   await phone.pressButton('Marquer comme faite');
+  await captureScreen(phone, 'cleaning-today-done-late');
   await phone.pressButton('Détails, Lave-mains');
-  await captureScreen(phone, 'cleaning-sheet-done-late');
-  await phone.pressButton('Voir le détail');
   await captureScreen(phone, 'cleaning-record');
   await phone.pressButton('Modifier');
   await phone.pressButton('Erreur de saisie');
@@ -139,9 +145,7 @@ test('a finished day, then days without a connection', async ({ environment }) =
   await captureScreen(phone, 'cleaning-unconfirmed');
 });
 
-test('the filter, a zone ticked at once and the other days of the week', async ({
-  environment,
-}) => {
+test('the filter and the other days of the week', async ({ environment }) => {
   const { phone } = await openKitchen(environment, '2027-01-08T12:30:00.000Z');
   await phone.selectRadio(/^À faire/);
   await captureScreen(phone, 'cleaning-today-remaining');
@@ -150,6 +154,10 @@ test('the filter, a zone ticked at once and the other days of the week', async (
   await captureScreen(phone, 'cleaning-week-past-day');
   await phone.selectRadio(/^samedi/);
   await captureScreen(phone, 'cleaning-week-future-day');
+  await phone.selectRadio(/^vendredi/);
+  await pressCheckbox(phone, 'Sols et siphons');
+  await phone.pressButton('Détails, Sols et siphons');
+  await captureScreen(phone, 'cleaning-sheet-done');
 });
 
 test('a tick that the server refuses', async ({ environment }) => {
@@ -250,4 +258,11 @@ test('the history and a missed task', async ({ environment }) => {
   await captureScreen(phone, 'cleaning-anomaly');
   await phone.pressButton(/^La cuisine était fermée/);
   await captureScreen(phone, 'cleaning-closure-sheet');
+  await phone.setOnline(false);
+  await phone.pressButton('Déclarer la fermeture');
+  await phone.pressButton(/^Anomalie ouverte/);
+  await captureScreen(phone, 'cleaning-anomaly-closure-unsent');
+  await phone.setOnline(true);
+  await phone.getText('Anomalie annulée').waitFor();
+  await captureScreen(phone, 'cleaning-anomaly-withdrawn');
 });

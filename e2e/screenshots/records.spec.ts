@@ -46,10 +46,16 @@ test('corrections and the audit log', async ({ environment }) => {
   await captureScreen(staffPhone, 'records-corrected-source');
   await staffPhone.pressButton(/Équipement réglé/);
   await captureScreen(staffPhone, 'records-detail-conflict');
+  await staffPhone.pressButton('Supprimer');
+  await captureScreen(staffPhone, 'records-delete-reason');
+  await staffPhone.pressButton('Fermer le panneau');
   await staffPhone.pressButton('Modifier');
   await captureScreen(staffPhone, 'records-edit-reason');
   await staffPhone.pressButton(editReason);
   await captureScreen(staffPhone, 'records-action-edit');
+  await staffPhone.page.evaluate(() => localStorage.setItem('cameraPermission', 'denied'));
+  await staffPhone.pressButton('Ajouter une photo');
+  await captureScreen(staffPhone, 'records-action-edit-camera-denied');
 
   await staffPhone.page.route('**/ops', route =>
     route.fulfill({ status: 403, json: { errorCode: 'EDIT_WINDOW_EXPIRED' } }),

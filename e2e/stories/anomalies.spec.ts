@@ -80,3 +80,15 @@ test('a double tap that saves an alert leaves its sheet open', async ({ environm
 
   await expect.poll(() => manager.pullRows('correctiveActions')).toHaveLength(1);
 });
+
+test('the offline sheet shows its suggested phrases on a small phone', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(manager, 'equipment', [buildEquipment()]);
+  const phone = await environment.openPhone(staff);
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  await phone.setOnline(false);
+
+  await submitReading(phone, 'Frigo viandes', '6,5');
+
+  await expect(phone.getButton('Frigoriste appelé')).toBeInViewport({ ratio: 1 });
+});

@@ -21,7 +21,7 @@ async function expectMissWithOneAnomaly(phone: Phone) {
   await expect(getTaskRow(phone)).toContainText('Manquée');
   await phone.openTab('Plus');
   await phone.pressButton(/^Anomalies/);
-  await expect(phone.getButton(/^Nettoyage manqué.*depuis/)).toHaveCount(1);
+  await expect(phone.getButton(/^Nettoyage manqué.*il y a/)).toHaveCount(1);
 }
 
 test('an offline phone detects a missed task', async ({ environment }) => {

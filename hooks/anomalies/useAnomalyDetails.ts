@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { combineLoadStatuses } from '../../components/LoadBoundary';
 import { addDaysToDate, getBusinessDate } from '../../domain/businessDay';
-import type { AnomalySourceType } from '../../domain/enums';
 import {
   findRecheckReading,
   isFailedRecheck,
@@ -10,25 +9,30 @@ import {
 import type { RecordTable } from '../../domain/tables';
 import type { Anomaly, Row, TempReading } from '../../services/api/types';
 import { omitRemovedChangeActions } from '../../services/selectors/oilChangeEffects';
+import { SOURCE_TABLES } from '../../services/selectors/sourceAnomaly';
 import { useTimeZone } from '../useEstablishment';
 import { useHistory, useHistoryRow } from '../useHistory';
 import { useToday } from '../useNow';
-import { useRecords } from '../useRows';
-
-/** A manual report has no source record, so its table is never read. */
-const SOURCE_TABLES: Record<AnomalySourceType, RecordTable> = {
-  temperature: 'tempReadings',
-  cooling: 'coolingCycles',
-  oil: 'oilLogs',
-  cleaning: 'cleaningRecords',
-  reception: 'receptions',
-  manual: 'anomalies',
-};
+import { useRecords, useRowsWithDeleted } from '../useRows';
 
 export interface AnomalySource {
   table: RecordTable;
   /** The current version, which can be corrected or deleted. */
   record: Row<RecordTable>;
+}
+
+function useSource({ sourceType, sourceId, revision, status }: Anomaly) {
+  const table = SOURCE_TABLES[sourceType];
+  const isInWorkingSet = useRowsWithDeleted(table).some(row => row.id === sourceId);
+  // A miss that only this phone has detected has no record, and a search would scan the whole history.
+  const hasRecord = isInWorkingSet || (revision > 0 && sourceType !== 'manual');
+  const { row: record, ...loadStatus } = useHistoryRow(table, hasRecord ? sourceId : undefined);
+  // The server deletes the miss of a task that was not due. That is not a user's deletion.
+  const isWithdrawnMiss =
+    sourceType === 'cleaning' && status === 'withdrawn' && record?.deletedAt !== null;
+  const source: AnomalySource | undefined =
+    record && !isWithdrawnMiss ? { table, record } : undefined;
+  return { ...loadStatus, source };
 }
 
 function useRecheck(alert: TempReading | undefined) {
@@ -47,12 +51,9 @@ function useRecheck(alert: TempReading | undefined) {
 }
 
 /** Loads the source record, the corrective actions and the recheck of an anomaly of any age. */
-export function useAnomalyDetails({ id, sourceType, sourceId, openedAt }: Anomaly) {
-  const table = SOURCE_TABLES[sourceType];
-  const { row: record, ...sourceStatus } = useHistoryRow(
-    table,
-    sourceType === 'manual' ? undefined : sourceId,
-  );
+export function useAnomalyDetails(anomaly: Anomaly) {
+  const { id, openedAt } = anomaly;
+  const { source, ...sourceStatus } = useSource(anomaly);
   const { rows: laterActions, ...actionsStatus } = useHistory('correctiveActions', {
     from: addDaysToDate(getBusinessDate(openedAt, useTimeZone()), -1),
     to: useToday(),
@@ -66,8 +67,7 @@ export function useAnomalyDetails({ id, sourceType, sourceId, openedAt }: Anomal
       ),
     [laterActions, id, records],
   );
-  const recheck = useRecheck(record && 'takenAt' in record ? record : undefined);
-  const source: AnomalySource | undefined = record && { table, record };
+  const recheck = useRecheck(source && 'takenAt' in source.record ? source.record : undefined);
 
   return {
     status: combineLoadStatuses([sourceStatus, actionsStatus, recheck]),

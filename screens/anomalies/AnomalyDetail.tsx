@@ -52,6 +52,7 @@ export default function AnomalyDetail({ anomaly }: { anomaly: Anomaly }) {
     >
       <RefusedOperationBanner table="anomalies" recordId={anomalyId} />
       <LoadBoundary status={status}>
+        {source && <RefusedOperationBanner table={source.table} recordId={source.record.id} />}
         <AnomalySourceCard anomaly={anomaly} source={source} />
         {isOpen && <UnsentAlertBanner anomaly={anomaly} />}
         {equipmentId !== null && openItem?.recheckDueAt ? (
@@ -67,6 +68,7 @@ export default function AnomalyDetail({ anomaly }: { anomaly: Anomaly }) {
         <SectionHeader title="Suivi" />
         <AnomalyTimeline
           anomaly={anomaly}
+          hasSource={source !== undefined}
           actions={actions}
           recheckReading={recheckReading}
           awaitedStep={openItem?.awaitedStep}

@@ -2,7 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import xor from 'lodash/xor';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
@@ -29,13 +28,20 @@ export default function AnomalyListScreen({ navigation, route }: ScreenProps<'An
     sourceType,
     range,
   });
-  // A count of the summary can stand for closed anomalies only.
+  // The range that the summary passes can contain closed anomalies only.
   const [isOpenList, setIsOpenList] = useState(!range || openItems.length > 0);
   /** null outside the selection mode. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const openAnomalies = openItems.map(item => item.anomaly);
   const selectedAnomalies = openAnomalies.filter(({ id }) => selectedIds?.includes(id));
   const isAllSelected = selectedAnomalies.length === openAnomalies.length;
+  const items: AnomalyItem[] = isOpenList ? openItems : closedItems;
+  const isFiltered = Boolean(sourceType ?? range);
+  const closedLabel =
+    closedStatus.isLoading || closedStatus.error
+      ? 'Clôturées'
+      : `Clôturées · ${closedItems.length}${loadNextPage ? '+' : ''}`;
+  // The header's button and the system back action end the selection mode.
   usePreventRemove(selectedIds !== null, () => setSelectedIds(null));
 
   function getSectionTitle({ anomaly, awaitedStep }: AnomalyItem): string {
@@ -44,11 +50,9 @@ export default function AnomalyListScreen({ navigation, route }: ScreenProps<'An
 
   const header = selectedIds ? (
     <StackHeader
+      isForm
       title="Anomalies"
       subtitle={formatCount(selectedAnomalies.length, 'sélectionnée')}
-      trailing={
-        <IconButton icon={X} label="Quitter la sélection" onPress={() => setSelectedIds(null)} />
-      }
     />
   ) : (
     <StackHeader
@@ -66,13 +70,13 @@ export default function AnomalyListScreen({ navigation, route }: ScreenProps<'An
   const placeholder = (
     <AnomalyListPlaceholder
       isOpenList={isOpenList}
-      isFiltered={Boolean(sourceType ?? range)}
+      isFiltered={isFiltered}
       onClearFilter={() => navigation.setParams({ sourceType: undefined, range: undefined })}
     />
   );
 
   return (
-    <ListScreen<AnomalyItem>
+    <ListScreen
       header={header}
       footer={
         selectedIds ? (
@@ -85,7 +89,7 @@ export default function AnomalyListScreen({ navigation, route }: ScreenProps<'An
           />
         )
       }
-      items={isOpenList ? openItems : closedItems}
+      items={items}
       getKey={item => item.anomaly.id}
       getSectionTitle={getSectionTitle}
       renderRow={item => (
@@ -118,16 +122,18 @@ export default function AnomalyListScreen({ navigation, route }: ScreenProps<'An
           label="État"
           choices={[
             { value: true, label: `Ouvertes · ${openItems.length}` },
-            { value: false, label: `Clôturées · ${closedItems.length}${loadNextPage ? '+' : ''}` },
+            { value: false, label: closedLabel },
           ]}
           value={isOpenList}
           onChange={setIsOpenList}
         />
       )}
-      <AnomalySourceFilter
-        value={sourceType}
-        onChange={value => navigation.setParams({ sourceType: value })}
-      />
+      {(isFiltered || items.length > 0) && (
+        <AnomalySourceFilter
+          value={sourceType}
+          onChange={value => navigation.setParams({ sourceType: value })}
+        />
+      )}
     </ListScreen>
   );
 }

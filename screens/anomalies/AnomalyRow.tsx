@@ -8,8 +8,10 @@ import { formatCount, formatDuration } from '../../domain/frenchFormat';
 import { ANOMALY_SOURCE_LABELS, ANOMALY_STATUS_LABELS } from '../../domain/frenchLabels';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
+import { useRowOperation } from '../../hooks/useRows';
 import type { Anomaly } from '../../services/api/types';
 import { isUnsentAnomaly, type OpenAnomaly } from '../../services/selectors/anomalies';
+import { SOURCE_TABLES } from '../../services/selectors/sourceAnomaly';
 import { formatRelativeTime } from '../../utils/dateLabels';
 import RecordMarks from '../records/RecordMarks';
 import UnsentBadge from '../records/UnsentBadge';
@@ -34,12 +36,12 @@ interface AnomalyRowProps {
 function formatAge(openedAt: Instant, now: Instant): string {
   const minuteCount = getElapsedMinutes(openedAt, now);
   if (minuteCount >= minutesInDay) {
-    return `depuis ${formatCount(Math.floor(minuteCount / minutesInDay), 'jour')}`;
+    return `il y a ${formatCount(Math.floor(minuteCount / minutesInDay), 'jour')}`;
   }
   if (minuteCount >= minutesInHour) {
-    return `depuis ${formatDuration(minuteCount - (minuteCount % minutesInHour))}`;
+    return `il y a ${formatDuration(minuteCount - (minuteCount % minutesInHour))}`;
   }
-  return minuteCount < 1 ? 'à l’instant' : `depuis ${formatDuration(minuteCount)}`;
+  return minuteCount < 1 ? 'à l’instant' : `il y a ${formatDuration(minuteCount)}`;
 }
 
 export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProps) {
@@ -48,6 +50,7 @@ export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProp
   const timeZone = useTimeZone();
   // A derived anomaly has no operation of its own for RecordMarks to report.
   const hasUnsentSource = isUnsentAnomaly(anomaly) && anomaly.updatedAt === null;
+  const sourceOperation = useRowOperation(SOURCE_TABLES[anomaly.sourceType], anomaly.sourceId);
   const rowProps = {
     icon: ANOMALY_SOURCE_ICONS[anomaly.sourceType],
     tone: awaitedStep
@@ -61,12 +64,12 @@ export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProp
       <>
         {recheckDueAt ? (
           <AppText variant="caption" font="medium" color="warning">
-            {`Recontrôle prévu ${formatRelativeTime(recheckDueAt, now, timeZone)}`}
+            {`Recontrôle ${formatRelativeTime(recheckDueAt, now, timeZone)}`}
           </AppText>
         ) : null}
         {hasUnsentSource ? (
           <View className="mt-1">
-            <UnsentBadge />
+            <UnsentBadge isRefused={Boolean(sourceOperation?.errorCode)} />
           </View>
         ) : (
           <RecordMarks table="anomalies" record={anomaly} />

@@ -1,8 +1,10 @@
+import upperFirst from 'lodash/upperFirst';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
+import DetailRow from '../../components/DetailRow';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import { ANOMALY_SOURCE_LABELS } from '../../domain/frenchLabels';
@@ -26,9 +28,8 @@ export default function AnomalySourceCard({ anomaly, source }: AnomalySourceCard
   const isDeleted = Boolean(source?.record.deletedAt);
   const isEdited = Boolean(source?.record.editedAt) && !isDeleted;
   const measurement = isDeleted ? null : summary?.measurement;
-  const origin = anomaly.userId
-    ? getUserName(anomaly.userId)
-    : ANOMALY_SOURCE_LABELS[anomaly.sourceType];
+  const author = anomaly.userId && `Par ${getUserName(anomaly.userId)}`;
+  const subtitle = [author, ...(summary?.details ?? [])].filter(Boolean).join(' · ');
 
   return (
     <>
@@ -37,23 +38,27 @@ export default function AnomalySourceCard({ anomaly, source }: AnomalySourceCard
           icon={ANOMALY_SOURCE_ICONS[anomaly.sourceType]}
           tone={ANOMALY_STATUS_STYLES[anomaly.status].tone}
           title={anomaly.title}
-          subtitle={[origin, ...(summary?.details ?? [])].join(' · ')}
+          subtitle={upperFirst(subtitle) || ANOMALY_SOURCE_LABELS[anomaly.sourceType]}
           onPress={source && (() => openRecord(source.table, source.record.id))}
         />
         {measurement && (
           <View accessible className="flex-row items-center gap-3 py-2.5">
-            <AppText color="muted" className="flex-1">
-              {isEdited ? 'Après correction' : 'Valeur mesurée'}
-            </AppText>
+            <View className="flex-1">
+              <AppText font="medium">{isEdited ? 'Après correction' : 'Valeur mesurée'}</AppText>
+              <AppText variant="caption" color="muted">
+                {measurement.limitsText}
+              </AppText>
+            </View>
             <AppText
               variant="figure"
               color={measurement.isWithinLimits ? 'ink' : 'danger'}
               isScaleLimited
             >
-              {measurement.text}
+              {measurement.valueText}
             </AppText>
           </View>
         )}
+        {summary?.reason ? <DetailRow label="Motif" value={summary.reason} /> : null}
       </RowGroup>
       {(isEdited || isDeleted) && (
         <Banner

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import Card from '../../components/Card';
 import type { Instant } from '../../domain/businessDay';
 import { formatTemperature } from '../../domain/frenchFormat';
-import { CORRECTIVE_ACTION_LABELS } from '../../domain/frenchLabels';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
 import { useOpenRecord } from '../../hooks/records/useOpenRecord';
@@ -15,8 +14,9 @@ import type { AwaitedStep } from '../../services/selectors/anomalies';
 import { formatRelativeTime } from '../../utils/dateLabels';
 import PhotoThumbnail from '../photos/PhotoThumbnail';
 import RecordMarks from '../records/RecordMarks';
+import UnsentMark from '../records/UnsentMark';
 import { ANOMALY_STATUS_STYLES, AWAITED_STEP_STYLES } from './anomalyAppearance';
-import { CORRECTIVE_ACTION_ICONS } from './correctiveActionChoices';
+import { CORRECTIVE_ACTION_ICONS, formatActionTitle } from './correctiveActionChoices';
 import TimelineStep, { type TimelineStepProps } from './TimelineStep';
 
 interface TimelineEvent extends Omit<TimelineStepProps, 'caption' | 'isLast'> {
@@ -44,7 +44,7 @@ function buildActionEvent(action: CorrectiveAction, onPress: () => void): Timeli
     userId,
     icon: CORRECTIVE_ACTION_ICONS[type],
     tone: 'primary',
-    title: type === 'other' ? 'Autre action' : CORRECTIVE_ACTION_LABELS[type],
+    title: formatActionTitle(type),
     description,
     children: (
       <>
@@ -74,19 +74,33 @@ function buildRecheckEvent(reading: TempReading, onPress: () => void): TimelineE
   };
 }
 
-function buildClosingEvent({ status, closedBy }: Anomaly, closedAt: Instant): TimelineEvent {
-  const event = { ...ANOMALY_STATUS_STYLES[status], id: 'closing', at: closedAt, userId: closedBy };
-  return status === 'withdrawn'
-    ? {
-        ...event,
-        title: 'Anomalie annulée',
-        description: 'Le travail a été fait à temps, ou n’était pas à faire.',
-      }
-    : { ...event, title: 'Anomalie clôturée' };
+function buildClosingEvent({ id, closedBy }: Anomaly, closedAt: Instant): TimelineEvent {
+  return {
+    ...ANOMALY_STATUS_STYLES.closed,
+    id: 'closing',
+    at: closedAt,
+    userId: closedBy,
+    title: 'Anomalie clôturée',
+    children: <UnsentMark table="anomalies" rowId={id} />,
+  };
+}
+
+function buildWithdrawalEvent(withdrawnAt: Instant, hasSource: boolean): TimelineEvent {
+  return {
+    ...ANOMALY_STATUS_STYLES.withdrawn,
+    id: 'withdrawal',
+    at: withdrawnAt,
+    userId: null,
+    title: 'Anomalie annulée',
+    description: hasSource
+      ? 'La saisie avait été faite à temps, sur un téléphone hors ligne.'
+      : 'La tâche n’était pas à faire : cuisine fermée ou plan modifié.',
+  };
 }
 
 interface AnomalyTimelineProps {
   anomaly: Anomaly;
+  hasSource: boolean;
   actions: CorrectiveAction[];
   recheckReading: TempReading | undefined;
   /** undefined once the anomaly is closed or withdrawn. */
@@ -95,6 +109,7 @@ interface AnomalyTimelineProps {
 
 export default function AnomalyTimeline({
   anomaly,
+  hasSource,
   actions,
   recheckReading,
   awaitedStep,
@@ -113,7 +128,11 @@ export default function AnomalyTimeline({
     );
   }
   if (anomaly.closedAt) {
-    laterEvents.push(buildClosingEvent(anomaly, anomaly.closedAt));
+    laterEvents.push(
+      anomaly.status === 'withdrawn'
+        ? buildWithdrawalEvent(anomaly.closedAt, hasSource)
+        : buildClosingEvent(anomaly, anomaly.closedAt),
+    );
   }
   const events = [buildOpeningEvent(anomaly), ...sortBy(laterEvents, 'at')];
 

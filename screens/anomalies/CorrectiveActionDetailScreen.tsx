@@ -3,7 +3,6 @@ import DetailRow from '../../components/DetailRow';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import { formatDateTime } from '../../domain/frenchFormat';
-import { CORRECTIVE_ACTION_LABELS } from '../../domain/frenchLabels';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useUserNames } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
@@ -12,7 +11,7 @@ import RecordDetail from '../records/RecordDetail';
 import RecordLoader from '../records/RecordLoader';
 import RecordMarks from '../records/RecordMarks';
 import AnomalyLink from './AnomalyLink';
-import { CORRECTIVE_ACTION_ICONS } from './correctiveActionChoices';
+import { CORRECTIVE_ACTION_ICONS, formatActionTitle } from './correctiveActionChoices';
 
 export default function CorrectiveActionDetailScreen({
   navigation,
@@ -35,7 +34,7 @@ export default function CorrectiveActionDetailScreen({
           <RowGroup>
             <ListRow
               icon={CORRECTIVE_ACTION_ICONS[action.type]}
-              title={CORRECTIVE_ACTION_LABELS[action.type]}
+              title={formatActionTitle(action.type)}
             >
               <RecordMarks table="correctiveActions" record={action} recordedAt={action.at} />
             </ListRow>

@@ -32,8 +32,9 @@ export default function CorrectiveActionSheet({
   const [firstId = ''] = anomalyIds;
   const firstItem = useOpenAnomalies().find(item => item.anomaly.id === firstId);
   const subject = getActionSubject(firstId, firstItem?.anomaly);
+  const onlyItem = anomalyIds.length === 1 ? firstItem : undefined;
   const readings = useRows('tempReadings');
-  const reading = readings.find(({ id }) => id === firstItem?.anomaly.sourceId);
+  const reading = readings.find(({ id }) => id === onlyItem?.anomaly.sourceId);
   const timeZone = useTimeZone();
   const { closeWithSuccess } = useSaveFeedback();
   const { addAction } = useAnomalyCommands();
@@ -57,13 +58,14 @@ export default function CorrectiveActionSheet({
       subtitle={
         anomalyIds.length > 1
           ? `Pour ${formatCount(anomalyIds.length, 'anomalie')}`
-          : firstItem?.anomaly.title
+          : onlyItem?.anomaly.title
       }
       confirmClose={form.formState.isDirty ? confirmDiscard : undefined}
       onClose={() => runUnguarded(navigation.goBack)}
       footer={
         <>
-          <ErrorBanner message={errorMessage} />
+          {/* The description takes the focus when invalid, and a banner would hide its suggestions. */}
+          {!form.formState.errors.description && <ErrorBanner message={errorMessage} />}
           <View className="flex-row gap-2">
             <Button isCompact label="Plus tard" variant="text" onPress={navigation.goBack} />
             <Button
@@ -77,7 +79,7 @@ export default function CorrectiveActionSheet({
       }
     >
       {firstItem && <UnsentAlertBanner anomaly={firstItem.anomaly} />}
-      {anomalyIds.length === 1 && reading?.equipmentId && isFailedRecheck(reading, readings) ? (
+      {reading?.equipmentId && isFailedRecheck(reading, readings) ? (
         <FailedRecheckBanner equipmentId={reading.equipmentId} />
       ) : null}
       <CorrectiveActionFields
@@ -85,11 +87,11 @@ export default function CorrectiveActionSheet({
         subject={subject}
         draftKey={`correctiveAction/${anomalyIds.join()}`}
       />
-      {firstItem?.recheckDueAt ? (
+      {onlyItem?.recheckDueAt ? (
         <View className="flex-row items-center gap-2">
           <Icon icon={Bell} color="muted" size={16} />
           <AppText variant="caption" color="muted" className="flex-1">
-            {`Recontrôle de cet équipement à ${formatTime(firstItem.recheckDueAt, timeZone)}`}
+            {`Recontrôle prévu à ${formatTime(onlyItem.recheckDueAt, timeZone)}`}
           </AppText>
         </View>
       ) : null}

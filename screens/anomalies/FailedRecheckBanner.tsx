@@ -25,7 +25,7 @@ export default function FailedRecheckBanner({ equipmentId }: { equipmentId: stri
       tone="warning"
       icon={TriangleAlert}
       title="Toujours hors limites."
-      message="Cet équipement est peut-être en panne."
+      message="C’est peut-être une panne."
     >
       <ErrorBanner message={errorMessage} />
       <Button

@@ -1,6 +1,7 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Chip from '../../components/Chip';
 import type { Choice } from '../../components/ChoiceChips';
+import { layout } from '../../theme/tokens';
 
 interface ScrollingChipsProps<Value> {
   /** Read by screen readers only. */
@@ -10,30 +11,39 @@ interface ScrollingChipsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single row of choices that scrolls horizontally, across the gutters of its parent. */
+/** One row of choices that scrolls across the gutters of a phone. On a tablet the choices wrap. */
 export default function ScrollingChips<Value>({
   label,
   choices,
   value,
   onChange,
 }: ScrollingChipsProps<Value>) {
+  const isTablet = useWindowDimensions().width >= layout.tabletMinWidth;
+  const chips = choices.map(choice => (
+    <Chip
+      key={String(choice.value)}
+      label={choice.label}
+      icon={choice.icon}
+      isSelected={choice.value === value}
+      onPress={() => onChange(choice.value)}
+    />
+  ));
+  if (isTablet) {
+    return (
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+        {chips}
+      </View>
+    );
+  }
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="-mx-5"
+      className="-mx-5 grow-0"
     >
       <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-5">
-        {choices.map(choice => (
-          <Chip
-            key={String(choice.value)}
-            label={choice.label}
-            icon={choice.icon}
-            isSelected={choice.value === value}
-            onPress={() => onChange(choice.value)}
-          />
-        ))}
+        {chips}
       </View>
     </ScrollView>
   );

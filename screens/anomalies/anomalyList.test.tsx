@@ -8,6 +8,7 @@ import {
 import { buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { buildCoolingCycle } from '../../test-utils/factories/cooling';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
+import { failRoute } from '../../test-utils/failRoute';
 import {
   fillField,
   openModule,
@@ -18,6 +19,7 @@ import {
 import { renderApp, type RenderOptions } from '../../test-utils/renderApp';
 import { openAnomaly, openAnomalyList, submitAction } from '../../test-utils/steps/anomalies';
 import { openRecordForm } from '../../test-utils/steps/records';
+import { submitReading } from '../../test-utils/steps/temperatures';
 
 const pests = buildAnomaly({ title: 'Nuisibles', openedAt: '2027-01-05T07:00:00.000Z' });
 const outage = buildAnomaly({ title: 'Coupure de courant' });
@@ -32,7 +34,7 @@ async function renderList(options: RenderOptions = {}) {
 }
 
 describe('the list', () => {
-  it('says when nothing is open', async () => {
+  it('shows the empty state when no anomaly is open', async () => {
     await renderList();
 
     expect(screen.getByRole('heading', { name: 'Aucune anomalie ouverte' })).toBeOnTheScreen();
@@ -50,7 +52,7 @@ describe('the list', () => {
   it('shows the age of an open anomaly', async () => {
     await renderList({ anomalies: [pests] });
 
-    expect(screen.getByText('Signalement · depuis 3 jours')).toBeOnTheScreen();
+    expect(screen.getByText('Signalement · il y a 3 jours')).toBeOnTheScreen();
   });
 
   it.each([
@@ -71,6 +73,17 @@ describe('the list', () => {
     });
 
     expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+  });
+
+  it('marks an anomaly whose source the server refused', async () => {
+    const { server } = await renderApp({ equipment: [fridge] });
+    failRoute(server, 'POST /ops', 400, 'INVALID_INPUT');
+    await submitReading('Frigo viandes', '6,5');
+    await pressButton('Plus tard');
+
+    await openAnomalyList();
+
+    expect(screen.getByRole('button', { name: /Frigo viandes/ })).toHaveTextContent(/Envoi refusé/);
   });
 
   it('filters by module', async () => {
@@ -144,16 +157,16 @@ describe('the list', () => {
 });
 
 describe('a selection', () => {
-  it('ends on a back press, which stays on the list', async () => {
+  it('ends without leaving the list', async () => {
     await renderList({ anomalies: [pests, outage] });
     await pressButton('Sélectionner');
 
-    await pressButton('Retour');
+    await pressButton('Fermer');
 
     expect(screen.getByRole('button', { name: 'Sélectionner' })).toBeOnTheScreen();
   });
 
-  it('takes one corrective action and is closed together', async () => {
+  it('adds one corrective action to each of its anomalies', async () => {
     const { server } = await renderList({ anomalies: [pests, outage, fridgeAnomaly] });
     await pressButton('Sélectionner');
     await toggleCheckbox(/Coupure de courant/);
@@ -161,12 +174,23 @@ describe('a selection', () => {
 
     await pressButton('Ajouter une action');
     await submitAction('Prestataire appelé');
-    await pressButton('Clôturer');
 
     expect(server.rows.correctiveActions).toMatchObject([
       { anomalyId: outage.id },
       { anomalyId: fridgeAnomaly.id },
     ]);
+  });
+
+  it('closes its anomalies and no other', async () => {
+    const anomalies = [pests, outage, fridgeAnomaly];
+    const correctiveActions = anomalies.map(anomaly => buildCorrectiveAction(anomaly));
+    const { server } = await renderList({ anomalies, correctiveActions });
+    await pressButton('Sélectionner');
+    await toggleCheckbox(/Coupure de courant/);
+    await toggleCheckbox(/Frigo viandes/);
+
+    await pressButton('Clôturer');
+
     expect(server.rows.anomalies.map(anomaly => anomaly.status)).toEqual([
       'open',
       'closed',
@@ -190,7 +214,17 @@ describe('a selection', () => {
 });
 
 describe('a report', () => {
-  it('can be made by staff, and opens the corrective action sheet', async () => {
+  it('opens the corrective action sheet once saved', async () => {
+    await renderList();
+
+    await pressButton('Signaler une anomalie');
+    await pressButton('Nuisibles');
+    await pressButton('Signaler');
+
+    expect(screen.getByRole('heading', { name: 'Action corrective' })).toBeOnTheScreen();
+  });
+
+  it('can be made by staff', async () => {
     const { server } = await renderList({ role: 'staff' });
 
     await pressButton('Signaler une anomalie');
@@ -198,7 +232,6 @@ describe('a report', () => {
     await fillField('Constat', ' Reblochon, lot 2412 ');
     await pressButton('Signaler');
 
-    expect(screen.getByRole('heading', { name: 'Action corrective' })).toBeOnTheScreen();
     expect(server.rows.anomalies).toMatchObject([
       {
         sourceType: 'manual',

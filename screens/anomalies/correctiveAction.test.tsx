@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { Role } from '../../domain/enums';
 import { buildAnomaly } from '../../test-utils/factories/anomalies';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { fillField, flushUpdates, pressButton, selectRadio } from '../../test-utils/interactions';
@@ -110,4 +111,36 @@ it('keeps its content and shows the error when the phone cannot store the action
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Enregistrement impossible/);
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Porte refermée');
+});
+
+describe('the warning about an unsent alert', () => {
+  const WARNING = /Prévenez votre responsable de vive voix/;
+
+  async function submitOfflineAlert(role: Role) {
+    const app = await renderApp({ role, equipment: [fridge] });
+    await app.setOnline(false);
+    await submitReading('Frigo viandes', '6,5');
+    return app;
+  }
+
+  it('is shown to staff', async () => {
+    await submitOfflineAlert('staff');
+
+    expect(screen.getByText(WARNING)).toBeOnTheScreen();
+  });
+
+  it('is not shown to a manager', async () => {
+    await submitOfflineAlert('manager');
+
+    expect(screen.queryByText(WARNING)).toBeNull();
+  });
+
+  it('disappears once the alert is sent', async () => {
+    const { setOnline, advanceMinutes } = await submitOfflineAlert('staff');
+    await advanceMinutes(1);
+
+    await setOnline(true);
+
+    expect(screen.queryByText(WARNING)).toBeNull();
+  });
 });

@@ -12,6 +12,7 @@ import UnconfirmedNotice from './UnconfirmedNotice';
 
 export default function CleaningDayScreen({ route }: ScreenProps<'CleaningDay'>) {
   const { date } = route.params;
+  const today = useToday();
   const { items, ...status } = useCleaningHistory({ from: date, to: date });
   return (
     <DayPlanList
@@ -19,8 +20,8 @@ export default function CleaningDayScreen({ route }: ScreenProps<'CleaningDay'>)
       items={items}
       header={
         <StackHeader
-          title={upperFirst(formatLongDate(date, useToday()))}
-          subtitle={items.length > 0 ? formatProgress(items) : undefined}
+          title={upperFirst(formatLongDate(date, today))}
+          subtitle={items.length > 0 ? formatProgress(items, today) : undefined}
         />
       }
     >

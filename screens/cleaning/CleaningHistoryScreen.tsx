@@ -69,7 +69,7 @@ export default function CleaningHistoryScreen({ navigation }: ScreenProps<'Clean
         />
         {missedTasks.length > 0 && (
           <>
-            <SectionHeader title="Le plus souvent manquées" />
+            <SectionHeader title="Tâches les plus manquées" />
             <RowGroup>
               {missedTasks.map(({ taskId, taskName, zone, missedCount }) => (
                 <ListRow

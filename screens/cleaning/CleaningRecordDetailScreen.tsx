@@ -3,7 +3,7 @@ import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import { useCleaningItem } from '../../hooks/cleaning/useCleaningPlan';
 import type { ScreenProps } from '../../navigation/types';
-import { toRecordItem } from '../../services/selectors/cleaningResults';
+import { isUndoneMiss, toRecordItem } from '../../services/selectors/cleaningResults';
 import AuditHistory from '../records/AuditHistory';
 import RecordDetail from '../records/RecordDetail';
 import RecordLoader from '../records/RecordLoader';
@@ -18,12 +18,12 @@ export default function CleaningRecordDetailScreen({
   const { item, ...status } = useCleaningItem(recordId);
   const isDetectedMiss = item?.status === 'missed' && !item.record?.userId;
 
-  // A detected miss is nobody's entry, so it has nothing to edit or delete.
+  // A detected miss has no author, so it cannot be edited or deleted.
   if (isDetectedMiss || status.isLoading || status.error) {
     return (
       <Screen
         header={<StackHeader title={item?.taskName ?? 'Nettoyage'} subtitle={item?.zone} />}
-        footer={item && <LateTaskButton item={item} variant="primary" />}
+        footer={item && <LateTaskButton item={item} />}
       >
         <LoadBoundary status={status}>
           {item && <ItemDetails item={item} />}
@@ -43,6 +43,7 @@ export default function CleaningRecordDetailScreen({
           onEdit={editReason => navigation.navigate('CleaningRecordForm', { recordId, editReason })}
         >
           <ItemDetails item={item ?? toRecordItem(record)} />
+          {item && isUndoneMiss(item) && <LateTaskButton item={item} />}
         </RecordDetail>
       )}
     </RecordLoader>

@@ -35,6 +35,8 @@ export default function CleaningScreen({ navigation }: TabScreenProps<'Cleaning'
   const items = useDayPlan(date);
   const dayItems = items.filter(item => item.dueDate <= date);
   const { remainingCount } = getCleaningProgress(dayItems);
+  const isFinished = dayItems.length > 0 && remainingCount === 0;
+  const canFilter = remainingCount > 0 && date <= today;
   const dateLabel = upperFirst(formatLongDate(date));
 
   if (isFirstUse) {
@@ -47,7 +49,7 @@ export default function CleaningScreen({ navigation }: TabScreenProps<'Cleaning'
 
   const header = (
     <TabHeader
-      overline={dayItems.length > 0 ? formatProgress(dayItems) : dateLabel}
+      overline={dayItems.length > 0 ? formatProgress(dayItems, today) : dateLabel}
       title="Nettoyage"
       trailing={
         <>
@@ -67,33 +69,33 @@ export default function CleaningScreen({ navigation }: TabScreenProps<'Cleaning'
   );
 
   return (
-    <DayPlanList header={header} date={date} items={items} isRemainingOnly={isRemainingOnly}>
+    <DayPlanList
+      header={header}
+      date={date}
+      items={items}
+      isRemainingOnly={canFilter && isRemainingOnly}
+    >
       <WeekStrip
         selectedDate={date}
         onSelect={newDate => setSelection({ date: newDate, selectedOn: today })}
       />
-      {dayItems.length > 0 ? (
+      {dayItems.length === 0 && <EmptyDay date={date} />}
+      {canFilter && (
         <SegmentedControl
           label="Tâches affichées"
           choices={[
             { value: false, label: 'Toutes' },
-            { value: true, label: `À faire (${remainingCount})` },
+            { value: true, label: `À faire · ${remainingCount}` },
           ]}
           value={isRemainingOnly}
           onChange={setIsRemainingOnly}
         />
-      ) : (
-        <EmptyDay date={date} />
+      )}
+      {/* The banner replaces the filter, so the last tick does not move the rows. */}
+      {isFinished && (
+        <Banner tone="success" icon={Sparkles} title="Impec !" message="Plus rien à faire." />
       )}
       <UnconfirmedNotice items={dayItems} />
-      {dayItems.length > 0 && remainingCount === 0 && (
-        <Banner
-          tone="success"
-          icon={Sparkles}
-          title="Impec !"
-          message="Il ne reste rien à faire pour cette journée."
-        />
-      )}
     </DayPlanList>
   );
 }

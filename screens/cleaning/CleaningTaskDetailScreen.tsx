@@ -10,6 +10,7 @@ import LoadBoundary from '../../components/LoadBoundary';
 import StackHeader from '../../components/StackHeader';
 import { useTaskHistory } from '../../hooks/cleaning/useCleaningPlan';
 import { useRowsWithDeleted } from '../../hooks/useRows';
+import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useIsManager } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDatePattern, formatLongDate } from '../../utils/dateLabels';
@@ -52,13 +53,18 @@ export default function CleaningTaskDetailScreen({
         />
       )}
       onEndReached={loadNextPage}
+      refresh={usePullToRefresh()}
       placeholder={
         <LoadBoundary status={status}>
           <EmptyState
             icon={History}
             tone="neutral"
-            title="Pas encore d’historique"
-            message="Chaque nettoyage fait ou manqué apparaîtra ici."
+            title="Aucun historique"
+            message={
+              isInPlan
+                ? 'Les nettoyages faits ou manqués de cette tâche apparaîtront ici.'
+                : 'Cette tâche n’a jamais été faite ni manquée.'
+            }
           />
         </LoadBoundary>
       }

@@ -3,13 +3,16 @@ import { useState, type ReactNode } from 'react';
 import ListScreen from '../../components/ListScreen';
 import SectionHeader from '../../components/SectionHeader';
 import type { IsoDate } from '../../domain/businessDay';
-import { canUndoEntry } from '../../domain/cleaningStatus';
 import { formatTime } from '../../domain/frenchFormat';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow, useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useCurrentUser } from '../../hooks/useUsers';
-import { isRemainingItem, type DisplayedItem } from '../../services/selectors/cleaningResults';
+import {
+  canUndoItem,
+  isRemainingItem,
+  type DisplayedItem,
+} from '../../services/selectors/cleaningResults';
 import OccurrenceRow from './OccurrenceRow';
 import OccurrenceSheet from './OccurrenceSheet';
 import ZoneHeader from './ZoneHeader';
@@ -47,9 +50,7 @@ export default function DayPlanList({
 
   // If a ticked row left at once, the second tap of a double tap would tick the next task.
   function isRemainingOrUndoable(item: DisplayedItem): boolean {
-    return (
-      isRemainingItem(item) || (item.record !== null && canUndoEntry(item.record, user.id, now))
-    );
+    return isRemainingItem(item) || canUndoItem(item, user.id, now);
   }
 
   function getSectionTitle(item: DisplayedItem): string {
@@ -87,7 +88,7 @@ export default function DayPlanList({
             key={item.id}
             item={item}
             showsZone={!zoneItems.includes(item)}
-            onOpen={setPressedItem}
+            onOpenSheet={setPressedItem}
           />
         )}
       />

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
 import IconSquare from '../../components/IconSquare';
 import ListRow from '../../components/ListRow';
@@ -25,18 +24,18 @@ export default function ItemDetails({ item }: { item: DisplayedItem }) {
   const { record, taskId } = item;
   return (
     <>
-      <Card className="flex-row items-center">
-        <IconSquare icon={icon} tone={tone} />
-        <View className="flex-1">
-          <AppText variant="figureSmall" color={tones[tone].color}>
-            {label}
-          </AppText>
-          {record && (
-            <RecordMarks table="cleaningRecords" record={record} recordedAt={record.doneAt} />
-          )}
-        </View>
-      </Card>
       <RowGroup>
+        <View className="flex-row items-center gap-3 py-4">
+          <IconSquare icon={icon} tone={tone} />
+          <View className="flex-1">
+            <AppText variant="figureSmall" color={tones[tone].color}>
+              {label}
+            </AppText>
+            {record && (
+              <RecordMarks table="cleaningRecords" record={record} recordedAt={record.doneAt} />
+            )}
+          </View>
+        </View>
         <DetailRow label="Prévue le" value={formatDateTime(item.dueAt, timeZone)} />
         {record?.doneAt ? (
           <DetailRow label="Faite le" value={formatDateTime(record.doneAt, timeZone)} />

@@ -4,19 +4,18 @@ import Button, { type ButtonProps } from '../../components/Button';
 import type { DisplayedItem } from '../../services/selectors/cleaningResults';
 import OccurrenceSheet from './OccurrenceSheet';
 
-interface LateTaskButtonProps {
+interface LateTaskButtonProps extends Pick<ButtonProps, 'variant' | 'isCompact'> {
   item: DisplayedItem;
-  variant: ButtonProps['variant'];
 }
 
-export default function LateTaskButton({ item, variant }: LateTaskButtonProps) {
+export default function LateTaskButton({ item, ...buttonProps }: LateTaskButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
-        label="Faire la tâche maintenant"
+        {...buttonProps}
+        label="Faire la tâche"
         icon={SprayCan}
-        variant={variant}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <OccurrenceSheet item={item} onClose={() => setIsOpen(false)} />}

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import uniq from 'lodash/uniq';
+import compact from 'lodash/compact';
 import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -9,6 +9,7 @@ import { getDayOfMonth } from '../../domain/cleaningSchedule';
 import type { DisplayedItem } from '../../services/selectors/cleaningResults';
 import { tones } from '../../theme/tones';
 import { formatWeekday } from '../../utils/dateLabels';
+import { DAY_APPEARANCES } from './cleaningAppearance';
 import { useDaySummaries } from './useDaySummaries';
 
 const COLUMN_CLASS = 'w-[14.28%]';
@@ -21,7 +22,9 @@ interface MonthCalendarProps {
 
 export default function MonthCalendar({ month, items, onSelect }: MonthCalendarProps) {
   const days = useDaySummaries(month, items);
-  const legend = uniq(days.flatMap(day => day.appearance ?? []));
+  const legend = compact(Object.values(DAY_APPEARANCES)).filter(appearance =>
+    days.some(day => day.appearance === appearance),
+  );
   return (
     <>
       <View className="-mx-2 flex-row flex-wrap min-[375px]:-mx-0.5">
@@ -75,7 +78,7 @@ export default function MonthCalendar({ month, items, onSelect }: MonthCalendarP
           );
         })}
       </View>
-      <View aria-hidden className="flex-row flex-wrap justify-center gap-2">
+      <View aria-hidden className="flex-row flex-wrap justify-center gap-1">
         {legend.map(appearance => (
           <Badge key={appearance.label} {...appearance} />
         ))}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
@@ -6,9 +7,11 @@ import ErrorBanner from '../../components/ErrorBanner';
 import IconButton from '../../components/IconButton';
 import { useCleaningCommands } from '../../hooks/cleaning/useCleaningCommands';
 import { useCommand } from '../../hooks/useCommand';
-import { useAppServices } from '../../hooks/useServices';
+import { useAppServices, useUserServices } from '../../hooks/useServices';
 import {
   canTickItem,
+  canUndoItem,
+  isRemainingItem,
   isUndoneMiss,
   type DisplayedItem,
 } from '../../services/selectors/cleaningResults';
@@ -17,14 +20,25 @@ import ItemRowContent from './ItemRowContent';
 interface OccurrenceRowProps {
   item: DisplayedItem;
   showsZone: boolean;
-  onOpen: (item: DisplayedItem) => void;
+  onOpenSheet: (item: DisplayedItem) => void;
 }
 
-/** A tap ticks a task that can be done now, and opens the sheet of any other. */
-function OccurrenceRow({ item, showsZone, onOpen }: OccurrenceRowProps) {
+/** A tap ticks a task that can be done now, and opens any other. */
+function OccurrenceRow({ item, showsZone, onOpenSheet }: OccurrenceRowProps) {
+  const navigation = useNavigation();
+  const { userId } = useUserServices();
   const { clock } = useAppServices();
   const { recordItems } = useCleaningCommands();
   const { runCommand, errorMessage } = useCommand(() => recordItems([item]));
+
+  /** The sheet records or undoes an entry. An item that allows neither opens its record instead. */
+  function openItem(): void {
+    if (isRemainingItem(item) || canUndoItem(item, userId, clock.getNow())) {
+      onOpenSheet(item);
+    } else {
+      navigation.navigate('CleaningRecordDetail', { recordId: item.id });
+    }
+  }
 
   return (
     <View className={errorMessage ? 'pb-3' : undefined}>
@@ -32,7 +46,7 @@ function OccurrenceRow({ item, showsZone, onOpen }: OccurrenceRowProps) {
         <Pressable
           role="checkbox"
           aria-checked={Boolean(item.record?.doneAt)}
-          onPress={() => (canTickItem(item, clock.getNow()) ? runCommand() : onOpen(item))}
+          onPress={() => (canTickItem(item, clock.getNow()) ? runCommand() : openItem())}
           className="flex-1 active:opacity-60"
         >
           <ItemRowContent item={item} title={item.taskName} showsZone={showsZone} />
@@ -43,7 +57,7 @@ function OccurrenceRow({ item, showsZone, onOpen }: OccurrenceRowProps) {
               isFlat
               icon={Ellipsis}
               label={`Détails, ${item.taskName}`}
-              onPress={() => onOpen(item)}
+              onPress={openItem}
             />
           </View>
         )}

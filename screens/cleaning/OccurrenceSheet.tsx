@@ -6,7 +6,6 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import Sheet from '../../components/Sheet';
 import SubmitButton from '../../components/SubmitButton';
-import { canUndoEntry } from '../../domain/cleaningStatus';
 import { useCleaningCommands } from '../../hooks/cleaning/useCleaningCommands';
 import { useCommand } from '../../hooks/useCommand';
 import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
@@ -14,8 +13,13 @@ import { useTimeZone } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useNow } from '../../hooks/useNow';
 import { useCurrentUser } from '../../hooks/useUsers';
-import { isRemainingItem, type DisplayedItem } from '../../services/selectors/cleaningResults';
+import {
+  canUndoItem,
+  isRemainingItem,
+  type DisplayedItem,
+} from '../../services/selectors/cleaningResults';
 import { trimToNull } from '../../utils/text';
+import RefusedOperationBanner from '../records/RefusedOperationBanner';
 import EntryFields, { type EntryValues } from './EntryFields';
 import { formatDayAndTime } from './itemLabels';
 import StatusBanner from './StatusBanner';
@@ -41,7 +45,6 @@ export default function OccurrenceSheet({ item, hasDetailLink, onClose }: Occurr
   const { isDirty } = form.formState;
   const isDone = form.watch('isDone');
   const canRecord = isRemainingItem(item) && item.availableAt <= now;
-  const canUndo = record && item.status !== 'missed' && canUndoEntry(record, user.id, now);
   const hasOutcome = record !== null || item.status === 'missed';
 
   const submission = useFormSubmit(form, async values => {
@@ -49,7 +52,7 @@ export default function OccurrenceSheet({ item, hasDetailLink, onClose }: Occurr
     await recordItems([item], { reason, comment: trimToNull(values.comment) });
     onClose();
   });
-  const undo = useCommand(async () => {
+  const undoCommand = useCommand(async () => {
     await undoEntries(record ? [record] : []);
     onClose();
   });
@@ -63,6 +66,7 @@ export default function OccurrenceSheet({ item, hasDetailLink, onClose }: Occurr
     }
   }
 
+  const instructions = <TaskInstructions taskId={item.taskId} />;
   return (
     <Sheet
       title={item.taskName}
@@ -79,16 +83,22 @@ export default function OccurrenceSheet({ item, hasDetailLink, onClose }: Occurr
         )
       }
     >
+      <RefusedOperationBanner table="cleaningRecords" recordId={item.id} onOpenQueue={onClose} />
       <StatusBanner item={item} />
-      {isDone && <TaskInstructions taskId={item.taskId} />}
-      {canRecord && <EntryFields form={form} canSettle={item.isPending} />}
-      <ErrorBanner message={undo.errorMessage} />
-      {canUndo && (
+      {canRecord ? (
+        <EntryFields form={form} canSettle={item.isPending}>
+          {instructions}
+        </EntryFields>
+      ) : (
+        item.isPending && instructions
+      )}
+      <ErrorBanner message={undoCommand.errorMessage} />
+      {canUndoItem(item, user.id, now) && (
         <Button
           label="Annuler ma saisie"
           icon={Undo2}
           variant="secondary"
-          onPress={undo.runCommand}
+          onPress={undoCommand.runCommand}
         />
       )}
       {hasDetailLink && !isDirty && (

@@ -6,11 +6,12 @@ import ListRow from '../../components/ListRow';
 import type { CleaningTask } from '../../services/api/types';
 import { formatRecurrence } from '../../utils/cleaningLabels';
 import UnsentMark from '../records/UnsentMark';
+import { formatDay } from './itemLabels';
 import { useNextDueLabel } from './useNextDueLabel';
 
 export default function PlanTaskRow({ task }: { task: CleaningTask }) {
   const navigation = useNavigation();
-  const nextDueLabel = useNextDueLabel(task);
+  const nextDueLabel = useNextDueLabel(task, formatDay);
   return (
     <ListRow
       title={task.name}

@@ -1,3 +1,4 @@
+import lowerFirst from 'lodash/lowerFirst';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pause from 'lucide-react-native/icons/pause';
 import Banner from '../../components/Banner';
@@ -13,17 +14,17 @@ interface ScheduleBannerProps {
 
 export default function ScheduleBanner({ task, isNew }: ScheduleBannerProps) {
   const nextDueLabel = useNextDueLabel(task);
-  const title = `${formatRecurrence(task)}.`;
+  const recurrence = formatRecurrence(task);
   if (!task.active) {
     return (
       <Banner
         tone="neutral"
         icon={Pause}
-        title={title}
-        message="En pause : aucune nouvelle échéance."
+        title="En pause."
+        message={`À la reprise : ${lowerFirst(recurrence)}.`}
       />
     );
   }
   const message = `${isNew ? 'Première' : 'Prochaine'} échéance : ${nextDueLabel}.`;
-  return <Banner tone="info" icon={CalendarClock} title={title} message={message} />;
+  return <Banner tone="info" icon={CalendarClock} title={`${recurrence}.`} message={message} />;
 }

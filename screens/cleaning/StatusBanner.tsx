@@ -15,7 +15,7 @@ function formatNextStep(item: DisplayedItem, now: Instant, timeZone: string): st
   if (item.isPending) {
     return item.availableAt > now
       ? `Vous pourrez la valider ${formatDay(item.availableAt, now, timeZone)} à partir de ${formatTime(item.availableAt, timeZone)}.`
-      : `Elle sera manquée après ${formatTime(item.deadline, timeZone)}.`;
+      : `Elle sera manquée ${formatDay(item.deadline, now, timeZone)} après ${formatTime(item.deadline, timeZone)}.`;
   }
   return isUndoneMiss(item)
     ? 'Vous pouvez encore la faire : elle sera notée « Faite en retard ».'

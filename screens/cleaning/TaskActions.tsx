@@ -15,11 +15,11 @@ export default function TaskActions({ task }: { task: CleaningTask }) {
   const { editTasks, deleteTask } = useCleaningTaskCommands();
   const { showSuccess, closeWithSuccess } = useSaveFeedback();
 
-  const toggle = useCommand(async () => {
+  const toggleCommand = useCommand(async () => {
     await editTasks([task], { active: !task.active });
     showSuccess(task.active ? 'Tâche mise en pause' : 'Tâche reprise');
   });
-  const deletion = useCommand(async () => {
+  const deleteCommand = useCommand(async () => {
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Supprimer cette tâche ?',
       message: 'Elle sera retirée du plan. Ses saisies passées sont conservées.',
@@ -41,7 +41,7 @@ export default function TaskActions({ task }: { task: CleaningTask }) {
           variant="secondary"
           isCompact
           className="grow"
-          onPress={toggle.runCommand}
+          onPress={toggleCommand.runCommand}
         />
         <Button
           label="Supprimer"
@@ -49,10 +49,10 @@ export default function TaskActions({ task }: { task: CleaningTask }) {
           variant="dangerSecondary"
           isCompact
           className="grow"
-          onPress={deletion.runCommand}
+          onPress={deleteCommand.runCommand}
         />
       </View>
-      <ErrorBanner message={toggle.errorMessage ?? deletion.errorMessage} />
+      <ErrorBanner message={toggleCommand.errorMessage ?? deleteCommand.errorMessage} />
     </>
   );
 }

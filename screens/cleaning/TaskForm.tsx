@@ -54,6 +54,7 @@ export default function TaskForm({ task }: { task: CleaningTask | undefined }) {
         control={form.control}
         name="name"
         label="Tâche"
+        placeholder="Plans de travail, hotte…"
         requiredMessage="Indiquez ce qu’il faut nettoyer."
       />
       <FormTextField
@@ -71,12 +72,13 @@ export default function TaskForm({ task }: { task: CleaningTask | undefined }) {
         />
       )}
       <SectionHeader title="Consignes" />
-      {INSTRUCTION_FIELDS.map(({ name, label }) => (
+      {INSTRUCTION_FIELDS.map(({ name, label, placeholder }) => (
         <FormTextField
           key={name}
           control={form.control}
           name={name}
           label={label}
+          placeholder={placeholder}
           isOptional
           multiline={name === 'method'}
         />

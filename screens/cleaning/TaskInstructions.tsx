@@ -3,10 +3,10 @@ import RowGroup from '../../components/RowGroup';
 import { useCleaningTask } from '../../hooks/cleaning/useCleaningTasks';
 
 export const INSTRUCTION_FIELDS = [
-  { name: 'product', label: 'Produit' },
-  { name: 'dose', label: 'Dosage' },
-  { name: 'contactTime', label: 'Temps de contact' },
-  { name: 'method', label: 'Méthode' },
+  { name: 'product', label: 'Produit', placeholder: 'Dégraissant, désinfectant…' },
+  { name: 'dose', label: 'Dosage', placeholder: 'Selon l’étiquette du produit' },
+  { name: 'contactTime', label: 'Temps de contact', placeholder: 'Selon l’étiquette du produit' },
+  { name: 'method', label: 'Méthode', placeholder: 'Démonter, laver, rincer, sécher…' },
 ] as const;
 
 /** Renders nothing for a task without instructions. */

@@ -32,31 +32,35 @@ export default function WeekStrip({ selectedDate, onSelect }: WeekStripProps) {
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onSelect(date)}
-            className={clsx(
-              'flex-1 items-center rounded-card py-2 active:opacity-70',
-              isSelected ? 'bg-primary' : isToday && 'bg-primary-soft',
-            )}
+            className="flex-1 px-px active:opacity-70"
           >
-            <AppText
-              variant="badge"
-              font="regular"
-              color={isSelected ? 'surface' : 'muted'}
-              isScaleLimited
-            >
-              {formatDatePattern(date, 'EEE')}
-            </AppText>
-            <AppText variant="heading" color={isSelected ? 'surface' : 'ink'} isScaleLimited>
-              {getDayOfMonth(date)}
-            </AppText>
-            <View className="h-3.5">
-              {appearance && (
-                <Icon
-                  icon={appearance.icon}
-                  color={isSelected ? 'accent' : tones[appearance.tone].color}
-                  size={14}
-                  strokeWidth={2.75}
-                />
+            <View
+              className={clsx(
+                'w-full max-w-14 items-center self-center rounded-card py-2',
+                isSelected ? 'bg-primary' : isToday && 'bg-primary-soft',
               )}
+            >
+              <AppText
+                variant="badge"
+                font="regular"
+                color={isSelected ? 'surface' : 'muted'}
+                isScaleLimited
+              >
+                {formatDatePattern(date, 'EEE')}
+              </AppText>
+              <AppText variant="heading" color={isSelected ? 'surface' : 'ink'} isScaleLimited>
+                {getDayOfMonth(date)}
+              </AppText>
+              <View className="h-3.5">
+                {appearance && (
+                  <Icon
+                    icon={appearance.icon}
+                    color={isSelected ? 'accent' : tones[appearance.tone].color}
+                    size={14}
+                    strokeWidth={2.75}
+                  />
+                )}
+              </View>
             </View>
           </Pressable>
         );

@@ -3,6 +3,7 @@ import { listDates } from '../../domain/businessDay';
 import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { pickDateTime, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderCleaningTab } from '../../test-utils/renderCleaningTab';
+import { deleteRecord, openRecordForm } from '../../test-utils/steps/records';
 
 const MISSED_DATES = ['2026-12-03', '2027-01-07'];
 
@@ -27,6 +28,14 @@ describe('the history', () => {
     expect(screen.getByRole('checkbox')).toHaveTextContent(/Manquée/);
   });
 
+  it('counts the planned tasks of a future day', async () => {
+    await renderHistory();
+
+    await selectRadio('samedi 9 janvier');
+
+    expect(screen.getByText('1 tâche prévue')).toBeOnTheScreen();
+  });
+
   it('shows the completion rate of the month', async () => {
     await renderHistory();
 
@@ -45,7 +54,7 @@ describe('the history', () => {
     expect(screen.getByText('Faite à 8 h 50 par Yanis')).toBeOnTheScreen();
   });
 
-  it('leads from a most missed task to its own history', async () => {
+  it('opens the history of a missed task', async () => {
     await renderHistory();
     await pressButton('Historique du nettoyage');
 
@@ -56,17 +65,14 @@ describe('the history', () => {
 });
 
 describe('a record', () => {
-  async function requestAction(name: string) {
-    const app = await renderHistory();
+  async function openRecord() {
+    await renderHistory();
     await pressButton('Détails, Trancheuse');
-    await pressButton('Voir le détail');
-    await pressButton(name);
-    await pressButton('Erreur de saisie');
-    return app;
   }
 
   it('shows both times after an edit', async () => {
-    await requestAction('Modifier');
+    await openRecord();
+    await openRecordForm();
 
     await pickDateTime('Heure', '08:40');
     await pressButton('Enregistrer');
@@ -75,7 +81,8 @@ describe('a record', () => {
   });
 
   it('refuses a time before the task was available', async () => {
-    await requestAction('Modifier');
+    await openRecord();
+    await openRecordForm();
 
     await pickDateTime('Heure', '03:00');
     await pressButton('Enregistrer');
@@ -86,7 +93,9 @@ describe('a record', () => {
   });
 
   it('leaves its task due again once deleted', async () => {
-    await requestAction('Supprimer');
+    await openRecord();
+
+    await deleteRecord();
 
     expect(screen.getByRole('checkbox', { name: /Trancheuse/ })).not.toBeChecked();
   });

@@ -49,7 +49,7 @@ function formatDueLabel(item: DisplayedItem, { now, timeZone }: ItemContext): st
     : `Prévue à ${time}`;
 }
 
-/** Says who did item and when, why it was not done, or when it is due. */
+/** Formats the author and time of a done item, else its due time and any reason. */
 export function formatItemSummary(item: DisplayedItem, context: ItemContext): string {
   const { record, status, dueDate } = item;
   if (record?.doneAt) {
@@ -71,8 +71,11 @@ export function formatSummaryWithZone(item: DisplayedItem, context: ItemContext)
   return `${item.zone} · ${lowerFirst(summary)}`;
 }
 
-/** Formats `7 tâches faites sur 13`. */
-export function formatProgress(items: DisplayedItem[]): string {
+/** Formats `7 tâches faites sur 13`, or `13 tâches prévues` when items are due after today. */
+export function formatProgress(items: DisplayedItem[], today: IsoDate): string {
+  if (items.every(item => item.dueDate > today)) {
+    return formatCount(items.length, 'tâche prévue', 'tâches prévues');
+  }
   const { doneCount, totalCount } = getCleaningProgress(items);
   return totalCount === 0
     ? 'Aucune tâche à faire'

@@ -142,6 +142,15 @@ describe('the plan', () => {
     expect(screen.getByRole('checkbox')).toHaveTextContent(/Lave-mains/);
   });
 
+  it('removes a deleted task', async () => {
+    await openPlan();
+    await pressButton(/Trancheuse/);
+
+    await pressButton('Supprimer');
+
+    expect(screen.getByText('1 tâche · 1 zone')).toBeOnTheScreen();
+  });
+
   it('resumes a task from its next due time', async () => {
     const { advanceMinutes } = await openPlan();
     await pressButton(/Trancheuse/);

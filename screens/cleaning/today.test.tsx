@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { buildClosure } from '../../test-utils/factories/establishment';
+import { failRoute } from '../../test-utils/failRoute';
 import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../test-utils/interactions';
 import { renderCleaningTab } from '../../test-utils/renderCleaningTab';
 
@@ -15,6 +16,13 @@ describe('ticking', () => {
     await toggleCheckbox(/Trancheuse/);
 
     expect(screen.getByText('Faite à 9 h par Yanis')).toBeOnTheScreen();
+  });
+
+  it('updates the progress of the day', async () => {
+    await renderCleaningTab({ cleaningTasks: [task, secondTask] });
+
+    await toggleCheckbox(/Trancheuse/);
+
     expect(screen.getByText('1 tâche faite sur 2')).toBeOnTheScreen();
   });
 
@@ -58,7 +66,7 @@ describe('ticking', () => {
     ]);
   });
 
-  it('says from when a task can be done', async () => {
+  it('shows the start time of an unavailable task instead of its form', async () => {
     await renderCleaningTab({ cleaningTasks: [perServiceTask] });
 
     await toggleCheckbox(/Préparation froide · prévue à 15 h/);
@@ -100,6 +108,35 @@ describe('the sheet of a task', () => {
     await openSheet();
 
     expect(screen.getByText('Détergent désinfectant')).toBeOnTheScreen();
+  });
+
+  it('dates the deadline of a task that is due on a later day', async () => {
+    const mondayTask = buildCleaningTask({ frequency: 'weekly', weekdays: [1] });
+    await renderCleaningTab({ cleaningTasks: [mondayTask] });
+
+    await pressButton('Détails, Trancheuse');
+
+    expect(screen.getByText(/manquée lundi 11 janvier après 12 h/)).toBeOnTheScreen();
+  });
+
+  it('undoes a recent tick', async () => {
+    await renderCleaningTab({ cleaningTasks: [task] });
+    await toggleCheckbox(/Trancheuse/);
+    await pressButton('Détails, Trancheuse');
+
+    await pressButton('Annuler ma saisie');
+
+    expect(screen.getByRole('checkbox', { name: /Trancheuse/ })).not.toBeChecked();
+  });
+
+  it('shows the server’s refusal of a tick', async () => {
+    const { server } = await renderCleaningTab({ cleaningTasks: [task] });
+    failRoute(server, 'POST /ops', 400, 'INVALID_INPUT');
+    await toggleCheckbox(/Trancheuse/);
+
+    await pressButton('Détails, Trancheuse');
+
+    expect(screen.getByRole('alert', { name: /^Envoi refusé/ })).toBeOnTheScreen();
   });
 
   it('saves a comment', async () => {
@@ -176,7 +213,7 @@ describe('the list', () => {
       cleaningRecords: [buildCleaningRecord(task)],
     });
 
-    await selectRadio('À faire (1)');
+    await selectRadio('À faire · 1');
 
     expect(screen.getByRole('checkbox')).toHaveTextContent(/Lave-mains/);
   });
@@ -186,7 +223,7 @@ describe('the list', () => {
     [6, 1],
   ])('%i minutes after a tick, lists %i rows under « À faire »', async (minuteCount, rowCount) => {
     const { advanceMinutes } = await renderCleaningTab({ cleaningTasks: [task, secondTask] });
-    await selectRadio('À faire (2)');
+    await selectRadio('À faire · 2');
     await toggleCheckbox(/Lave-mains/);
 
     await advanceMinutes(minuteCount);
@@ -205,16 +242,16 @@ describe('the list', () => {
     expect(screen.getByText('à partir de 20 h')).toBeOnTheScreen();
   });
 
-  it('says when everything is done', async () => {
+  it('shows a banner when no task remains', async () => {
     await renderCleaningTab({
       cleaningTasks: [task],
       cleaningRecords: [buildCleaningRecord(task)],
     });
 
-    expect(screen.getByText(/Il ne reste rien à faire/)).toBeOnTheScreen();
+    expect(screen.getByText(/Plus rien à faire/)).toBeOnTheScreen();
   });
 
-  it('says when the kitchen is closed', async () => {
+  it('shows the closed state during a closure', async () => {
     await renderCleaningTab({ cleaningTasks: [task], closures: [buildClosure()] });
 
     expect(screen.getByRole('heading', { name: 'Cuisine fermée' })).toBeOnTheScreen();

@@ -9,12 +9,24 @@ import { ERROR_MESSAGES } from '../../utils/errorMessages';
 interface RefusedOperationBannerProps {
   table: WritableTable;
   recordId: string;
+  /** Called before the queue opens, so that an enclosing sheet can close. */
+  onOpenQueue?: () => void;
 }
 
 /** Says why the server refused a change to the record. It renders nothing otherwise. */
-export default function RefusedOperationBanner({ table, recordId }: RefusedOperationBannerProps) {
+export default function RefusedOperationBanner({
+  table,
+  recordId,
+  onOpenQueue,
+}: RefusedOperationBannerProps) {
   const navigation = useNavigation();
   const errorCode = useRowOperation(table, recordId)?.errorCode;
+
+  function openQueue(): void {
+    onOpenQueue?.();
+    navigation.navigate('SyncQueue');
+  }
+
   if (!errorCode) {
     return null;
   }
@@ -25,12 +37,7 @@ export default function RefusedOperationBanner({ table, recordId }: RefusedOpera
       title="Envoi refusé."
       message={ERROR_MESSAGES[errorCode]}
     >
-      <Button
-        label="Ouvrir la file d’attente"
-        variant="secondary"
-        isCompact
-        onPress={() => navigation.navigate('SyncQueue')}
-      />
+      <Button label="Ouvrir la file d’attente" variant="secondary" isCompact onPress={openQueue} />
     </Banner>
   );
 }

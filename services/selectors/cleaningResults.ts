@@ -9,6 +9,8 @@ import {
 } from '../../domain/businessDay';
 import { PER_SERVICE_EARLY_MINUTES } from '../../domain/cleaningAvailability';
 import { getRecordedOccurrence, isUnrecordedMiss } from '../../domain/cleaningPlan';
+import { canUndoEntry } from '../../domain/cleaningStatus';
+import { getWholePercent } from '../../domain/percent';
 import type { CleaningRecord } from '../api/types';
 import { canPhoneReportMiss, type CleaningItem } from './cleaning';
 
@@ -62,7 +64,16 @@ export function canTickItem(item: CleaningItem, now: Instant): boolean {
   return item.isPending && item.availableAt <= now;
 }
 
-/** Returns the items that one action ticks. After lunch it leaves out the evening's daily tasks. */
+/** A miss has an anomaly, so its entry can only be deleted with a reason. */
+export function canUndoItem(
+  { record, status }: CleaningItem,
+  userId: string,
+  now: Instant,
+): boolean {
+  return record !== null && status !== 'missed' && canUndoEntry(record, userId, now);
+}
+
+/** Returns the tickable items due within PER_SERVICE_EARLY_MINUTES, or all of them when none is. */
 export function listBatchItems(items: CleaningItem[], now: Instant): CleaningItem[] {
   const tickableItems = items.filter(item => canTickItem(item, now));
   const latestDueAt = addMinutesToInstant(now, PER_SERVICE_EARLY_MINUTES);
@@ -90,7 +101,7 @@ export function getDayResult(dayItems: DisplayedItem[], isOpen: boolean): DayRes
   return dayItems.some(item => item.isPending) ? 'pending' : 'complete';
 }
 
-/** completionPercent is rounded down, so 100 means that nothing was missed. It is null without data. */
+/** completionPercent is null until an item is done or missed. */
 export function getCleaningOutcome(items: DisplayedItem[]) {
   const inTimeCount = items.filter(item => item.status === 'done').length;
   const misses = items.filter(isConfirmedMiss);
@@ -99,7 +110,7 @@ export function getCleaningOutcome(items: DisplayedItem[]) {
     inTimeCount,
     missedCount: misses.length,
     lateCount: misses.filter(item => item.record?.doneAt).length,
-    completionPercent: expectedCount > 0 ? Math.floor((100 * inTimeCount) / expectedCount) : null,
+    completionPercent: expectedCount > 0 ? getWholePercent(inTimeCount, expectedCount) : null,
   };
 }
 

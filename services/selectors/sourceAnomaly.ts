@@ -1,11 +1,22 @@
 import type { AnomalyDraft } from '../../domain/anomaly';
 import { getCleaningAnomaly } from '../../domain/cleaningAnomaly';
 import { getCoolingAnomaly } from '../../domain/coolingAnomaly';
+import type { AnomalySourceType } from '../../domain/enums';
 import { getOilAnomaly } from '../../domain/oilAnomaly';
 import { getReadingAnomaly } from '../../domain/readingAnomaly';
 import { getReceptionAnomaly } from '../../domain/receptionAnomaly';
-import type { TableName } from '../../domain/tables';
+import type { RecordTable, TableName } from '../../domain/tables';
 import type { Row, RowLists } from '../api/types';
+
+/** A manual report has no source record: no row of its table has its sourceId. */
+export const SOURCE_TABLES: Record<AnomalySourceType, RecordTable> = {
+  temperature: 'tempReadings',
+  cooling: 'coolingCycles',
+  oil: 'oilLogs',
+  cleaning: 'cleaningRecords',
+  reception: 'receptions',
+  manual: 'anomalies',
+};
 
 type DraftBuilders = {
   [Table in TableName]?: (row: Row<Table>, rows: RowLists) => AnomalyDraft | null;
