@@ -78,11 +78,11 @@ export default function Sheet({
     >
       <View className="flex-row items-center pb-2 pl-5 pr-2">
         <View className="flex-1">
-          <AppText role="heading" variant="figureSmall" numberOfLines={3}>
+          <AppText role="heading" variant="figureSmall" numberOfLines={3} isScaleLimited>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="muted" numberOfLines={2}>
+            <AppText variant="caption" color="muted" isScaleLimited>
               {subtitle}
             </AppText>
           ) : null}

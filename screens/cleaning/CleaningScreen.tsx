@@ -41,7 +41,11 @@ export default function CleaningScreen({ navigation }: TabScreenProps<'Cleaning'
 
   if (isFirstUse) {
     return (
-      <Screen refresh={refresh} header={<TabHeader overline={dateLabel} title="Nettoyage" />}>
+      <Screen
+        isWide
+        refresh={refresh}
+        header={<TabHeader overline={dateLabel} title="Nettoyage" />}
+      >
         <EmptyPlan />
       </Screen>
     );
@@ -70,6 +74,7 @@ export default function CleaningScreen({ navigation }: TabScreenProps<'Cleaning'
 
   return (
     <DayPlanList
+      isWide
       header={header}
       date={date}
       items={items}

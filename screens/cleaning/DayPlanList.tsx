@@ -23,6 +23,7 @@ interface DayPlanListProps {
   /** Ordered by dueAt. It may end with items that are due after date and can be done early. */
   items: DisplayedItem[];
   isRemainingOnly?: boolean;
+  isWide?: boolean;
   header: ReactNode;
   children: ReactNode;
 }
