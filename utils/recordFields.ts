@@ -13,6 +13,7 @@ import type { RowLists, Schemas } from '../services/api/types';
 import { selectTimeZone } from '../services/selectors/establishment';
 import { formatWeekday } from './dateLabels';
 import { formatLitres } from './oilLabels';
+import { formatTimeZone } from './timeZoneLabels';
 
 /** A row as an audit entry stores it. */
 export type RowSnapshot = Record<string, unknown>;
@@ -63,7 +64,7 @@ const EDITABLE_FIELDS: Record<WritableTable, FieldFormats> = {
     name: ['Nom', formatters.text],
     address: ['Adresse', formatters.text],
     siret: ['SIRET', formatters.text],
-    timezone: ['Fuseau horaire', formatters.text],
+    timezone: ['Fuseau horaire', value => formatTimeZone(String(value))],
     hotServiceMinC: ['Service chaud', formatters.threshold],
     coldServiceMaxC: ['Service froid', formatters.threshold],
     chilledMaxC: [labels.RECEPTION_CATEGORY_LABELS.chilled, formatters.threshold],

@@ -24,7 +24,9 @@ export default function FormPasswordField<Values extends FieldValues>({
       autoCorrect={false}
       autoComplete={isNewPassword ? 'new-password' : 'current-password'}
       maxLength={MAX_PASSWORD_LENGTH}
-      requiredMessage="Saisissez un mot de passe."
+      requiredMessage={
+        isNewPassword ? 'Choisissez un mot de passe.' : 'Saisissez votre mot de passe.'
+      }
       hint={isNewPassword ? LENGTH_RULE : undefined}
       getError={text =>
         isNewPassword && [...text].length < MIN_PASSWORD_LENGTH ? LENGTH_RULE : null

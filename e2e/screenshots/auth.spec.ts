@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test';
 import { TEST_PASSWORD } from '../../dev/testLogins';
+import { deactivateMember } from '../steps/settings';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -11,9 +12,14 @@ test('sign-in and sign-up', async ({ environment }) => {
   await phone.pressButton('Se connecter');
   await phone.page.getByRole('alert').waitFor();
   await captureScreen(phone, 'auth-sign-in-error');
+  await phone.setOnline(false);
+  await phone.pressButton('Se connecter');
+  await phone.getText(/^Le serveur est injoignable/).waitFor();
+  await captureScreen(phone, 'auth-sign-in-offline');
   await phone.pressButton('Créer un compte');
   await captureScreen(phone, 'auth-sign-up');
   await phone.selectRadio('J’ai un code');
+  await captureScreen(phone, 'auth-join');
   await phone.pressButton('Rejoindre l’équipe');
   await captureScreen(phone, 'auth-join-errors');
 });
@@ -26,6 +32,20 @@ test('password reset', async ({ environment }) => {
   await phone.pressButton('Recevoir un code par e-mail');
   await phone.getText('Ce serveur n’envoie pas d’e-mails.').waitFor();
   await captureScreen(phone, 'auth-password-reset-no-mail');
+  await phone.page.route('**/auth/reset-mail', route =>
+    route.fulfill({ json: { isMailEnabled: true } }),
+  );
+  await phone.pressButton('Recevoir un code par e-mail');
+  await phone.getText(/un code vient d’y être envoyé/).waitFor();
+  await captureScreen(phone, 'auth-password-reset-sent');
+});
+
+test('a deactivated account', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  const phone = await environment.openPhone(staff);
+  await deactivateMember(manager, staff, environment.getNow());
+  await phone.getText(/^Ce compte est désactivé/).waitFor();
+  await captureScreen(phone, 'auth-sign-in-deactivated');
 });
 
 test('first sync', async ({ environment }) => {

@@ -42,6 +42,8 @@ test('notifications of a manager', async ({ environment }) => {
   await restartWithPermissions(phone, { notificationPermission: 'blocked' });
   await openSettings(phone, /^Notifications/);
   await captureScreen(phone, 'notifications-blocked-offline');
+  await phone.pressButton('Retour');
+  await captureScreen(phone, 'settings-offline-notifications-blocked');
 });
 
 test('notifications of a staff member', async ({ environment }) => {

@@ -1,12 +1,12 @@
 import { buildClosure } from '../../test-utils/factories/establishment';
-import { openSettings, pressButtons, TEAM_ROW } from '../steps/settings';
+import { deactivateMember, openSettings, pressButtons, TEAM_ROW } from '../steps/settings';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pushRows } from '../support/TestEnvironment';
 
 const LONG_NAME = 'Marie-Charlotte de La Rochefoucauld-Montmorency Saint-Exupéry';
 
-test('calendar and closures', async ({ environment }) => {
+test('calendar', async ({ environment }) => {
   const { manager } = await environment.createTeam();
   const phone = await environment.openPhone(manager);
   await openSettings(phone, /^Jours et services/);
@@ -17,13 +17,21 @@ test('calendar and closures', async ({ environment }) => {
   await phone.pickDateTime('Limite de la tournée du soir', '15:00');
   await phone.pressButton('Enregistrer');
   await captureScreen(phone, 'settings-calendar-times');
-  await phone.pressButton('Retour');
-  await phone.answerDialog('Abandonner');
+});
 
-  await phone.pressButton(/^Fermetures/);
+test('closures', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await environment.setRole(manager, staff, 'manager');
+  const phone = await environment.openPhone(staff);
+  const holidays = buildClosure({
+    startDate: '2026-12-24',
+    endDate: '2027-01-02',
+    reason: 'Fêtes',
+  });
+  await openSettings(phone, /^Fermetures/);
   await captureScreen(phone, 'settings-closures-empty');
   await pushRows(manager, 'closures', [
-    buildClosure({ startDate: '2026-12-24', endDate: '2027-01-02', reason: 'Fêtes' }),
+    holidays,
     buildClosure({ startDate: '2027-08-02', endDate: '2027-08-22', reason: 'Congés' }),
     buildClosure({ reason: 'Remplacement de la hotte et mise aux normes du réseau de gaz' }),
   ]);
@@ -31,19 +39,28 @@ test('calendar and closures', async ({ environment }) => {
   await captureScreen(phone, 'settings-closures');
   await phone.pressButton(/^Fêtes/);
   await captureScreen(phone, 'settings-closure-form');
+
+  const now = environment.getNow();
+  await manager.pushOperations([
+    { table: 'closures', payload: { ...holidays, deletedAt: now }, createdAt: now },
+  ]);
+  await phone.getText('Cette fermeture a été supprimée.').waitFor();
+  await captureScreen(phone, 'settings-closure-deleted-elsewhere');
+  await pressButtons(phone, 'Fermer', 'Ajouter une fermeture');
+  await captureScreen(phone, 'settings-closure-new');
+
+  await environment.setRole(manager, staff, 'staff');
+  await phone.getHeading('Réservé aux responsables').waitFor();
+  await captureScreen(phone, 'settings-closure-demoted');
+  await phone.pressButton('Fermer');
+  await captureScreen(phone, 'settings-staff-closures');
 });
 
 test('team', async ({ environment }) => {
   const { manager, inviteCode } = await environment.createTeam();
   await environment.signUp({ displayName: LONG_NAME, inviteCode });
   const formerMember = await environment.signUp({ displayName: 'Inès', inviteCode });
-  await manager.pushOperations([
-    {
-      table: 'users',
-      payload: { ...formerMember.session.user, active: false },
-      createdAt: environment.getNow(),
-    },
-  ]);
+  await deactivateMember(manager, formerMember, environment.getNow());
   const phone = await environment.openPhone(manager);
   await openSettings(phone, TEAM_ROW);
   await captureScreen(phone, 'settings-team');
@@ -58,6 +75,16 @@ test('team', async ({ environment }) => {
   await phone.pressButton('Créer un code');
   await phone.getButton('Partager le code').waitFor();
   await captureScreen(phone, 'settings-reset-code');
+
+  await phone.setOnline(false);
+  await pressButtons(phone, 'Fermer le panneau', 'Retour', /Yanis/, 'Nommer responsable');
+  await phone.answerDialog('Nommer');
+  await phone.getText('Changement enregistré').waitFor();
+  await phone.getText('Changement enregistré').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'settings-member-offline');
+  await pressButtons(phone, 'Retour', 'Renouveler');
+  await phone.answerDialog('Renouveler');
+  await captureScreen(phone, 'settings-team-offline');
 });
 
 test('establishment and account', async ({ environment }) => {
@@ -86,12 +113,30 @@ test('staff', async ({ environment }) => {
   await captureScreen(phone, 'settings-staff-establishment');
   await pressButtons(phone, 'Retour', /^Jours et services/);
   await captureScreen(phone, 'settings-staff-calendar');
+  await pressButtons(phone, 'Retour', /^Fermetures/);
+  await captureScreen(phone, 'settings-staff-closures-empty');
   await pressButtons(phone, 'Retour', /^Limites/);
   await captureScreen(phone, 'settings-staff-limits');
   await pressButtons(phone, 'Retour', TEAM_ROW);
   await captureScreen(phone, 'settings-staff-team');
   await pressButtons(phone, 'Retour', /Mon compte/, 'Supprimer mon compte');
   await captureScreen(phone, 'settings-account-deletion');
+});
+
+test('the only member, with an unsent change', async ({ environment }) => {
+  const manager = await environment.signUp({
+    displayName: 'Camille',
+    establishmentName: 'Le Comptoir',
+  });
+  const phone = await environment.openPhone(manager);
+  await phone.setOnline(false);
+  await openSettings(phone, /^Limites/);
+  await phone.fillField('Réfrigéré, maximum', '3');
+  await pressButtons(phone, 'Enregistrer', /^Limites/);
+  await phone.getText('Réglages enregistrés').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'settings-limits-pending');
+  await pressButtons(phone, 'Fermer', /Mon compte/, 'Supprimer mon compte');
+  await captureScreen(phone, 'settings-account-deletion-last-member');
 });
 
 test('queue and sign-out', async ({ environment }) => {
@@ -112,16 +157,20 @@ test('queue and sign-out', async ({ environment }) => {
   );
   await phone.fillField('Votre nom', LONG_NAME);
   await phone.pressButton('Enregistrer');
+  await phone.getText('Nom enregistré').waitFor();
+  await phone.getText('Nom enregistré').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'settings-account-pending');
   await pressButtons(phone, 'Retour', /^File d’attente/);
-  await phone.getText('Nom enregistré').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'settings-queue-offline');
 
   await environment.setRole(manager, staff, 'staff');
   await phone.setOnline(true);
   await phone.getHeading('En échec').waitFor();
   await captureScreen(phone, 'settings-queue-failed');
+  await pressButtons(phone, 'Retour', /^Jours et services/);
+  await captureScreen(phone, 'settings-calendar-refused');
   await phone.pressButton('Retour');
+  await phone.getButton('Se déconnecter').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'settings-sync-error');
   await phone.pressButton('Se déconnecter');
   await phone.answerDialog('Se déconnecter');

@@ -50,6 +50,32 @@ export async function seedUnits(manager: ApiClient, unitCount: number) {
   ]);
 }
 
+/** Adds a mistyped alert and its correction, a deleted duplicate, and the establishment's details. */
+export async function seedCorrections(manager: ApiClient) {
+  const bainMarie = buildEquipment({
+    name: 'Bain-marie',
+    kind: 'hot_holding',
+    minC: 63,
+    maxC: null,
+    createdAt: CREATED_AT,
+  });
+  const alert = buildReading(bainMarie, { takenAt: RECORDED_AT, tempC: 6.8 });
+  const duplicate = buildServiceReading({ takenAt: RECORDED_AT });
+  const editedReadings = [
+    { ...alert, tempC: 68, createdAt: EDITED_AT, editReason: 'Erreur de saisie' },
+    { ...duplicate, deletedAt: EDITED_AT, createdAt: EDITED_AT, editReason: 'Doublon' },
+  ];
+  const [establishment] = await manager.pullRows('establishments');
+  const details = { address: '12, rue des Halles\n69002 Lyon', siret: '12345678900012' };
+
+  await pushRows(manager, 'equipment', [bainMarie]);
+  await pushRows(manager, 'tempReadings', [alert, duplicate]);
+  await pushRows(manager, 'tempReadings', editedReadings);
+  await pushRows(manager, 'establishments', [
+    { ...establishment, ...details, createdAt: EDITED_AT },
+  ]);
+}
+
 /** Adds one record of each kind, with every name, text and list at its maximum length. */
 export async function seedLongestRecords(manager: ApiClient) {
   const configuration = { name: LONG_NAME, createdAt: CREATED_AT };

@@ -1,3 +1,4 @@
+import type { ApiClient } from '../../dev/ApiClient';
 import type { Phone } from '../support/Phone';
 
 export const TEAM_ROW = /^Équipe(?!ments)/;
@@ -12,4 +13,10 @@ export async function pressButtons(phone: Phone, ...names: (string | RegExp)[]) 
 export async function openSettings(phone: Phone, ...buttonNames: (string | RegExp)[]) {
   await phone.openTab('Plus');
   await pressButtons(phone, /^Réglages/, ...buttonNames);
+}
+
+export function deactivateMember(manager: ApiClient, member: ApiClient, createdAt: string) {
+  return manager.pushOperations([
+    { table: 'users', payload: { ...member.session.user, active: false }, createdAt },
+  ]);
 }

@@ -1,11 +1,12 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import type { LoadStatus } from '../../components/LoadBoundary';
 import type { DateRange } from '../../domain/businessDay';
 import { exportReport, type ReportType } from '../../services/reports/exportReport';
 import { loadReportData } from '../../services/reports/loadReportData';
-import { listNotices, type Notice } from '../../services/reports/notices';
+import { isDisconnected, listNotices, type Notice } from '../../services/reports/notices';
 import { listPrintedLabels } from '../../services/reports/registers';
 import type { ReportData } from '../../services/reports/reportData';
 import { listMissingPhotoKeys } from '../../services/reports/reportPhotos';
@@ -46,7 +47,7 @@ export function useReportPreview(range: DateRange | null): ReportPreview {
 export function useReportNotices(data: ReportData | undefined, type: ReportType): Notice[] {
   const services = useUserServices();
   const sync = useSyncState(state => state);
-  const canDownload = sync.isOnline && sync.attemptCount === 0;
+  const canDownload = !isDisconnected(sync);
   const labels = data && type.format === 'pdf' ? listPrintedLabels(data, type.subject) : [];
   const { data: missingPhotoKeys = [] } = useQuery({
     queryKey: ['missingPhotos', services.userId, data?.range, data?.now, type, canDownload],
@@ -72,8 +73,9 @@ export function useReportExport(type: ReportType) {
       onProgress: ratio => setProgressPercent(Math.floor(100 * ratio)),
     });
   });
+  const cancelExport = useCallback(() => abortController.current?.abort(), []);
 
-  useEffect(() => () => abortController.current?.abort(), []);
+  useFocusEffect(useCallback(() => cancelExport, [cancelExport]));
 
-  return { ...command, progressPercent, cancelExport: () => abortController.current?.abort() };
+  return { ...command, progressPercent, cancelExport };
 }

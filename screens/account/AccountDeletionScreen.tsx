@@ -87,7 +87,7 @@ export default function AccountDeletionScreen({ navigation }: ScreenProps<'Accou
           icon={Trash}
           tone="danger"
           title="Ce qui est effacé"
-          subtitle="Votre adresse e-mail et votre mot de passe"
+          subtitle="Votre e-mail et votre mot de passe"
         />
         <ListRow
           icon={Archive}

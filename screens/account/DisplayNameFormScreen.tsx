@@ -34,6 +34,7 @@ export default function DisplayNameFormScreen({ navigation }: ScreenProps<'Displ
         label="Votre nom"
         hint="Il figure sur toutes vos saisies, y compris les anciennes."
         requiredMessage="Saisissez votre nom."
+        autoFocus
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"

@@ -1,33 +1,39 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
-import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
-import BrandMark from '../../components/BrandMark';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import FormEmailField from '../../components/form/FormEmailField';
 import FormPasswordField from '../../components/form/FormPasswordField';
+import { useIsShortWindow } from '../../components/keypad/useIsShortWindow';
 import Screen from '../../components/Screen';
+import { useIsKeyboardVisible } from '../../hooks/form/useIsKeyboardVisible';
 import { useCommand } from '../../hooks/useCommand';
 import { useAppServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { formatUnsentSummary } from '../../utils/unsentLabels';
+import BrandHeader from './BrandHeader';
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { session } = useAppServices();
   const signedOutState = useStore(session.store, state =>
     state.status === 'signedOut' ? state : null,
   );
+  const revocationCode = signedOutState?.revocationCode ?? null;
+  const unsentQueues = signedOutState?.unsentQueues ?? [];
+  // Both fields must fit between the status bar and the button above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
   const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: { email: '', password: '' },
   });
   const { runCommand, isPending, errorMessage } = useCommand(() =>
     handleSubmit(values => session.signIn(values))(),
   );
+  const hasBanner = errorMessage !== null || revocationCode !== null || unsentQueues.length > 0;
 
   return (
     <Screen
@@ -35,31 +41,21 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <>
           <ErrorBanner message={errorMessage} />
           <Button label="Se connecter" isLoading={isPending} onPress={runCommand} />
-          <Button
-            label="Créer un compte"
-            variant="secondary"
-            onPress={() => navigation.navigate('SignUp')}
-          />
+          {!isKeyboardVisible && (
+            <Button
+              label="Créer un compte"
+              variant="secondary"
+              onPress={() => navigation.navigate('SignUp')}
+            />
+          )}
         </>
       }
     >
-      <View className="grow items-center justify-center gap-1 py-2">
-        <BrandMark size={72} />
-        <AppText role="heading" variant="figureLarge" className="mt-3">
-          Impec
-        </AppText>
-        <AppText color="muted" className="text-center">
-          Vos contrôles HACCP en quelques secondes, même sans réseau.
-        </AppText>
-      </View>
-      {signedOutState?.revocationCode && (
-        <Banner
-          tone="warning"
-          icon={Lock}
-          message={ERROR_MESSAGES[signedOutState.revocationCode]}
-        />
+      <BrandHeader isCompact={isKeyboardVisible || (isShortWindow && hasBanner)} />
+      {revocationCode !== null && (
+        <Banner tone="warning" icon={Lock} message={ERROR_MESSAGES[revocationCode]} />
       )}
-      {signedOutState?.unsentQueues.map(({ userId, displayName, operationCount, photoCount }) => (
+      {unsentQueues.map(({ userId, displayName, operationCount, photoCount }) => (
         <Banner
           key={userId}
           tone="info"
@@ -85,7 +81,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         label="Mot de passe oublié"
         variant="text"
         isCompact
-        className="-my-2 self-end"
+        className="-my-2 -mr-3 self-end"
         onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
       />
     </Screen>

@@ -34,6 +34,12 @@ export default function SignUpScreen() {
     session.signUp(isJoining ? { ...account, inviteCode } : { ...account, establishmentName }),
   );
 
+  function selectMode(isJoiningSelected: boolean): void {
+    // The error of the field that disappears could no longer be corrected.
+    form.clearErrors(isJoiningSelected ? 'establishmentName' : 'inviteCode');
+    setIsJoining(isJoiningSelected);
+  }
+
   return (
     <Screen
       header={
@@ -53,7 +59,7 @@ export default function SignUpScreen() {
         label="Type de compte"
         choices={MODE_CHOICES}
         value={isJoining}
-        onChange={setIsJoining}
+        onChange={selectMode}
       />
       {isJoining ? (
         <FormTextField

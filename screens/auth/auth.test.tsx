@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import { fillField, pressButton } from '../../test-utils/interactions';
+import { fillField, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 import { submitSignIn } from '../../test-utils/steps/settings';
 import { joinTeam } from '../../test-utils/steps/signUp';
@@ -23,6 +24,16 @@ describe('sign-in', () => {
       'Adresse e-mail ou mot de passe incorrect.',
     );
     expect(screen.getByLabelText('Adresse e-mail')).toHaveDisplayValue('yanis@impec.test');
+  });
+
+  it('leaves the space above the keyboard to the form', async () => {
+    await renderApp({ role: null });
+    const endCoordinates = { screenX: 0, screenY: 508, width: 390, height: 336 };
+
+    await act(async () => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }));
+
+    expect(screen.queryByText(/^Vos contrôles HACCP/)).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Créer un compte' })).toBeNull();
   });
 
   it('names an unreachable server', async () => {
@@ -59,6 +70,15 @@ describe('sign-up', () => {
     await joinTeam('Yanis');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Un compte existe déjà/);
+  });
+
+  it('drops the error of the field that a change of mode hides', async () => {
+    await renderApp({ role: null });
+    await joinTeam('Léa', 'K7');
+
+    await selectRadio('Créer ma cuisine');
+
+    expect(screen.queryByText('Vérifiez les champs signalés en rouge.')).toBeNull();
   });
 
   it('keeps the form open when the user declines to discard the input', async () => {

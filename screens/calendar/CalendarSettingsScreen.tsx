@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useController, useForm } from 'react-hook-form';
 import AppText from '../../components/AppText';
@@ -14,13 +15,14 @@ import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import { useIsManager } from '../../hooks/useUsers';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import ReadOnlyBanner from '../settings/ReadOnlyBanner';
+import UnsentChangeBanner from '../settings/UnsentChangeBanner';
 import MealServiceGrid from './MealServiceGrid';
 import MealServiceTimes from './MealServiceTimes';
 
 export default function CalendarSettingsScreen() {
   const isManager = useIsManager();
   const currentCalendar = useCurrentCalendar();
-  const hasSavedCalendar = useRows('calendars').length > 0;
+  const savedCalendar = maxBy(useRows('calendars'), 'effectiveFrom');
   const { addCalendar } = useCalendarCommands();
   const { closeWithSuccess } = useSaveFeedback();
   const form = useForm({ defaultValues: { calendar: currentCalendar } });
@@ -33,7 +35,7 @@ export default function CalendarSettingsScreen() {
 
   const submission = useFormSubmit(form, async values => {
     // The first row also records that the manager has confirmed the defaults.
-    if (form.formState.isDirty || !hasSavedCalendar) {
+    if (form.formState.isDirty || !savedCalendar) {
       await addCalendar(values.calendar);
     }
     closeWithSuccess('Jours et services enregistrés');
@@ -45,7 +47,7 @@ export default function CalendarSettingsScreen() {
 
   return (
     <Screen
-      header={<StackHeader title="Jours et services" />}
+      header={<StackHeader isForm={isManager} title="Jours et services" />}
       footer={
         isManager && (
           <SubmitButton label="Enregistrer" submission={{ ...submission, errorMessage }} />
@@ -59,6 +61,7 @@ export default function CalendarSettingsScreen() {
       ) : (
         <ReadOnlyBanner />
       )}
+      {savedCalendar && <UnsentChangeBanner table="calendars" rowId={savedCalendar.id} />}
       <MealServiceGrid {...editorProps} />
       <Banner tone="primary" icon={CalendarDays} message={formatCalendarSummary(calendar)} />
       {calendar.mealServices.map(mealService => (

@@ -29,6 +29,7 @@ import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { listSuggestions } from '../../utils/suggestions';
 import { trimToNull } from '../../utils/text';
 import ManagerOnlyScreen from '../settings/ManagerOnlyScreen';
+import UnsentChangeBanner from '../settings/UnsentChangeBanner';
 
 const COMMON_REASONS = ['Congés', 'Jour férié', 'Travaux'];
 
@@ -95,7 +96,7 @@ export default function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>)
       header={
         <StackHeader
           isForm
-          title={closureId ? 'Modifier la fermeture' : 'Nouvelle fermeture'}
+          title={closureId ? 'Fermeture' : 'Nouvelle fermeture'}
           subtitle={
             endDate >= startDate ? formatClosureDuration({ startDate, endDate }) : undefined
           }
@@ -117,6 +118,7 @@ export default function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>)
         </>
       }
     >
+      {closure && <UnsentChangeBanner table="closures" rowId={closure.id} />}
       {isDeletedElsewhere && (
         <Banner
           tone="warning"

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCalendar, buildClosure, buildUser } from '../../test-utils/factories/establishment';
+import { failRoute } from '../../test-utils/failRoute';
 import { pickDateTime, pressButton, toggleCheckbox } from '../../test-utils/interactions';
 import { renderApp } from '../../test-utils/renderApp';
 import { openSettings } from '../../test-utils/steps/settings';
@@ -67,6 +68,15 @@ describe('days and services', () => {
       'Choisissez au moins un jour de la semaine.',
     );
     expect(server.rows.calendars).toHaveLength(1);
+  });
+
+  it('says that the server refused the calendar on screen', async () => {
+    const { server } = await renderApp();
+    failRoute(server, 'POST /ops', 403, 'MANAGER_REQUIRED');
+
+    await openSettings(/^Jours et services/, 'Enregistrer', /^Jours et services/);
+
+    expect(screen.getByText('Envoi refusé.')).toBeOnTheScreen();
   });
 
   it('is read-only for staff', async () => {

@@ -67,6 +67,14 @@ describe('settings', () => {
     expect(device.systemSettingsOpenCount).toBe(1);
   });
 
+  it('says in Settings that notifications are blocked', async () => {
+    await renderPhone({ notifications: { permission: 'blocked' } });
+
+    await openSettings();
+
+    expect(screen.getByText('Désactivées sur ce téléphone')).toBeOnTheScreen();
+  });
+
   it('shows a permission granted in the system settings', async () => {
     const { device } = await renderPhone({ notifications: { permission: 'blocked' } });
     await openNotificationSettings();

@@ -10,7 +10,7 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import ExportProgress from './ExportProgress';
 
 const FAILURE_MESSAGE =
-  'Le document n’a pas pu être créé. Libérez de l’espace ou choisissez une période plus courte, puis réessayez.';
+  'Le document n’a pas pu être créé. Libérez de l’espace ou raccourcissez la période.';
 
 interface ExportFooterProps {
   label: string;
@@ -30,7 +30,7 @@ function getStatus(
   }
   if (countRecords(data, subject) === 0) {
     return {
-      message: 'Aucun enregistrement sur cette période. Choisissez-en une autre.',
+      message: 'Aucune saisie sur cette période.',
       canExport: false,
     };
   }
@@ -57,10 +57,11 @@ export default function ExportFooter({ label, type, preview }: ExportFooterProps
       </>
     );
   }
+  const hasFailed = canExport && errorMessage !== null;
   return (
     <>
-      <ErrorBanner message={errorMessage && FAILURE_MESSAGE} />
-      {message !== null && (
+      {hasFailed && <ErrorBanner message={FAILURE_MESSAGE} />}
+      {!hasFailed && message !== null && (
         <AppText
           aria-live="polite"
           variant={canExport ? 'strong' : 'body'}

@@ -1,12 +1,16 @@
 import History from 'lucide-react-native/icons/history';
 import { memo } from 'react';
 import ListRow from '../../components/ListRow';
+import { MODULE_STYLES } from '../../components/moduleStyles';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
-import { REGISTER_NAMES, REGISTERS } from '../../services/reports/registers';
+import {
+  formatRegisterContents,
+  REGISTER_NAMES,
+  REGISTERS,
+} from '../../services/reports/registers';
 import type { ReportData } from '../../services/reports/reportData';
 import { formatAnnexContents } from '../../services/reports/sections/annex';
-import { REGISTER_APPEARANCES } from './registerAppearance';
 
 function InspectionContents({ data }: { data: ReportData }) {
   return (
@@ -16,9 +20,10 @@ function InspectionContents({ data }: { data: ReportData }) {
         {REGISTER_NAMES.map(name => (
           <ListRow
             key={name}
-            {...REGISTER_APPEARANCES[name]}
+            icon={MODULE_STYLES[name].icon}
+            tone={MODULE_STYLES[name].tone}
             title={REGISTERS[name].title}
-            subtitle={REGISTERS[name].formatContents(data)}
+            subtitle={formatRegisterContents(data, name)}
           />
         ))}
         <ListRow

@@ -33,11 +33,9 @@ export default function InspectionFileScreen() {
         <Icon icon={FolderCheck} color="accent" size={40} strokeWidth={1.5} />
         <View className="flex-1">
           <AppText variant="figureSmall" color="surface" isScaleLimited>
-            {data
-              ? formatCount(countRecords(data, 'inspection'), 'enregistrement')
-              : 'Vos registres'}
+            {data ? formatCount(countRecords(data, 'inspection'), 'saisie') : 'Vos registres'}
           </AppText>
-          <AppText color="primary-soft">
+          <AppText color="primary-soft" isScaleLimited>
             {period.range ? formatPeriod(period.range) : 'Période à corriger'}
           </AppText>
         </View>

@@ -4,9 +4,9 @@ import AppText from '../../components/AppText';
 import Field from '../../components/Field';
 import Grid from '../../components/Grid';
 import IconSquare from '../../components/IconSquare';
-import { REGISTER_NAMES, REGISTERS, type RegisterName } from '../../services/reports/registers';
+import { MODULE_STYLES } from '../../components/moduleStyles';
+import { REGISTER_NAMES, type RegisterName } from '../../services/reports/registers';
 import { shadows } from '../../theme/tokens';
-import { REGISTER_APPEARANCES } from './registerAppearance';
 
 interface RegisterPickerProps {
   value: RegisterName;
@@ -26,11 +26,11 @@ export default function RegisterPicker({ value, onChange }: RegisterPickerProps)
               onPress={() => onChange(name)}
               style={shadows.card}
               className={clsx(
-                'grow items-center gap-1.5 rounded-card border-2 bg-surface py-2.5 active:opacity-70',
-                name === value ? 'border-primary' : 'border-surface',
+                'grow items-center gap-1.5 rounded-card border-2 py-2.5 active:opacity-70',
+                name === value ? 'border-primary bg-primary-soft' : 'border-surface bg-surface',
               )}
             >
-              <IconSquare {...REGISTER_APPEARANCES[name]} />
+              <IconSquare icon={MODULE_STYLES[name].icon} tone={MODULE_STYLES[name].tone} />
               <AppText
                 variant="badge"
                 font="semibold"
@@ -38,7 +38,7 @@ export default function RegisterPicker({ value, onChange }: RegisterPickerProps)
                 isScaleLimited
                 className="text-center"
               >
-                {REGISTERS[name].title}
+                {MODULE_STYLES[name].label}
               </AppText>
             </Pressable>
           ))}

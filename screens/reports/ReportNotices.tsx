@@ -1,11 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Files from 'lucide-react-native/icons/files';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo } from 'react';
 import Banner from '../../components/Banner';
 import { useReportNotices } from '../../hooks/reports/useReports';
 import type { ReportType } from '../../services/reports/exportReport';
 import { isTooLargeForOnePdf } from '../../services/reports/fileLimits';
+import type { Notice } from '../../services/reports/notices';
 import type { ReportData } from '../../services/reports/reportData';
+
+const NOTICE_ICONS: Record<Notice['kind'], LucideIcon> = {
+  incompleteHistory: TriangleAlert,
+  offline: CloudOff,
+  missingPhotos: ImageOff,
+};
 
 interface ReportNoticesProps {
   data: ReportData | undefined;
@@ -21,15 +31,21 @@ export default function ReportNotices({ data, type }: ReportNoticesProps) {
   );
   return (
     <>
-      {notices.map(notice => (
-        <Banner key={notice.title} tone="warning" icon={CloudOff} {...notice} />
+      {notices.map(({ kind, title, message }) => (
+        <Banner
+          key={kind}
+          tone="warning"
+          icon={NOTICE_ICONS[kind]}
+          title={title}
+          message={message}
+        />
       ))}
       {isSplit && (
         <Banner
           tone="info"
           icon={Files}
-          title="Document volumineux."
-          message="Il sera partagé en plusieurs PDF, mois par mois."
+          title="Trop long pour un seul PDF."
+          message="Le document sera partagé en plusieurs fichiers."
         />
       )}
     </>

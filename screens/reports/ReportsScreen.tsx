@@ -3,6 +3,7 @@ import type { Choice } from '../../components/ChoiceChips';
 import Field from '../../components/Field';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
 import SegmentedControl from '../../components/SegmentedControl';
 import StackHeader from '../../components/StackHeader';
 import { useReportPeriod } from '../../hooks/reports/useReportPeriod';
@@ -33,7 +34,7 @@ export default function ReportsScreen() {
       header={
         <StackHeader
           title="Rapports"
-          subtitle={period.range ? formatPeriod(period.range) : undefined}
+          subtitle={period.range ? formatPeriod(period.range) : 'Période à corriger'}
         />
       }
       footer={
@@ -51,6 +52,7 @@ export default function ReportsScreen() {
         />
       </Field>
       <ReportNotices data={preview.data} type={type} />
+      <SectionHeader title="En cas de contrôle" />
       <RowGroup>
         <InspectionFileRow />
       </RowGroup>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { listDates } from '../../domain/businessDay';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { buildLabel } from '../../test-utils/factories/traceability';
@@ -16,6 +16,21 @@ async function openReports() {
   const app = await renderApp(rows);
   await openModule(/^Rapports/);
   return app;
+}
+
+/** Suspends each PDF conversion until the returned function is called. */
+function holdPdfConversion({ documents }) {
+  const writePdfFile = documents.writePdfFile.bind(documents);
+  let resumeConversion;
+  documents.writePdfFile = async (fileName, html) => {
+    await new Promise(resolve => (resumeConversion = resolve));
+    return writePdfFile(fileName, html);
+  };
+  return () =>
+    act(async () => {
+      resumeConversion();
+      await jest.advanceTimersByTimeAsync(100);
+    });
 }
 
 describe('reports', () => {
@@ -66,7 +81,7 @@ describe('reports', () => {
 
     await selectRadio('Mois dernier');
 
-    expect(screen.getByText(/^Aucun enregistrement sur cette période/)).toBeOnTheScreen();
+    expect(screen.getByText('Aucune saisie sur cette période.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Exporter le PDF' })).toBeDisabled();
   });
 
@@ -91,14 +106,24 @@ describe('reports', () => {
 
   it('shows the progress until the PDF is written', async () => {
     const { device } = await openReports();
-    let finishConversion;
-    device.documents.writePdfFile = () => new Promise(resolve => (finishConversion = resolve));
+    const finishConversion = holdPdfConversion(device);
 
     await pressButton('Exporter le PDF');
     expect(screen.getByRole('progressbar', { name: 'Préparation du document' })).toBeOnTheScreen();
 
-    finishConversion('report.pdf');
+    await finishConversion();
     expect(await screen.findByRole('button', { name: 'Exporter le PDF' })).toBeEnabled();
+  });
+
+  it('opens no share sheet over a screen that was opened during the export', async () => {
+    const { device } = await openReports();
+    const finishConversion = holdPdfConversion(device);
+    await pressButton('Exporter le PDF');
+
+    await pressButton(/^Dossier d’inspection/);
+    await finishConversion();
+
+    expect(device.documents.sharedFiles).toEqual([]);
   });
 
   it('says what to do when the PDF cannot be written', async () => {

@@ -6,11 +6,11 @@ import { useQueueCommands } from '../../hooks/settings/useSyncQueue';
 import { useSyncState } from '../../hooks/useSyncStatus';
 import type { Discardable } from './QueueRow';
 
-export default function CorruptOperationsBanner({
-  onDiscard,
-}: {
+interface CorruptOperationsBannerProps {
   onDiscard: (item: Discardable) => void;
-}) {
+}
+
+export default function CorruptOperationsBanner({ onDiscard }: CorruptOperationsBannerProps) {
   const corruptCount = useSyncState(state => state.corruptOperationIds.length);
   const { discardCorruptOperations } = useQueueCommands();
   if (corruptCount === 0) {
@@ -25,7 +25,7 @@ export default function CorruptOperationsBanner({
       tone="danger"
       icon={FileX}
       title={`${formatCount(corruptCount, 'saisie illisible', 'saisies illisibles')} sur ce téléphone.`}
-      message="L’envoi est impossible. Vérifiez vos derniers enregistrements."
+      message="L’envoi est impossible. Vérifiez vos dernières saisies."
     >
       <Button
         label="Abandonner"

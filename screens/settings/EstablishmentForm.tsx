@@ -1,6 +1,7 @@
+import union from 'lodash/union';
 import Globe from 'lucide-react-native/icons/globe';
 import Banner from '../../components/Banner';
-import ChoiceChips from '../../components/ChoiceChips';
+import ChoiceChips, { type Choice } from '../../components/ChoiceChips';
 import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
@@ -10,11 +11,19 @@ import { useEstablishment } from '../../hooks/useEstablishment';
 import { useEstablishmentForm } from '../../hooks/settings/useEstablishmentForm';
 import { useSyncedForm } from '../../hooks/form/useSyncedForm';
 import { trimToNull } from '../../utils/text';
-import { listTimeZoneChoices } from './timeZones';
+import { formatTimeZone, TIME_ZONES } from '../../utils/timeZoneLabels';
 import UnsentChangeBanner from './UnsentChangeBanner';
 
 function getSiretError(text: string): string | null {
   return SIRET_PATTERN.test(normalizeSiret(text)) ? null : 'Un SIRET comporte 14 chiffres.';
+}
+
+/** The API accepts any IANA time zone, so currentTimeZone is offered even when it has no label. */
+function listTimeZoneChoices(currentTimeZone: string): Choice<string>[] {
+  return union(TIME_ZONES, [currentTimeZone]).map(value => ({
+    value,
+    label: formatTimeZone(value),
+  }));
 }
 
 export default function EstablishmentForm() {

@@ -5,12 +5,13 @@ import StackHeader from '../../components/StackHeader';
 import { formatSiret } from '../../domain/siret';
 import { useEstablishment } from '../../hooks/useEstablishment';
 import { useIsManager } from '../../hooks/useUsers';
+import { formatTimeZone } from '../../utils/timeZoneLabels';
 import EstablishmentForm from './EstablishmentForm';
 import ReadOnlyBanner from './ReadOnlyBanner';
-import { formatTimeZone } from './timeZones';
+import UnsentChangeBanner from './UnsentChangeBanner';
 
 export default function EstablishmentScreen() {
-  const { name, address, siret, timezone } = useEstablishment();
+  const { id, name, address, siret, timezone } = useEstablishment();
   const isManager = useIsManager();
   if (isManager) {
     return <EstablishmentForm />;
@@ -18,6 +19,7 @@ export default function EstablishmentScreen() {
   return (
     <Screen header={<StackHeader title="Établissement" />}>
       <ReadOnlyBanner />
+      <UnsentChangeBanner table="establishments" rowId={id} />
       <RowGroup>
         <DetailRow label="Nom" value={name} />
         <DetailRow label="Adresse" value={address ?? 'Non renseignée'} />

@@ -10,6 +10,7 @@ import { useIsManager } from '../../hooks/useUsers';
 import { LIMIT_SECTIONS } from './limitSections';
 import LimitsForm from './LimitsForm';
 import ReadOnlyBanner from './ReadOnlyBanner';
+import UnsentChangeBanner from './UnsentChangeBanner';
 
 export default function LimitsScreen() {
   const establishment = useEstablishment();
@@ -20,6 +21,7 @@ export default function LimitsScreen() {
   return (
     <Screen header={<StackHeader title="Limites de température" />}>
       <ReadOnlyBanner />
+      <UnsentChangeBanner table="establishments" rowId={establishment.id} />
       {LIMIT_SECTIONS.map(({ title, fields }) => (
         <Fragment key={title}>
           <SectionHeader title={title} />

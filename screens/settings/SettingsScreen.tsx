@@ -1,4 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
@@ -11,6 +10,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
 import { version } from '../../package.json';
+import NotificationSettingsRow from '../notifications/NotificationSettingsRow';
 import MemberAvatar from '../team/MemberAvatar';
 import EstablishmentLinks from './EstablishmentLinks';
 import SignOutButton from './SignOutButton';
@@ -35,13 +35,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
       <EstablishmentLinks />
       <SectionHeader title="Ce téléphone" />
       <RowGroup>
-        <ListRow
-          icon={Bell}
-          tone="warning"
-          title="Notifications"
-          subtitle="Alertes et rappels"
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
+        <NotificationSettingsRow />
         <ListRow
           icon={syncStyle.icon}
           tone={syncStyle.tone}

@@ -81,7 +81,7 @@ export default function MemberActions({ member }: { member: User }) {
             icon={KeyRound}
             tone="warning"
             title="Mot de passe oublié"
-            subtitle="Lui donner un code à usage unique"
+            subtitle="Créer un code à usage unique"
             onPress={() => setIsResetSheetOpen(true)}
           />
         )}

@@ -13,7 +13,7 @@ export default function MemberCard({ member }: { member: User }) {
     <Card className="items-center">
       <MemberAvatar isLarge member={member} />
       <View className="self-stretch">
-        <AppText variant="figureSmall" className="text-center">
+        <AppText variant="heading" isScaleLimited className="text-center">
           {member.displayName}
         </AppText>
         {member.email !== null && (

@@ -1,4 +1,8 @@
-import { buildAnomaly, buildCorrectiveAction } from '../../test-utils/factories/anomalies';
+import {
+  buildAnomaly,
+  buildCorrectiveAction,
+  buildReadingAnomaly,
+} from '../../test-utils/factories/anomalies';
 import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { buildEndedCoolingCycle } from '../../test-utils/factories/cooling';
 import { buildEstablishment } from '../../test-utils/factories/establishment';
@@ -8,6 +12,7 @@ import { buildLabel, buildReception, buildSupplier } from '../../test-utils/fact
 import { parseCsv } from '../../test-utils/parseCsv';
 import { startHeadlessApp } from '../../test-utils/startHeadlessApp';
 import { exportCsvRows, exportFiles } from '../../test-utils/steps/reports';
+import { buildEdit } from '../sync/pendingOp';
 
 jest.useRealTimers();
 
@@ -178,4 +183,18 @@ it('writes a corrective action taken after the period', async () => {
   });
 
   expect(row['Actions correctives']).toContain('Équipement réglé · Thermostat réglé');
+});
+
+it('writes both values of an alert that was corrected', async () => {
+  const alert = buildReading(freezer, { takenAt: TUESDAY, tempC: 20 });
+  const { app } = await startHeadlessApp({
+    equipment: [freezer],
+    tempReadings: [alert],
+    anomalies: [buildReadingAnomaly(freezer, alert)],
+  });
+  await app.saveChanges(buildEdit('tempReadings', alert, { tempC: -20 }, 'Erreur de saisie'));
+
+  const [file] = await exportFiles(app, { subject: 'anomalies', format: 'csv' });
+
+  expect(parseCsv(file.content)[0]['Corrections de la saisie']).toMatch(/20,0\s°C → −20,0\s°C/);
 });

@@ -1,12 +1,19 @@
 import { formatDateTime } from '../../domain/frenchFormat';
 import type { SyncState } from '../../stores/syncStore';
 import { formatPeriod } from '../../utils/dateLabels';
+import { formatTimeZone } from '../../utils/timeZoneLabels';
 import { isHistoryIncomplete, listNotices } from './notices';
 import { buildNotice, buildParagraph, buildTitle, type Block } from './pdf/blocks';
 import { paginateBlocks } from './pdf/paginate';
 import { getBodyHeight, type PageFrame, type PdfDocument } from './pdf/renderDocument';
 import type { ProgressListener } from './progress';
-import { REGISTER_NAMES, REGISTERS, type RegisterName, type ReportSubject } from './registers';
+import {
+  formatRegisterContents,
+  REGISTER_NAMES,
+  REGISTERS,
+  type RegisterName,
+  type ReportSubject,
+} from './registers';
 import type { ReportData } from './reportData';
 import { joinParts } from './reportLabels';
 import { buildAuditBlocks, buildWithdrawalBlocks, formatAnnexContents } from './sections/annex';
@@ -47,17 +54,21 @@ function layOutRegisterReport(
   notices: Block[],
   bodyHeightPx: number,
 ): Section[] {
-  const { title, auditedTables, buildBlocks, formatContents } = REGISTERS[name];
+  const { title, auditedTables, buildBlocks } = REGISTERS[name];
   const blocks = buildBlocks(data);
-  const content =
-    blocks.length > 0 ? blocks : [buildParagraph('Aucun enregistrement sur cette période.')];
+  const content = blocks.length > 0 ? blocks : [buildParagraph('Aucune saisie sur cette période.')];
   const events = data.auditEvents.filter(event => auditedTables.includes(event.recordType));
   const annexBlocks = [
     ...buildAuditBlocks(data, events),
     ...(name === 'anomalies' ? buildWithdrawalBlocks(data) : []),
   ];
   return [
-    layOutSection(title, formatContents(data), [...notices, ...content], bodyHeightPx),
+    layOutSection(
+      title,
+      formatRegisterContents(data, name),
+      [...notices, ...content],
+      bodyHeightPx,
+    ),
     layOutSection(ANNEX_TITLE, ANNEX_CAPTION, annexBlocks, bodyHeightPx),
   ];
 }
@@ -84,8 +95,8 @@ async function layOutInspectionFile(
   }
 
   for (const [index, name] of REGISTER_NAMES.entries()) {
-    const { title, buildBlocks, formatContents } = REGISTERS[name];
-    const contents = formatContents(data);
+    const { title, buildBlocks } = REGISTERS[name];
+    const contents = formatRegisterContents(data, name);
     addSection(
       layOutSection(title, contents, buildBlocks(data), bodyHeightPx),
       contents,
@@ -122,7 +133,7 @@ export async function layOutDocument(
     period: formatPeriod(data.range),
     footer: joinParts([
       `Généré avec Impec le ${formatDateTime(data.now, data.timeZone)}`,
-      `Fuseau ${data.timeZone}`,
+      `Fuseau : ${formatTimeZone(data.timeZone)}`,
       isHistoryIncomplete(sync) && 'Historique incomplet',
     ]),
   };

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import type { UserContext } from '../../bootstrap/loadUserContext';
 import {
@@ -96,6 +97,7 @@ export async function loadReportData(
   const actions = await readRows('correctiveActions', untilToday);
   const auditEntries = await readRows('auditEntries', untilToday);
   const unsentEvents = listUnsentAuditEvents(records.queue, auditEntries, userId);
+  const auditEvents = sortBy([...auditEntries, ...unsentEvents], 'at');
   const readings = await readRows('tempReadings', {
     ...range,
     to: addDaysToDate(range.to, RECHECK_SEARCH_DAY_COUNT),
@@ -130,7 +132,10 @@ export async function loadReportData(
     rows,
     configuration: records.allRows,
     cleaningItems: markUnconfirmedMisses(cleaningItems, now, lastSyncAt, timeZone),
-    auditEvents: selectPeriodAuditEvents([...auditEntries, ...unsentEvents], range, timeZone),
+    auditEvents: selectPeriodAuditEvents(auditEvents, range, timeZone),
+    closureEdits: auditEvents.filter(
+      event => event.recordType === 'closures' && event.action === 'edit' && !event.isSuperseded,
+    ),
     oilChanges: sortOilLogs(oilLogs.filter(log => log.type === 'change')),
     actionsByAnomalyId: groupIntoMap(actions, action => action.anomalyId),
     rechecksByReadingId: indexRechecks(readings),

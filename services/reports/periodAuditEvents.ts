@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import sortBy from 'lodash/sortBy';
 import {
   getBusinessDate,
   isDateInRange,
@@ -21,13 +20,13 @@ function listRecordDates({ recordType, before, after }: AuditEvent, timeZone: st
     .map(time => (recordType === 'cleaningRecords' ? time : getBusinessDate(time, timeZone)));
 }
 
-/** Returns, oldest first, the events that happened in range and the later ones on a record of range. */
+/** Returns the events that happened in range and the later ones on a record of range. */
 export function selectPeriodAuditEvents(
   events: AuditEvent[],
   range: DateRange,
   timeZone: string,
 ): DatedAuditEvent[] {
-  return sortBy(events, 'at').flatMap(event => {
+  return events.flatMap(event => {
     const date = [...listRecordDates(event, timeZone), getBusinessDate(event.at, timeZone)].find(
       candidate => isDateInRange(candidate, range),
     );

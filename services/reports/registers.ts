@@ -140,6 +140,10 @@ export function countRecords(data: ReportData, subject: ReportSubject): number {
   return sumBy(listRegisterNames(subject), name => REGISTERS[name].countRecords(data));
 }
 
+export function formatRegisterContents(data: ReportData, name: RegisterName): string {
+  return countRecords(data, name) > 0 ? REGISTERS[name].formatContents(data) : 'Aucune saisie';
+}
+
 /** Returns the labels whose photos the PDF of subject prints. */
 export function listPrintedLabels(data: ReportData, subject: ReportSubject) {
   return listRegisterNames(subject).includes('labels') ? data.rows.labelPhotos : [];

@@ -52,6 +52,8 @@ export interface ReportData {
   configuration: ConfigurationRows;
   cleaningItems: DisplayedItem[];
   auditEvents: DatedAuditEvent[];
+  /** The applied edits of closures from the start of range until now, oldest first. */
+  closureEdits: AuditEvent[];
   /** Oldest first, from each fryer's last change before range. */
   oilChanges: OilLog[];
   /** Actions and rechecks can be later than range. */

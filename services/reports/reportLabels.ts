@@ -1,13 +1,11 @@
 import compact from 'lodash/compact';
-import min from 'lodash/min';
-import { getBusinessDayStart, type Instant, type IsoDate } from '../../domain/businessDay';
-import { isDateInClosure, isOpenDay, isOutOfService } from '../../domain/calendar';
-import { formatDate } from '../../domain/frenchFormat';
+import type { Instant } from '../../domain/businessDay';
+import { formatDateTime } from '../../domain/frenchFormat';
+import { CORRECTIVE_ACTION_LABELS } from '../../domain/frenchLabels';
 import { isLateEntry } from '../../domain/recordRules';
-import { getWallClock } from '../../domain/wallClock';
 import { formatRecordStatus } from '../../utils/cleaningLabels';
 import { MARK_LABELS } from '../../utils/markLabels';
-import type { Anomaly, CoolingCycle } from '../api/types';
+import type { Anomaly, CoolingCycle, CorrectiveAction } from '../api/types';
 import { isUnsentAnomaly } from '../selectors/anomalies';
 import type { DisplayedItem } from '../selectors/cleaningResults';
 import { getMarkedEntry } from '../selectors/cooling';
@@ -59,6 +57,10 @@ export function formatCleaningStatus({ isUnconfirmed, status, record }: Displaye
   return isUnconfirmed ? 'À confirmer' : formatRecordStatus(status, record?.doneAt ?? null);
 }
 
+export function formatReason(reason: string | null | undefined): string {
+  return reason ? `Motif : ${reason}` : '';
+}
+
 export function getAuthorName(data: ReportData, userId: string | null): string {
   return getUserName(data.rows.users, userId);
 }
@@ -73,28 +75,19 @@ export function getSupplierName(data: ReportData, supplierId: string): string {
   );
 }
 
-/** Returns ` (déclaré le …)` when no closure covered date before that day began. */
-function formatDeclaration(data: ReportData, equipmentId: string | null, date: IsoDate): string {
-  const closures = data.rows.closures.filter(
-    closure => closure.equipmentId === equipmentId && isDateInClosure(closure, date),
-  );
-  const declaredAt = min(closures.map(closure => closure.editedAt ?? closure.createdAt));
-  return declaredAt && declaredAt > getBusinessDayStart(date, data.timeZone)
-    ? ` (déclaré le ${formatDate(getWallClock(declaredAt, data.timeZone).date)})`
-    : '';
+export function formatActionType({ type }: CorrectiveAction): string {
+  return type === 'other' ? 'Autre action' : CORRECTIVE_ACTION_LABELS[type];
 }
 
-/** Returns « Fermé » or « Hors service », or null when the equipment is in service on date. */
-export function formatDowntime(
-  data: ReportData,
-  equipmentId: string,
-  date: IsoDate,
-): string | null {
-  if (!isOpenDay(data.schedule, date)) {
-    const isUsuallyOpen = isOpenDay({ ...data.schedule, closures: [] }, date);
-    return isUsuallyOpen ? `Fermé${formatDeclaration(data, null, date)}` : 'Fermé';
-  }
-  return isOutOfService(data.schedule, equipmentId, date)
-    ? `Hors service${formatDeclaration(data, equipmentId, date)}`
-    : null;
+/** Returns one line for each corrective action of the anomaly, oldest first. */
+export function listActionLines(data: ReportData, anomalyId: string): string[] {
+  return (data.actionsByAnomalyId.get(anomalyId) ?? []).map(action =>
+    joinParts([
+      formatActionType(action),
+      action.description,
+      getAuthorName(data, action.userId),
+      formatDateTime(action.at, data.timeZone),
+      formatMarks(data, action, action.at),
+    ]),
+  );
 }

@@ -2,14 +2,14 @@ import keyBy from 'lodash/keyBy';
 import { formatCount, formatDate, formatDateTime } from '../../../domain/frenchFormat';
 import { isHistoryTable } from '../../../domain/tables';
 import { MARK_LABELS } from '../../../utils/markLabels';
-import { listFieldChanges } from '../../../utils/recordFields';
 import { formatRecordTitle } from '../../../utils/recordTitles';
 import type { AuditEvent } from '../../selectors/audit';
 import { TIME_FIELDS } from '../../storage/rows';
+import { isDeletion, isEdit, listValueLines } from '../auditLabels';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Column, type RowGroup } from '../pdf/table';
 import type { ReportData } from '../reportData';
-import { getAuthorName, joinParts } from '../reportLabels';
+import { formatReason, getAuthorName, joinParts } from '../reportLabels';
 import { buildInstantCell, buildNoteRow } from './cells';
 
 function listColumns(subjectTitle: string, detailTitle: string): Column[] {
@@ -25,15 +25,6 @@ const EDIT_COLUMNS = listColumns('Enregistrement', 'Avant → après');
 const DELETION_COLUMNS = listColumns('Enregistrement', 'Valeurs supprimées');
 const WITHDRAWAL_COLUMNS = listColumns('Non-conformité', 'Motif');
 
-/** A write that lost a conflict is listed with the edits, whatever its action. */
-function isEdit(event: AuditEvent): boolean {
-  return event.action === 'edit' || event.isSuperseded;
-}
-
-function isDeletion(event: AuditEvent): boolean {
-  return event.action === 'delete' && !event.isSuperseded;
-}
-
 function listWithdrawnAnomalies(data: ReportData) {
   return data.rows.anomalies.filter(anomaly => anomaly.status === 'withdrawn');
 }
@@ -46,23 +37,9 @@ function formatRecordTime({ recordType, after }: AuditEvent, timeZone: string): 
   return `du ${recordType === 'cleaningRecords' ? formatDate(time) : formatDateTime(time, timeZone)}`;
 }
 
-function listValueLines({ configuration }: ReportData, event: AuditEvent): string[] {
-  if (isDeletion(event)) {
-    return listFieldChanges(event.recordType, event.after, {}, configuration).map(
-      ({ label, before }) => `${label} : ${before}`,
-    );
-  }
-  return listFieldChanges(event.recordType, event.before ?? {}, event.after, configuration).map(
-    ({ label, before, after }) =>
-      event.isSuperseded
-        ? `${label} : ${after} (non retenu), ${before} (conservé)`
-        : `${label} : ${before} → ${after}`,
-  );
-}
-
 function buildEventGroup(data: ReportData, event: AuditEvent): RowGroup {
   const marks = joinParts([
-    event.isSuperseded && 'Conflit : l’autre version est conservée',
+    event.isSuperseded && 'Conflit : l’autre version est conservée',
     event.receivedAt === null && (event.isRefused ? MARK_LABELS.refused : MARK_LABELS.unsent),
   ]);
   return [
@@ -76,7 +53,7 @@ function buildEventGroup(data: ReportData, event: AuditEvent): RowGroup {
       listValueLines(data, event).join('\n'),
       getAuthorName(data, event.userId),
     ],
-    buildNoteRow(event.reason && `Motif : ${event.reason}`, marks, EDIT_COLUMNS.length),
+    buildNoteRow(formatReason(event.reason), marks, EDIT_COLUMNS.length),
   ];
 }
 
@@ -116,9 +93,13 @@ export function buildWithdrawalBlocks(data: ReportData): Block[] {
 }
 
 export function formatAnnexContents(data: ReportData): string {
-  return joinParts([
-    formatCount(data.auditEvents.filter(isEdit).length, 'modification'),
-    formatCount(data.auditEvents.filter(isDeletion).length, 'suppression'),
-    formatCount(listWithdrawnAnomalies(data).length, 'annulation'),
+  const editCount = data.auditEvents.filter(isEdit).length;
+  const deletionCount = data.auditEvents.filter(isDeletion).length;
+  const withdrawalCount = listWithdrawnAnomalies(data).length;
+  const contents = joinParts([
+    editCount > 0 && formatCount(editCount, 'modification'),
+    deletionCount > 0 && formatCount(deletionCount, 'suppression'),
+    withdrawalCount > 0 && formatCount(withdrawalCount, 'annulation'),
   ]);
+  return contents || 'Aucune modification ni suppression';
 }

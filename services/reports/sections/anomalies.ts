@@ -1,12 +1,19 @@
 import sortBy from 'lodash/sortBy';
 import type { Instant } from '../../../domain/businessDay';
 import { formatDateTime, formatTemperature } from '../../../domain/frenchFormat';
-import { ANOMALY_STATUS_LABELS, CORRECTIVE_ACTION_LABELS } from '../../../domain/frenchLabels';
+import { ANOMALY_STATUS_LABELS } from '../../../domain/frenchLabels';
 import type { Anomaly } from '../../api/types';
+import { listSourceCorrections } from '../auditLabels';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Cell, type Column, type RowGroup } from '../pdf/table';
 import type { ReportData } from '../reportData';
-import { formatAnomalyMarks, formatMarks, getAuthorName, joinParts } from '../reportLabels';
+import {
+  formatActionType,
+  formatAnomalyMarks,
+  formatMarks,
+  getAuthorName,
+  joinParts,
+} from '../reportLabels';
 
 interface Step {
   at: Instant;
@@ -25,7 +32,7 @@ const COLUMNS: Column[] = [
 function listFollowUpSteps(data: ReportData, anomaly: Anomaly): Step[] {
   const steps = (data.actionsByAnomalyId.get(anomaly.id) ?? []).map((action): Step => ({
     at: action.at,
-    name: action.type === 'other' ? 'Autre action' : CORRECTIVE_ACTION_LABELS[action.type],
+    name: formatActionType(action),
     description: {
       text: action.description,
       detail: joinParts([
@@ -57,7 +64,7 @@ function listFollowUpSteps(data: ReportData, anomaly: Anomaly): Step[] {
       userId: anomaly.closedBy,
     });
   }
-  return sortBy(steps, 'at');
+  return sortBy([...steps, ...listSourceCorrections(data, anomaly)], 'at');
 }
 
 function buildAnomalyGroup(data: ReportData, anomaly: Anomaly): RowGroup {
@@ -70,11 +77,7 @@ function buildAnomalyGroup(data: ReportData, anomaly: Anomaly): RowGroup {
   };
   const group: RowGroup = [
     [
-      {
-        text: title,
-        style: 'strong',
-        columnSpan: 3,
-      },
+      { text: title, style: 'strong', columnSpan: 3 },
       { text: ANOMALY_STATUS_LABELS[status], style: status === 'open' ? 'inverse' : 'strong' },
     ],
     ...[opening, ...listFollowUpSteps(data, anomaly)].map(

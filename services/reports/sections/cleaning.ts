@@ -8,8 +8,14 @@ import type { DisplayedItem } from '../../selectors/cleaningResults';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Column, type RowGroup } from '../pdf/table';
 import type { ReportData } from '../reportData';
-import { formatCleaningStatus, formatMarks, getAuthorName, joinParts } from '../reportLabels';
-import { buildNoteRow, formatDay } from './cells';
+import {
+  formatCleaningStatus,
+  formatMarks,
+  formatReason,
+  getAuthorName,
+  joinParts,
+} from '../reportLabels';
+import { buildActionRow, buildNoteRow, formatDay } from './cells';
 import { buildCleaningGrids, formatOccurrenceName } from './cleaningGrids';
 import { buildClosureBlocks } from './closures';
 
@@ -43,7 +49,7 @@ function listPlanGroups({ range, timeZone }: ReportData, task: CleaningTask): Ro
   const instructions = joinParts([task.product, task.dose, task.contactTime]) || '—';
   const group: RowGroup = [
     [task.zone, { text: task.name, style: 'strong' }, formatRecurrence(version), instructions],
-    buildNoteRow(task.method && `Méthode : ${task.method}`, '', PLAN_COLUMNS.length),
+    buildNoteRow(task.method && `Méthode : ${task.method}`, '', PLAN_COLUMNS.length),
   ];
   return [group];
 }
@@ -51,7 +57,7 @@ function listPlanGroups({ range, timeZone }: ReportData, task: CleaningTask): Ro
 /** Returns the item's row when its symbol in the grid does not say everything. */
 function listExceptionGroups(data: ReportData, item: DisplayedItem): RowGroup[] {
   const { record, status } = item;
-  const note = joinParts([record?.reason && `Motif : ${record.reason}`, record?.comment]);
+  const note = joinParts([formatReason(record?.reason), record?.comment]);
   const marks = record ? formatMarks(data, record, record.doneAt) : '';
   if (status !== 'missed' && !note && !marks) {
     return [];
@@ -72,6 +78,7 @@ function listExceptionGroups(data: ReportData, item: DisplayedItem): RowGroup[] 
       ]),
     ],
     buildNoteRow(note, marks, EXCEPTION_COLUMNS.length),
+    buildActionRow(data, 'cleaning', item.id, EXCEPTION_COLUMNS.length),
   ];
   return [group];
 }

@@ -36,7 +36,11 @@ const SYMBOLS = {
   closed: { text: 'F', style: 'inactive', label: 'Fermé' },
 } satisfies Record<string, StyledCell & { label: string }>;
 
-const LEGEND = joinParts(Object.values(SYMBOLS).map(({ text, label }) => `${text} ${label}`));
+/** Explains only the symbols that cells contains. */
+function formatLegend(cells: Cell[]): string {
+  const usedSymbols = Object.values(SYMBOLS).filter(symbol => cells.includes(symbol));
+  return joinParts(usedSymbols.map(({ text, label }) => `${text} = ${label}`));
+}
 
 function getItemSymbol({ isUnconfirmed, status, record }: DisplayedItem): Cell {
   if (isUnconfirmed) {
@@ -88,11 +92,14 @@ function buildZoneGrid(
     completionPercent !== null && `${formatPercent(completionPercent)} des tâches faites à temps`,
     authorNames.length > 0 && `par ${joinWithAnd(authorNames)}`,
   ]);
+  const rows = Object.values(itemsByRow).map(rowItems =>
+    buildTaskRow(rowItems, dates, closedDates),
+  );
   return buildTable({
     title: zone,
-    caption: `${summary}\n${LEGEND}`,
+    caption: `${summary}\n${formatLegend(rows.flat())}`,
     columns: [TASK_COLUMN, ...dayColumns],
-    groups: Object.values(itemsByRow).map(rowItems => [buildTaskRow(rowItems, dates, closedDates)]),
+    groups: rows.map(row => [row]),
     keptGroupCount: Infinity,
   });
 }

@@ -36,7 +36,7 @@ function countFindings(data: ReportData, name: RegisterName): Finding[] {
       );
       const { expectedCount, doneCount } = selectSummary(rows, range, now, lastSyncAt).oilChecks;
       return [
-        [failures.length, 'contrôle « À changer »', 'contrôles « À changer »'],
+        [failures.length, 'contrôle « À changer »', 'contrôles « À changer »'],
         [expectedCount - doneCount, 'contrôle manquant', 'contrôles manquants'],
       ];
     }

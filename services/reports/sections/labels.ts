@@ -14,9 +14,9 @@ const BOX_WIDTHS = getBoxWidths(LABELS_PER_ROW);
 
 function layOutCaption(data: ReportData, label: LabelPhoto): Line[] {
   const fields = [
-    `Production : ${formatDate(label.producedOn)}`,
-    `DLC : ${formatDate(label.useBy)}`,
-    `N° de lot : ${label.lot ?? '—'}`,
+    `Production : ${formatDate(label.producedOn)}`,
+    `DLC : ${formatDate(label.useBy)}`,
+    `N° de lot : ${label.lot ?? '—'}`,
   ];
   const entry = joinParts([
     formatDateTime(label.createdAt, data.timeZone),

@@ -40,13 +40,14 @@ import { buildPolarChartData } from '../../../utils/chartData';
 import { formatBathDuration, formatLitres } from '../../../utils/oilLabels';
 import type { Equipment, OilLog } from '../../api/types';
 import { sortEquipment } from '../../selectors/temperatures';
+import { formatDowntime } from '../downtimeLabels';
 import type { Block } from '../pdf/blocks';
 import { buildChart } from '../pdf/chart';
 import { buildTable, type Cell, type Column, type RowGroup, type StyledCell } from '../pdf/table';
 import type { TextStyle } from '../pdf/text';
 import type { ReportData } from '../reportData';
-import { formatDowntime, formatMarks, getAuthorName, joinParts } from '../reportLabels';
-import { buildNoteRow, formatDay } from './cells';
+import { formatMarks, getAuthorName, joinParts } from '../reportLabels';
+import { buildActionRow, buildNoteRow, formatDay } from './cells';
 
 interface TimedGroup {
   at: Instant;
@@ -103,6 +104,7 @@ function buildLogGroup(data: ReportData, log: OilLog): RowGroup {
       getAuthorName(data, log.userId),
     ],
     buildNoteRow(log.comment, formatMarks(data, log, loggedAt), COLUMNS.length),
+    buildActionRow(data, 'oil', log.id, COLUMNS.length),
   ];
 }
 
@@ -139,7 +141,7 @@ function formatBathTitle({ now, timeZone }: ReportData, bath: OilBath): string {
     change => change && formatDate(getBusinessDate(change.loggedAt, timeZone)),
   );
   return joinParts([
-    start ? `Bain du ${start}` : 'Bain de début inconnu',
+    start ? `Bain du ${start}` : 'Bain sans date de début',
     end ? `changé le ${end}` : 'en cours en fin de période',
     start && end && formatBathDuration(getBathAgeDays(bath, now, timeZone)).toLowerCase(),
   ]);

@@ -8,8 +8,14 @@ import type { Block } from '../pdf/blocks';
 import { buildTable, type Cell, type Column, type RowGroup } from '../pdf/table';
 import type { TextStyle } from '../pdf/text';
 import type { ReportData } from '../reportData';
-import { formatMarks, getAuthorName, getSupplierName, joinParts } from '../reportLabels';
-import { buildNoteRow, buildTemperatureCell } from './cells';
+import {
+  formatMarks,
+  formatReason,
+  getAuthorName,
+  getSupplierName,
+  joinParts,
+} from '../reportLabels';
+import { buildActionRow, buildNoteRow, buildTemperatureCell } from './cells';
 
 const COLUMNS: Column[] = [
   { title: 'Date', weight: 76 },
@@ -66,11 +72,8 @@ function buildReceptionGroup(data: ReportData, reception: Reception): RowGroup {
       },
     ],
     ...itemRows,
-    buildNoteRow(
-      reason && `Motif : ${reason}`,
-      formatMarks(data, reception, receivedAt),
-      COLUMNS.length,
-    ),
+    buildNoteRow(formatReason(reason), formatMarks(data, reception, receivedAt), COLUMNS.length),
+    buildActionRow(data, 'reception', reception.id, COLUMNS.length),
   ];
 }
 

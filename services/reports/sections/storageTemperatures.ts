@@ -33,12 +33,13 @@ import { buildTemperatureChartData } from '../../../utils/chartData';
 import { formatEquipmentSummary } from '../../../utils/temperatureLabels';
 import type { Equipment, TempReading } from '../../api/types';
 import { selectRoundSource, sortEquipment } from '../../selectors/temperatures';
+import { formatDowntime } from '../downtimeLabels';
 import type { Block } from '../pdf/blocks';
 import { buildChart } from '../pdf/chart';
 import { buildTable, type Cell, type Column, type RowGroup, type StyledCell } from '../pdf/table';
 import type { ReportData } from '../reportData';
-import { formatDowntime, formatMarks, getAuthorName, joinParts } from '../reportLabels';
-import { buildNoteRow, buildTemperatureCell, formatDay } from './cells';
+import { formatMarks, getAuthorName, joinParts } from '../reportLabels';
+import { buildActionRow, buildNoteRow, buildTemperatureCell, formatDay } from './cells';
 
 type Round = RoundProgress<Equipment>;
 
@@ -132,11 +133,13 @@ function buildDayGroup(data: ReportData, day: EquipmentDay, slots: Slot[]): RowG
     { text: uniq(day.readings.map(formatLimits)).join(', puis '), style: 'muted' },
   ];
   const comments = day.readings.flatMap(({ takenAt, comment }) =>
-    comment ? `${formatTime(takenAt, data.timeZone)} : ${comment}` : [],
+    comment ? `${formatTime(takenAt, data.timeZone)} : ${comment}` : [],
   );
+  const columnCount = dayCells.length + columnSpan;
   return [
     ...rows.map((cells, index) => [...(index === 0 ? dayCells : EMPTY_SLOT), ...cells]),
-    ...comments.map(comment => buildNoteRow(comment, '', dayCells.length + columnSpan)),
+    ...comments.map(comment => buildNoteRow(comment, '', columnCount)),
+    ...day.readings.map(reading => buildActionRow(data, 'temperature', reading.id, columnCount)),
   ];
 }
 

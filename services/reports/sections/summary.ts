@@ -3,6 +3,7 @@ import { getBusinessDayEnd } from '../../../domain/businessDay';
 import { getCalendarAt } from '../../../domain/calendar';
 import { formatCalendarSummary } from '../../../domain/calendarLabels';
 import { formatCount, formatDateTime, formatPercent } from '../../../domain/frenchFormat';
+import { getWholePercent } from '../../../domain/percent';
 import { formatSiret } from '../../../domain/siret';
 import { MARK_LABELS } from '../../../utils/markLabels';
 import { selectSummary, type Completion } from '../../selectors/summary';
@@ -38,17 +39,17 @@ const GLOSSARY: Definition[] = [
     'Origine des données',
     'Autocontrôles saisis par l’équipe de l’établissement, sous sa responsabilité.',
   ],
-  ['Journée', 'Elle va de 4 h à 4 h : une saisie faite à 0 h 40 compte pour la veille.'],
+  ['Journée', 'Elle va de 4 h à 4 h : une saisie faite à 0 h 40 compte pour la veille.'],
   ['Non relevé, Non contrôlé', 'Un contrôle était attendu et rien n’a été saisi.'],
   [
     'Fermé, Hors service',
     'Rien n’était attendu. Une déclaration faite le jour même ou après porte sa date.',
   ],
-  [MARK_LABELS.late, 'Saisie faite plus de 15 minutes après l’heure indiquée.'],
+  [MARK_LABELS.late, 'Saisie faite plus de 15 minutes après l’heure indiquée.'],
   [MARK_LABELS.edited, 'Saisie corrigée. L’annexe donne l’ancienne valeur, l’auteur et le motif.'],
   [
     MARK_LABELS.unsent,
-    `Saisie présente sur ce téléphone seulement, comme celles marquées « ${MARK_LABELS.refused} ».`,
+    `Saisie présente sur ce téléphone seulement, comme celles marquées « ${MARK_LABELS.refused} ».`,
   ],
 ];
 
@@ -81,7 +82,7 @@ function getCompletionFigure(label: string, { doneCount, expectedCount }: Comple
     ? { label, value: '—', detail: 'Rien d’attendu' }
     : {
         label,
-        value: formatPercent(Math.floor((100 * doneCount) / expectedCount)),
+        value: formatPercent(getWholePercent(doneCount, expectedCount)),
         detail: `${doneCount} sur ${expectedCount}`,
       };
 }

@@ -25,7 +25,7 @@ import type { Block } from '../pdf/blocks';
 import { buildTable, type Column, type RowGroup } from '../pdf/table';
 import type { ReportData } from '../reportData';
 import { formatCoolingMarks, formatMarks, getAuthorName, joinParts } from '../reportLabels';
-import { buildNoteRow, buildTemperatureCell, formatDay } from './cells';
+import { buildActionRow, buildNoteRow, buildTemperatureCell, formatDay } from './cells';
 import { buildStorageBlocks } from './storageTemperatures';
 
 const COOLING_COLUMNS: Column[] = [
@@ -73,6 +73,7 @@ function buildCoolingGroup(data: ReportData, cycle: CoolingCycle): RowGroup {
       formatCoolingMarks(data, cycle),
       COOLING_COLUMNS.length,
     ),
+    buildActionRow(data, 'cooling', cycle.id, COOLING_COLUMNS.length),
   ];
 }
 
@@ -89,6 +90,7 @@ function buildServiceGroup(data: ReportData, reading: TempReading): RowGroup {
       getAuthorName(data, reading.userId),
     ],
     buildNoteRow(reading.comment, formatMarks(data, reading, takenAt), SERVICE_COLUMNS.length),
+    buildActionRow(data, 'temperature', reading.id, SERVICE_COLUMNS.length),
   ];
 }
 
@@ -98,7 +100,7 @@ export function buildTemperatureBlocks(data: ReportData): Block[] {
     ...buildStorageBlocks(data),
     ...buildTable({
       title: 'Refroidissements rapides',
-      caption: `Température à cœur : de ${formatThreshold(COOLING_START_MIN_C)} ou plus à ${formatThreshold(COOLING_END_MAX_C)} ou moins, en ${formatDuration(COOLING_MAX_MINUTES)} au plus`,
+      caption: `Température à cœur : de ${formatThreshold(COOLING_START_MIN_C)} ou plus à ${formatThreshold(COOLING_END_MAX_C)} ou moins, en ${formatDuration(COOLING_MAX_MINUTES)} au plus`,
       columns: COOLING_COLUMNS,
       groups: data.rows.coolingCycles.map(cycle => buildCoolingGroup(data, cycle)),
     }),

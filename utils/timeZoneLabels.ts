@@ -1,6 +1,3 @@
-import union from 'lodash/union';
-import type { Choice } from '../../components/ChoiceChips';
-
 const TIME_ZONE_LABELS: Record<string, string> = {
   'Europe/Paris': 'Paris, Bruxelles, Genève',
   'America/Guadeloupe': 'Guadeloupe',
@@ -15,14 +12,8 @@ const TIME_ZONE_LABELS: Record<string, string> = {
   'America/Toronto': 'Montréal',
 };
 
+export const TIME_ZONES = Object.keys(TIME_ZONE_LABELS);
+
 export function formatTimeZone(timeZone: string): string {
   return TIME_ZONE_LABELS[timeZone] ?? timeZone;
-}
-
-/** The API accepts any IANA time zone, so currentTimeZone is offered even when it has no label. */
-export function listTimeZoneChoices(currentTimeZone: string): Choice<string>[] {
-  return union(Object.keys(TIME_ZONE_LABELS), [currentTimeZone]).map(value => ({
-    value,
-    label: formatTimeZone(value),
-  }));
 }
