@@ -5,7 +5,7 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 import orderBy from 'lodash/orderBy';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { LoadStatus } from '../components/LoadBoundary';
 import type { DateRange, IsoDate } from '../domain/businessDay';
@@ -97,11 +97,11 @@ export function usePagedHistory<Table extends HistoryTable>(
 
   const rows = useMemo(() => (data ? foundRows : []), [data, foundRows]);
 
-  function loadNextPage(): void {
+  const loadNextPage = useCallback(() => {
     if (hasNextPage) {
       fetchNextPage({ cancelRefetch: false });
     }
-  }
+  }, [hasNextPage, fetchNextPage]);
 
   return {
     rows,

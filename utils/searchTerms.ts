@@ -6,6 +6,7 @@ import { normalizeSearchText } from './text';
 export const SEARCHABLE_TABLES = ['receptions', 'labelPhotos'] as const;
 
 export type SearchableTable = (typeof SEARCHABLE_TABLES)[number];
+export type SearchableRow = Row<SearchableTable>;
 
 /** What a search compares. SearchIndex stores it, so its fields and their normalization are a stored format. */
 export interface SearchTerms {
@@ -32,7 +33,7 @@ export function isInLot(item: { lot?: string | null }, lot: string): boolean {
 }
 
 /** Returns the distinct terms of rows. A query that matches one of the rows also matches the result. */
-export function getSearchTerms(rows: Row<SearchableTable>[]): SearchTerms {
+export function getSearchTerms(rows: SearchableRow[]): SearchTerms {
   const products = new Set<string>();
   const lots = new Set<string | null | undefined>();
   const supplierIds = new Set<string>();
@@ -56,4 +57,13 @@ export function getSearchTerms(rows: Row<SearchableTable>[]): SearchTerms {
     supplierIds: [...supplierIds],
     dates: [...dates],
   };
+}
+
+const termsByRow = new WeakMap<SearchableRow, SearchTerms>();
+
+/** Memoized, because every key press filters the same recent rows. */
+export function getRowTerms(row: SearchableRow): SearchTerms {
+  const terms = termsByRow.get(row) ?? getSearchTerms([row]);
+  termsByRow.set(row, terms);
+  return terms;
 }

@@ -5,14 +5,12 @@ import EmptyState from '../../components/EmptyState';
 import StackHeader from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/types';
 import SearchScreen from './SearchScreen';
-import LabelRow from './LabelRow';
 
 export default function LabelListScreen({ navigation }: ScreenProps<'LabelList'>) {
   return (
     <SearchScreen
       table="labelPhotos"
       searchPlaceholder="Produit, lot ou date"
-      renderRow={label => <LabelRow label={label} />}
       header={<StackHeader title="Étiquettes" subtitle="Traçabilité des produits" />}
       footer={
         <Button

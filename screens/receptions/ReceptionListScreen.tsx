@@ -7,14 +7,12 @@ import IconButton from '../../components/IconButton';
 import StackHeader from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/types';
 import SearchScreen from '../labels/SearchScreen';
-import ReceptionRow from './ReceptionRow';
 
 export default function ReceptionListScreen({ navigation }: ScreenProps<'ReceptionList'>) {
   return (
     <SearchScreen
       table="receptions"
       searchPlaceholder="Fournisseur, produit, lot"
-      renderRow={reception => <ReceptionRow reception={reception} variant="day" />}
       header={
         <StackHeader
           title="Réceptions"

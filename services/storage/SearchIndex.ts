@@ -3,13 +3,16 @@ import groupBy from 'lodash/groupBy';
 import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 import { addDaysToDate, type IsoDate } from '../../domain/businessDay';
-import { getSearchTerms, type SearchableTable, type SearchTerms } from '../../utils/searchTerms';
-import type { Row } from '../api/types';
+import {
+  getSearchTerms,
+  type SearchableRow,
+  type SearchableTable,
+  type SearchTerms,
+} from '../../utils/searchTerms';
 import { StorageError, type JsonStorage } from './JsonStorage';
 import { getSearchIndexKey } from './rowKeys';
 import { getStorageDay } from './rows';
 
-type SearchableRow = Row<SearchableTable>;
 type TermsByDay = Record<IsoDate, SearchTerms>;
 
 /** A row's business date depends on the time zone, so dates holds the three that day can have. */
