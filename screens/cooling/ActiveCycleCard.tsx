@@ -8,8 +8,8 @@ import { formatTemperature, formatTime } from '../../domain/frenchFormat';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import type { CoolingCycle } from '../../services/api/types';
 import { EQUIPMENT_ICONS } from '../equipment/equipmentKinds';
-import RecordMarks from '../records/RecordMarks';
 import CoolingCountdown from './CoolingCountdown';
+import CoolingMarks from './CoolingMarks';
 
 export default function ActiveCycleCard({ cycle }: { cycle: CoolingCycle }) {
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export default function ActiveCycleCard({ cycle }: { cycle: CoolingCycle }) {
         subtitleColor={isStartTooCold ? 'danger' : 'muted'}
         onPress={() => navigation.navigate('CoolingDetail', { cycleId: cycle.id })}
       >
-        <RecordMarks table="coolingCycles" record={cycle} recordedAt={cycle.startAt} />
+        <CoolingMarks cycle={cycle} />
       </ListRow>
       <View className="mt-auto gap-3">
         <CoolingCountdown cycle={cycle} />

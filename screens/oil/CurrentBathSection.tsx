@@ -5,7 +5,6 @@ import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import type { FryerState } from '../../services/selectors/oil';
 import { formatOilAge } from '../../utils/oilLabels';
-import OutOfServiceBanner from '../equipment/OutOfServiceBanner';
 import BathSummary from './BathSummary';
 import LimitEstimateBanner from './LimitEstimateBanner';
 import { getFryerBadge } from './oilAppearance';
@@ -13,7 +12,6 @@ import { getFryerBadge } from './oilAppearance';
 export default function CurrentBathSection({ state }: { state: FryerState }) {
   return (
     <>
-      <OutOfServiceBanner equipmentId={state.fryer.id} />
       <Card>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <AppText variant="strong">{upperFirst(formatOilAge(state.ageDays))}</AppText>

@@ -1,12 +1,9 @@
 import Droplet from 'lucide-react-native/icons/droplet';
-import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, useState } from 'react';
-import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
 import PeriodSelector from '../../components/PeriodSelector';
-import StackHeader from '../../components/StackHeader';
 import { getBusinessDayStart, getTrailingRange, type IsoDate } from '../../domain/businessDay';
 import { sortOilLogs } from '../../domain/oil';
 import { getOilStatistics } from '../../domain/oilStatistics';
@@ -17,14 +14,16 @@ import { useToday } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
 import type { OilLog } from '../../services/api/types';
-import { formatEquipmentSummary } from '../../utils/temperatureLabels';
-import EquipmentMenu from '../equipment/EquipmentMenu';
+import EquipmentHeader from '../equipment/EquipmentHeader';
+import EquipmentStateBanner from '../equipment/EquipmentStateBanner';
 import MissingEquipmentScreen from '../equipment/MissingEquipmentScreen';
 import CurrentBathSection from './CurrentBathSection';
 import FryerActions from './FryerActions';
 import OilBathRow from './OilBathRow';
 import OilChartCard from './OilChartCard';
 import OilLogRow from './OilLogRow';
+
+const DEFAULT_DAY_COUNT = 30;
 
 /** items lists the baths that ended in the period, then its logs, each newest first. */
 function buildPeriod(logs: OilLog[], today: IsoDate, dayCount: number, timeZone: string) {
@@ -46,7 +45,7 @@ export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>)
   const fryer = useEquipment(fryerId);
   const state = useFryerState(fryerId);
   const { logs, ...loadStatus } = useFryerLogs(fryerId);
-  const [dayCount, setDayCount] = useState(30);
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const { range, statistics, periodLogs, items } = useMemo(
     () => buildPeriod(logs, today, dayCount, timeZone),
     [logs, today, dayCount, timeZone],
@@ -57,30 +56,17 @@ export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>)
   }
   return (
     <ListScreen
-      header={
-        <StackHeader
-          title={fryer.name}
-          subtitle={formatEquipmentSummary(fryer)}
-          trailing={<EquipmentMenu equipment={fryer} />}
-        />
-      }
-      footer={state && <FryerActions state={state} />}
+      header={<EquipmentHeader equipment={fryer} />}
+ footer={state && <FryerActions state={state} />}
       refresh={refresh}
       items={loadStatus.isLoading || loadStatus.error ? [] : items}
       getKey={item => ('checks' in item ? `bath:${item.endChange.id}` : item.id)}
       getSectionTitle={item => ('checks' in item ? 'Bains précédents' : 'Contrôles et changements')}
       renderRow={item => ('checks' in item ? <OilBathRow bath={item} /> : <OilLogRow log={item} />)}
     >
-      {state ? (
-        <CurrentBathSection state={state} />
-      ) : (
-        <Banner
-          tone="neutral"
-          icon={Lock}
-          message="Cette friteuse est désactivée. Son historique est conservé."
-        />
-      )}
-      <PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
+      <EquipmentStateBanner equipment={fryer} />
+{state && <CurrentBathSection state={state} />}
+<PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
       <LoadBoundary status={loadStatus}>
         {items.length > 0 ? (
           <OilChartCard logs={periodLogs} range={range} statistics={statistics} />

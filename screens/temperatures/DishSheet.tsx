@@ -16,7 +16,7 @@ import { formatLimitsCaption } from '../../utils/temperatureLabels';
 
 const TYPE_CHOICES = SERVICE_TYPES.map(type => ({ value: type, label: SERVICE_TYPE_LABELS[type] }));
 
-interface DishSheetProps {
+export interface DishSheetProps {
   initialDish?: Dish;
   /** Set for a saved reading, whose limits never change. */
   isTypeFixed?: boolean;

@@ -50,7 +50,7 @@ function EquipmentCard({ item }: { item: EquipmentOverview }) {
         status === 'alert' ? 'border-danger' : 'border-surface',
       )}
     >
-      <AppText variant="strong" numberOfLines={3}>
+      <AppText variant="strong">
         {equipment.name}
       </AppText>
       <View className="flex-row items-center gap-1">

@@ -1,12 +1,9 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ListScreen from '../../components/ListScreen';
 import LoadBoundary from '../../components/LoadBoundary';
 import PeriodSelector from '../../components/PeriodSelector';
-import StackHeader from '../../components/StackHeader';
 import { getTrailingRange } from '../../domain/businessDay';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useHistory } from '../../hooks/useHistory';
@@ -14,10 +11,9 @@ import { useToday } from '../../hooks/useNow';
 import { useOpenAlertIds } from '../../hooks/temperatures/useReadings';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
-import { formatEquipmentSummary } from '../../utils/temperatureLabels';
-import EquipmentMenu from '../equipment/EquipmentMenu';
+import EquipmentHeader from '../equipment/EquipmentHeader';
+import EquipmentStateBanner from '../equipment/EquipmentStateBanner';
 import MissingEquipmentScreen from '../equipment/MissingEquipmentScreen';
-import OutOfServiceBanner from '../equipment/OutOfServiceBanner';
 import DatedReadingRow from './DatedReadingRow';
 import DriftNotice from './DriftNotice';
 import TemperatureChartCard from './TemperatureChartCard';
@@ -46,14 +42,8 @@ export default function EquipmentHistoryScreen({
 
   return (
     <ListScreen
-      header={
-        <StackHeader
-          title={equipment.name}
-          subtitle={formatEquipmentSummary(equipment)}
-          trailing={equipment.active && <EquipmentMenu equipment={equipment} />}
-        />
-      }
-      footer={
+      header={<EquipmentHeader equipment={equipment} />}
+ footer={
         equipment.active && (
           <Button
             label="Nouveau relevé"
@@ -70,17 +60,8 @@ export default function EquipmentHistoryScreen({
         <DatedReadingRow reading={reading} hasOpenAnomaly={openAlertIds.has(reading.id)} />
       )}
     >
-      {equipment.active ? (
-        <OutOfServiceBanner equipmentId={equipmentId} />
-      ) : (
-        <Banner
-          tone="neutral"
-          icon={Archive}
-          title="Équipement désactivé."
-          message="Son historique est conservé."
-        />
-      )}
-      <PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
+      <EquipmentStateBanner equipment={equipment} />
+<PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
       <LoadBoundary status={status}>
         <TemperatureChartCard limits={equipment} range={range} readings={readings} />
         <DriftNotice equipment={equipment} readings={readings} />

@@ -1,10 +1,8 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import IconButton from '../../components/IconButton';
 import { useCloseReadingForm } from '../../hooks/temperatures/useCloseReadingForm';
 import { useReadingCommands, useReadingName } from '../../hooks/temperatures/useReadings';
 import type { TempReading } from '../../services/api/types';
-import DishSheet from './DishSheet';
+import DishButton from './DishButton';
 import ReadingForm from './ReadingForm';
 
 interface ReadingEditFormProps {
@@ -17,7 +15,6 @@ export default function ReadingEditForm({ reading, editReason }: ReadingEditForm
   const closeForm = useCloseReadingForm();
   const name = useReadingName(reading);
   const [product, setProduct] = useState(reading.product);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { serviceType } = reading;
   return (
     <ReadingForm
@@ -28,21 +25,12 @@ export default function ReadingEditForm({ reading, editReason }: ReadingEditForm
       isDishChanged={product !== reading.product}
       trailing={
         serviceType && (
-          <IconButton icon={Pencil} label="Changer de plat" onPress={() => setIsSheetOpen(true)} />
+          <DishButton initialDish={{ product: product ?? '', serviceType }} isTypeFixed onConfirm={dish => setProduct(dish.product)} />
         )
       }
       onSave={async input =>
         closeForm(await editReading(reading, { ...input, product }, editReason), reading)
       }
-    >
-      {isSheetOpen && serviceType && (
-        <DishSheet
-          initialDish={{ product: product ?? '', serviceType }}
-          isTypeFixed
-          onConfirm={dish => setProduct(dish.product)}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </ReadingForm>
+/>
   );
 }
