@@ -9,7 +9,7 @@ function buildGeometry(values: number[], fields = {}) {
   const range = { from: '2027-01-02', to: '2027-01-08' };
   return getChartGeometry(
     { range, timeZone: 'Europe/Paris', segments: [points], ...fields },
-    318,
+    322,
     200,
   );
 }
@@ -48,7 +48,7 @@ describe('getChartGeometry', () => {
 
   it.each([
     ['2027-01-02', ['sam.', 'dim.', 'lun.', 'mar.', 'mer.', 'jeu.', 'ven.']],
-    ['2026-12-10', ['13 déc.', '21 déc.', '28 déc.', '5 janv.']],
+    ['2026-12-10', ['14 déc.', '21 déc.', '28 déc.', '4 janv.']],
   ])('labels the dates from %s to 8 January %j', (from, expected) => {
     const { dateTicks } = buildGeometry([], { range: { from, to: '2027-01-08' } });
 

@@ -46,7 +46,8 @@ export interface ChartGeometry {
   points: PlottedPoint[];
 }
 
-const MARGINS = { left: 36, right: 2, top: 14, bottom: 26 };
+/** right leaves room for the dot of a point at the end of the range. */
+const MARGINS = { left: 36, right: 6, top: 14, bottom: 26 };
 const VALUE_STEPS = [1, 2, 4, 5, 10, 20, 40, 50, 100];
 const MAX_VALUE_STEP = 200;
 const MAX_VALUE_INTERVAL_COUNT = 3;
@@ -79,8 +80,10 @@ function listDateLabels({ from, to }: DateRange): { label: string; ratio: number
   const dayCount = countDaysBetween(from, to) + 1;
   const hasWeekdays = dayCount <= MAX_WEEKDAY_TICK_COUNT;
   const tickCount = hasWeekdays ? dayCount : DATE_TICK_COUNT;
+  const dayStep = Math.floor(dayCount / tickCount);
+  const firstDayIndex = Math.floor((dayCount - 1 - (tickCount - 1) * dayStep) / 2);
   return rangeOf(tickCount).map(tickIndex => {
-    const dayIndex = Math.floor(((tickIndex + 0.5) * dayCount) / tickCount);
+    const dayIndex = firstDayIndex + tickIndex * dayStep;
     return {
       label: formatDatePattern(addDaysToDate(from, dayIndex), hasWeekdays ? 'EEE' : 'd MMM'),
       ratio: (dayIndex + 0.5) / dayCount,

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import findLast from 'lodash/findLast';
 import minBy from 'lodash/minBy';
 import { useMemo, useState } from 'react';
@@ -62,6 +61,8 @@ export default function LineChart({
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectNearestPoint}
       onResponderMove={selectNearestPoint}
+      // The list takes the gesture when it scrolls, which is not a selection.
+      onResponderTerminate={() => setTouchedPoint(undefined)}
     >
       <View style={styles.passThrough} className="items-center justify-center">
         <Svg width={width} height={HEIGHT}>
@@ -100,10 +101,12 @@ export default function LineChart({
         </Svg>
         {selectedPoint && (
           <View
-            className={clsx(
-              'absolute top-0 rounded-input bg-ink px-3 py-1.5',
-              selectedPoint.x > width / 2 ? 'left-0' : 'right-0',
-            )}
+            className="absolute top-0 mx-2 rounded-input bg-ink px-3 py-1.5"
+            style={
+              selectedPoint.x > width / 2
+                ? { right: width - selectedPoint.x }
+                : { left: selectedPoint.x }
+            }
           >
             <AppText variant="strong" color="surface" isScaleLimited>
               {formatValue(selectedPoint.value)}
@@ -114,10 +117,12 @@ export default function LineChart({
           </View>
         )}
         {points.length === 0 && (
-          <View className="absolute rounded-input bg-surface px-3 py-1.5">
-            <AppText variant="label" color="muted" className="text-center">
-              {emptyMessage}
-            </AppText>
+          <View className="absolute right-0 items-center" style={{ left: plot.left }}>
+            <View className="rounded-input bg-surface px-3 py-1.5">
+              <AppText variant="label" color="muted" isScaleLimited>
+                {emptyMessage}
+              </AppText>
+            </View>
           </View>
         )}
       </View>

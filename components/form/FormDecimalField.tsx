@@ -1,4 +1,4 @@
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { getDecimalError, parseValidDecimal, type DecimalRange } from '../../utils/decimalInput';
 import DecimalField from '../DecimalField';
 import type { FormTextFieldProps } from './FormTextField';
@@ -10,6 +10,8 @@ interface FormDecimalFieldProps<Values extends FieldValues> extends Omit<
   range: DecimalRange;
   /** Returns the French error for a value within range, or null. */
   getError?: (value: number, values: Values) => string | null;
+  /** The field whose getError reads this one. It is validated again when this one changes. */
+  dependentName?: FieldPath<Values>;
 }
 
 /** Keeps the typed text in the form. Convert it with parseDecimal or parseValidDecimal. */
@@ -17,6 +19,7 @@ export default function FormDecimalField<Values extends FieldValues>({
   control,
   name,
   getError,
+  dependentName,
   ...props
 }: FormDecimalFieldProps<Values>) {
   function validateText(text: string, values: Values): string | true {
@@ -28,7 +31,11 @@ export default function FormDecimalField<Values extends FieldValues>({
     );
   }
 
-  const { field, fieldState } = useController({ control, name, rules: { validate: validateText } });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: validateText, deps: dependentName },
+  });
   return (
     <DecimalField
       {...props}

@@ -13,7 +13,6 @@ import { formatDeviation, formatLimitsCaption } from '../../utils/temperatureLab
 import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
-import { useIsShortWindow } from './useIsShortWindow';
 import { useKeypadField, type KeypadField, type KeypadFieldProps } from './useKeypadField';
 
 /** A longer text is scaled down to the width of this many characters. */
@@ -71,9 +70,8 @@ export default function KeypadDisplay<Values extends FieldValues>({
   return (
     <View
       className={clsx(
-        'rounded-hero px-3',
+        'max-h-[440px] grow justify-center gap-0.5 rounded-hero px-3 pb-3',
         backgroundClass,
-        useIsShortWindow() ? 'pb-2.5' : 'gap-2 py-5',
       )}
     >
       <View className="flex-row items-center">
@@ -107,11 +105,11 @@ export default function KeypadDisplay<Values extends FieldValues>({
       </View>
       <View aria-live="polite" className="flex-row items-center justify-center gap-1.5">
         <Icon icon={FEEDBACK_ICONS[tone]} color={color} size={18} />
-        <AppText variant="strong" color={color} isScaleLimited className="shrink">
+        <AppText variant="strong" color={color} isScaleLimited className="shrink text-center">
           {message}
         </AppText>
       </View>
-      <AppText variant="caption" color="muted" className="text-center">
+      <AppText variant="caption" color="muted" isScaleLimited className="text-center">
         {caption ?? formatLimitsCaption(limits)}
       </AppText>
     </View>

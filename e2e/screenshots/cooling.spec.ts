@@ -2,6 +2,7 @@ import { addMinutesToInstant } from '../../domain/businessDay';
 import { buildCoolingCycle, buildEndedCoolingCycle } from '../../test-utils/factories/cooling';
 import { TEST_NOW } from '../../test-utils/factories/establishment';
 import { openCoolingSection } from '../steps/cooling';
+import { pushDeletion, refuseUnsentRecord } from '../steps/recordStates';
 import { typeOnKeypad } from '../steps/temperatures';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -30,6 +31,9 @@ test('rapid cooling', async ({ environment }) => {
   const phone = await environment.openPhone(staff);
   await openCoolingSection(phone);
   await captureScreen(phone, 'cooling-empty');
+  await phone.pressButton('Historique des refroidissements');
+  await captureScreen(phone, 'cooling-history-empty');
+  await phone.pressButton('Retour');
 
   const starts = ENDED_CYCLES.map(cycle => ({ ...cycle, endAt: null, endTempC: null }));
   await pushRows(staff, 'coolingCycles', [...starts, ...RUNNING_CYCLES]);
@@ -71,4 +75,30 @@ test('rapid cooling', async ({ environment }) => {
   await captureScreen(phone, 'cooling-start-too-cold');
   await phone.pressButton('Autre heure');
   await captureScreen(phone, 'cooling-time-sheet');
+});
+
+test('states of a cooling cycle', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  const managerCycle = buildCoolingCycle({ startAt: getPastTime(20), startTempC: 58 });
+  await pushRows(manager, 'coolingCycles', [managerCycle]);
+  await pushRows(staff, 'coolingCycles', [
+    buildCoolingCycle({ product: LONG_NAME, startAt: getPastTime(95) }),
+  ]);
+  const phone = await environment.openPhone(staff);
+  await openCoolingSection(phone);
+  await phone.pressButton(/^Blanquette de veau/);
+  await captureScreen(phone, 'cooling-running-read-only');
+  await pushDeletion(manager, 'coolingCycles', managerCycle, environment.getNow());
+  await phone.getHeading('Cette saisie a été supprimée').waitFor();
+  await captureScreen(phone, 'cooling-deleted-elsewhere');
+  await phone.pressButton('Retour');
+
+  await phone.setOnline(false);
+  await phone.pressButton(`Relever la fin, ${LONG_NAME}`);
+  await typeOnKeypad(phone, '8,5');
+  await captureScreen(phone, 'cooling-end-long-name');
+  await phone.pressButton('Terminer le cycle');
+  await captureScreen(phone, 'cooling-result-offline');
+  await refuseUnsentRecord(phone);
+  await captureScreen(phone, 'cooling-result-refused');
 });

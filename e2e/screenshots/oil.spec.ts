@@ -2,6 +2,8 @@ import { addMinutesToInstant } from '../../domain/businessDay';
 import type { Equipment, OilLog } from '../../services/api/types';
 import { buildClosure, TEST_NOW } from '../../test-utils/factories/establishment';
 import { buildFryer, buildOilChange, buildOilCheck } from '../../test-utils/factories/oil';
+import { fillOilCheck } from '../steps/oil';
+import { pushDeletion, refuseUnsentRecord } from '../steps/recordStates';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -88,9 +90,12 @@ test('fryers and their history', async ({ environment }) => {
   await phone.pressButton(/^Friteuse double bac/);
   await captureScreen(phone, 'oil-fryer-by-sight');
   await phone.pressButton('Retour');
+  await phone.pressButton(/^Friteuse d’appoint/);
+  await captureScreen(phone, 'oil-fryer-out-of-service');
+  await phone.pressButton('Retour');
   await phone.pressButton(/^Friteuse frites/);
   await captureScreen(phone, 'oil-fryer');
-  await scrollToText(phone, 'durée moyenne');
+  await scrollToText(phone, 'Bains précédents');
   await captureScreen(phone, 'oil-fryer-baths');
   await phone.pressButton('Retour');
   await phone.pressButton('Historique des huiles');
@@ -103,8 +108,14 @@ test('fryers and their history', async ({ environment }) => {
   await phone.pressButton('Fermer');
   await phone.pressButton('Retour');
   await phone.selectRadio('Changements');
-  await phone.pressButton(/^Friteuse poissons/);
+  await phone
+    .getButton(/^Friteuse frites/)
+    .first()
+    .click();
   await captureScreen(phone, 'oil-change-detail');
+  await phone.pressButton('Modifier');
+  await phone.pressButton('Erreur de saisie');
+  await captureScreen(phone, 'oil-change-edit');
 });
 
 test('oil forms', async ({ environment }) => {
@@ -128,4 +139,36 @@ test('oil forms', async ({ environment }) => {
   await phone.setOnline(false);
   await phone.pressButton('J’ai changé l’huile');
   await captureScreen(phone, 'oil-list-changed-offline');
+});
+
+test('states of an oil check', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  const fryer = buildFryer({ name: LONG_NAME, createdAt: getPastTime(40) });
+  const oldCheck = buildOilCheck(fryer, { loggedAt: getPastTime(2), polarPct: 18 });
+  await pushRows(manager, 'equipment', [fryer]);
+  await pushRows(manager, 'closures', [buildClosure()]);
+  await pushRows(staff, 'oilLogs', [
+    oldCheck,
+    buildOilCheck(fryer, { loggedAt: getPastTime(1), visual: 'bad' }),
+  ]);
+  const phone = await environment.openPhone(staff);
+  await phone.openTab('Huiles');
+  await captureScreen(phone, 'oil-list-closed');
+  await phone.pressButton('Historique des huiles');
+  await phone.pressButton(/18\s%/);
+  await captureScreen(phone, 'oil-check-read-only');
+  await pushDeletion(manager, 'oilLogs', oldCheck, environment.getNow());
+  await phone.getHeading('Cette saisie a été supprimée').waitFor();
+  await captureScreen(phone, 'oil-check-deleted-elsewhere');
+  await phone.pressButton('Retour');
+  await phone.pressButton('Retour');
+
+  await phone.setOnline(false);
+  await fillOilCheck(phone, LONG_NAME, 'Bon', '19');
+  await captureScreen(phone, 'oil-check-change-pending');
+  await phone.pressButton('Enregistrer');
+  await phone.pressButton('Historique des huiles');
+  await phone.pressButton(/19\s%/);
+  await refuseUnsentRecord(phone);
+  await captureScreen(phone, 'oil-check-refused');
 });

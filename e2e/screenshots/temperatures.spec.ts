@@ -9,7 +9,6 @@ import {
 import {
   openEquipmentHistory,
   openKeypad,
-  submitCorrection,
   submitKeypad,
   typeOnKeypad,
 } from '../steps/temperatures';
@@ -123,6 +122,19 @@ test('first use', async ({ environment }) => {
   await captureScreen(phone, 'temperatures-grid-new');
   await openEquipmentHistory(phone, 'Frigo 1');
   await captureScreen(phone, 'temperatures-history-empty');
+  await phone.pressButton('Retour');
+  await phone.pressButton('Commencer la tournée');
+  for (const [name, keys] of Object.entries({
+    'Frigo 1': '3,2',
+    'Frigo 2': '2,8',
+    'Frigo 3': '3,5',
+    'Congélateur 1': '21',
+    'Congélateur 2': '19,5',
+  })) {
+    await phone.getHeading(name).waitFor();
+    await submitKeypad(phone, keys);
+  }
+  await captureScreen(phone, 'temperatures-round-compliant');
 });
 
 test('equipment', async ({ environment }) => {
@@ -140,6 +152,38 @@ test('equipment', async ({ environment }) => {
   await phone.fillField('Minimum', '5');
   await phone.pressButton('Enregistrer');
   await captureScreen(phone, 'equipment-errors');
+});
+
+test('states of equipment', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(manager, 'equipment', [coldRoom, fridge]);
+  const staffPhone = await environment.openPhone(staff);
+  await staffPhone.openTab('Températures');
+  await staffPhone.pressButton('Commencer la tournée');
+  await pushRows(manager, 'tempReadings', [buildReading(coldRoom)]);
+  await staffPhone.getText('Déjà relevé par Camille.').waitFor();
+  await captureScreen(staffPhone, 'temperatures-round-read-elsewhere');
+  await staffPhone.pressButton('Fermer');
+  await captureScreen(staffPhone, 'temperatures-grid-long-name');
+  await staffPhone.openTab('Plus');
+  await staffPhone.pressButton(/^Réglages/);
+  await staffPhone.pressButton(/^Équipements/);
+  await captureScreen(staffPhone, 'equipment-list-staff');
+
+  const phone = await environment.openPhone(manager);
+  await openEquipmentHistory(phone, LONG_NAME);
+  await phone.pressButton('Réglages de l’équipement');
+  await captureScreen(phone, 'equipment-menu-manager');
+  await phone.setOnline(false);
+  await phone.pressButton('Modifier l’équipement');
+  await phone.pressButton('Désactiver');
+  await phone.answerDialog('Désactiver');
+  await captureScreen(phone, 'equipment-edit-inactive');
+  await phone.pressButton('Fermer');
+  await captureScreen(phone, 'temperatures-history-inactive');
+  await phone.pressButton('Retour');
+  await phone.pressButton('Gérer les équipements');
+  await captureScreen(phone, 'equipment-list-offline');
 });
 
 test('grid and round', async ({ environment }) => {
@@ -214,7 +258,11 @@ test('history and detail', async ({ environment }) => {
   await captureScreen(phone, 'temperatures-detail-read-only');
   await phone.pressButton('Retour');
   await phone.pressButton(/^3,9\s°C/);
-  await submitCorrection(phone, '8');
+  await phone.pressButton('Modifier');
+  await phone.pressButton('Erreur de saisie');
+  await captureScreen(phone, 'temperatures-keypad-edit');
+  await phone.pressButton('Effacer');
+  await submitKeypad(phone, '8');
   await captureScreen(phone, 'temperatures-detail-edited');
 });
 

@@ -18,7 +18,7 @@ export default function CoolingCountdown({ cycle }: { cycle: CoolingCycle }) {
   const elapsedRatio = Math.min(1, evaluation.elapsedMinutes / COOLING_MAX_MINUTES);
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         {evaluation.status === 'running' ? (
           <AppText variant="figure">
             {`Reste ${formatDuration(COOLING_MAX_MINUTES - evaluation.elapsedMinutes)}`}
@@ -41,7 +41,7 @@ export default function CoolingCountdown({ cycle }: { cycle: CoolingCycle }) {
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <AppText variant="caption" color="muted">
-          {`Depuis ${formatDuration(evaluation.elapsedMinutes)}`}
+          {`Écoulé : ${formatDuration(evaluation.elapsedMinutes)}`}
         </AppText>
         <AppText variant="caption" color="muted">
           {`${formatThreshold(COOLING_END_MAX_C)} avant ${deadlineTime}`}

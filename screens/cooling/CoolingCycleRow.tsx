@@ -4,17 +4,34 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import { evaluateCoolingCycle } from '../../domain/cooling';
-import { formatDecimal, formatDuration, formatTemperature } from '../../domain/frenchFormat';
+import {
+  formatDecimal,
+  formatDuration,
+  formatTemperature,
+  formatTime,
+} from '../../domain/frenchFormat';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
+import { useUserNames } from '../../hooks/useUsers';
 import type { CoolingCycle } from '../../services/api/types';
 import { formatRelativeTime } from '../../utils/dateLabels';
 import { getCoolingBadge } from './coolingBadges';
 import CoolingMarks from './CoolingMarks';
 
-export default function CoolingCycleRow({ cycle }: { cycle: CoolingCycle }) {
+interface CoolingCycleRowProps {
+  cycle: CoolingCycle;
+  /** For a list that has no title per day. */
+  hasDate?: boolean;
+}
+
+export default function CoolingCycleRow({ cycle, hasDate }: CoolingCycleRowProps) {
   const navigation = useNavigation();
   const now = useNow();
+  const timeZone = useTimeZone();
+  const getUserName = useUserNames();
+  const startTime = hasDate
+    ? upperFirst(formatRelativeTime(cycle.startAt, now, timeZone))
+    : formatTime(cycle.startAt, timeZone);
   const evaluation = evaluateCoolingCycle(cycle, now);
   const summary =
     cycle.endTempC === null
@@ -29,7 +46,7 @@ export default function CoolingCycleRow({ cycle }: { cycle: CoolingCycle }) {
       onPress={() => navigation.navigate('CoolingDetail', { cycleId: cycle.id })}
     >
       <AppText variant="caption" color="muted">
-        {upperFirst(formatRelativeTime(cycle.startAt, now, useTimeZone()))}
+        {`${startTime} · ${getUserName(cycle.userId)}`}
       </AppText>
       <CoolingMarks cycle={cycle} />
     </ListRow>

@@ -9,7 +9,11 @@ import DetailRow from '../../components/DetailRow';
 import RowGroup from '../../components/RowGroup';
 import StatRow from '../../components/StatRow';
 import { getAnomalyId } from '../../domain/anomaly';
-import { evaluateCoolingCycle, type CoolingFailureCause } from '../../domain/cooling';
+import {
+  COOLING_START_MIN_C,
+  evaluateCoolingCycle,
+  type CoolingFailureCause,
+} from '../../domain/cooling';
 import { formatCoolingCauses } from '../../domain/coolingAnomaly';
 import { formatDateTime, formatDuration, formatTemperature } from '../../domain/frenchFormat';
 import { useTimeZone } from '../../hooks/useEstablishment';
@@ -86,6 +90,13 @@ export default function CoolingDetail({ cycle }: { cycle: CoolingCycle }) {
       )}
       <AnomalyLink anomalyId={getAnomalyId('cooling', cycle.id)} />
       <RowGroup>
+        {cycle.endTempC === null && (
+          <DetailRow
+            label="Température de début"
+            value={formatTemperature(cycle.startTempC)}
+            valueColor={cycle.startTempC < COOLING_START_MIN_C ? 'danger' : 'ink'}
+          />
+        )}
         <DetailRow label="Début" value={formatDateTime(cycle.startAt, timeZone)} />
         <DetailRow label="Lancé par" value={getUserName(cycle.userId)} />
         {cycle.endAt !== null && (

@@ -61,7 +61,7 @@ export default function CoolingEditForm({ cycle, editReason }: CoolingEditFormPr
 
   return (
     <Screen
-      header={<StackHeader isForm title="Modifier le refroidissement" />}
+      header={<StackHeader isForm title="Modifier le cycle" subtitle="Refroidissement rapide" />}
       footer={<SubmitButton label="Enregistrer" submission={submission} />}
     >
       <FormTextField control={control} name="product" label="Produit" />

@@ -9,11 +9,12 @@ import { getAnomalyId } from '../../domain/anomaly';
 import type { Instant } from '../../domain/businessDay';
 import {
   COOLING_END_LIMITS,
+  COOLING_END_MAX_C,
   COOLING_MAX_MINUTES,
   evaluateCoolingCycle,
   type CoolingFailureCause,
 } from '../../domain/cooling';
-import { formatDuration, formatLimits } from '../../domain/frenchFormat';
+import { formatDuration, formatLimits, formatThreshold } from '../../domain/frenchFormat';
 import { useCoolingCommands } from '../../hooks/temperatures/useCooling';
 import { useTypoConfirmation } from '../../hooks/temperatures/useTypoConfirmation';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
@@ -64,7 +65,7 @@ export default function CoolingEndForm({ cycle }: { cycle: CoolingCycle }) {
   function getFeedback(isTooWarm: boolean): Partial<KeypadFeedback> {
     const caption =
       isTooWarm && hasTimeLeft
-        ? `Il reste ${formatDuration(remainingMinutes)} : poursuivez, ou terminez avec une anomalie.`
+        ? `Il reste ${formatDuration(remainingMinutes)} pour atteindre ${formatThreshold(COOLING_END_MAX_C)}.\nTerminer ouvre une anomalie.`
         : `Limite : ${formatLimits(COOLING_END_LIMITS)} · Durée : ${formatDuration(elapsedMinutes)}`;
     return { ...getFailureFeedback(causes), caption };
   }

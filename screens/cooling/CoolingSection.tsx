@@ -54,7 +54,7 @@ export default function CoolingSection() {
           <SectionHeader title="Derniers refroidissements" />
           <RowGroup>
             {pastCycles.slice(0, PAST_CYCLE_COUNT).map(cycle => (
-              <CoolingCycleRow key={cycle.id} cycle={cycle} />
+              <CoolingCycleRow key={cycle.id} cycle={cycle} hasDate />
             ))}
           </RowGroup>
           <Button

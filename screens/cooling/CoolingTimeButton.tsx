@@ -1,5 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
-import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import {
   useController,
@@ -7,12 +5,11 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import Button from '../../components/Button';
+import { View } from 'react-native';
 import ErrorBanner from '../../components/ErrorBanner';
 import type { Instant } from '../../domain/businessDay';
-import { useTimeZone } from '../../hooks/useEstablishment';
 import { useAppServices } from '../../hooks/useServices';
-import { formatRelativeTime } from '../../utils/dateLabels';
+import TimeButton from '../temperatures/TimeButton';
 import CoolingTimeSheet, { type CoolingTimeRules } from './CoolingTimeSheet';
 
 interface CoolingTimeButtonProps<Values extends FieldValues> extends CoolingTimeRules {
@@ -28,7 +25,6 @@ export default function CoolingTimeButton<Values extends FieldValues>({
   ...rules
 }: CoolingTimeButtonProps<Values>) {
   const { clock } = useAppServices();
-  const timeZone = useTimeZone();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { field, fieldState } = useController({
     control,
@@ -44,18 +40,9 @@ export default function CoolingTimeButton<Values extends FieldValues>({
   return (
     <>
       <ErrorBanner message={fieldState.error?.message} />
-      <Button
-        label={
-          field.value
-            ? upperFirst(formatRelativeTime(field.value, clock.getNow(), timeZone))
-            : 'Autre heure'
-        }
-        icon={Clock}
-        variant="text"
-        isCompact
-        className="-my-2"
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <View className="-my-2">
+        <TimeButton instant={field.value} onPress={() => setIsSheetOpen(true)} />
+      </View>
       {isSheetOpen && (
         <CoolingTimeSheet
           {...rules}

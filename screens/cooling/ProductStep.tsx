@@ -37,13 +37,14 @@ export default function ProductStep({ form, onContinue }: ProductStepProps) {
 
   return (
     <Screen
-      header={<StackHeader isForm title="Nouveau refroidissement" />}
+      header={<StackHeader isForm title="Quel produit ?" subtitle="Nouveau refroidissement" />}
       footer={<Button label="Continuer" onPress={confirmProduct} />}
     >
       <FormTextField
         control={form.control}
         name="product"
         label="Produit"
+        placeholder="Blanquette, fond de veau…"
         requiredMessage="Indiquez le produit à refroidir."
         autoFocus
         enterKeyHint="next"

@@ -73,6 +73,20 @@ describe('a cycle started at 70 °C', () => {
     expect(screen.getByText('Anomalie ouverte')).toBeOnTheScreen();
   });
 
+  it('shows its start temperature in its detail while it runs', async () => {
+    await renderCycles([buildCoolingCycle()]);
+
+    await pressButton(/^Blanquette de veau/);
+
+    expect(screen.getByText('70,0 °C')).toBeOnTheScreen();
+  });
+
+  it('is counted in the header of the tab', async () => {
+    await renderCycles([buildCoolingCycle(), pastCycle]);
+
+    expect(screen.getByText('1 cycle à terminer')).toBeOnTheScreen();
+  });
+
   it('keeps its countdown across an offline restart', async () => {
     const { advanceMinutes, setOnline, restartApp } = await renderCycles();
     await setOnline(false);

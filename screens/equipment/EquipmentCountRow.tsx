@@ -1,9 +1,9 @@
+import clsx from 'clsx';
 import upperFirst from 'lodash/upperFirst';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import type { EquipmentKind } from '../../domain/enums';
@@ -12,6 +12,7 @@ import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
 import { DEFAULT_EQUIPMENT_LIMITS } from '../../domain/temperature';
 import { tones } from '../../theme/tones';
 import { EQUIPMENT_ICONS, EQUIPMENT_TONES } from './equipmentKinds';
+import IconCaption from './IconCaption';
 
 const MAX_COUNT = 30;
 
@@ -28,7 +29,10 @@ export default function EquipmentCountRow({ kind, count, onChange }: EquipmentCo
       title={label}
       trailing={
         <View
-          className={`my-1 flex-row items-center rounded-full ${count > 0 ? 'bg-primary-soft' : 'bg-subtle'}`}
+          className={clsx(
+            'my-1 flex-row items-center rounded-full',
+            count > 0 ? 'bg-primary-soft' : 'bg-subtle',
+          )}
         >
           <IconButton
             isFlat
@@ -56,12 +60,11 @@ export default function EquipmentCountRow({ kind, count, onChange }: EquipmentCo
         </View>
       }
     >
-      <View className="flex-row items-center gap-1">
-        <Icon icon={EQUIPMENT_ICONS[kind]} color={tones[EQUIPMENT_TONES[kind]].color} size={16} />
-        <AppText variant="caption" color="muted">
-          {upperFirst(formatLimits(DEFAULT_EQUIPMENT_LIMITS[kind]))}
-        </AppText>
-      </View>
+      <IconCaption
+        icon={EQUIPMENT_ICONS[kind]}
+        iconColor={tones[EQUIPMENT_TONES[kind]].color}
+        text={upperFirst(formatLimits(DEFAULT_EQUIPMENT_LIMITS[kind]))}
+      />
     </ListRow>
   );
 }

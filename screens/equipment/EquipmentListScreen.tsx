@@ -34,7 +34,7 @@ export default function EquipmentListScreen({ navigation }: ScreenProps<'Equipme
       header={
         <StackHeader
           title="Équipements"
-          subtitle={isManager ? 'Touchez-en un pour le renommer' : undefined}
+          subtitle={isManager ? 'Touchez pour modifier' : undefined}
           trailing={
             isManager && (
               <IconButton

@@ -9,6 +9,11 @@ export default function EquipmentStateBanner({ equipment }: { equipment: Equipme
     return <OutOfServiceBanner equipmentId={equipment.id} />;
   }
   return (
-    <Banner tone="neutral" icon={Archive} title="Équipement désactivé." message="Son historique est conservé." />
+    <Banner
+      tone="neutral"
+      icon={Archive}
+      title="Équipement désactivé."
+      message="Son historique est conservé."
+    />
   );
 }

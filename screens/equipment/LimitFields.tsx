@@ -61,6 +61,7 @@ export default function LimitFields({ form }: { form: UseFormReturn<EquipmentFor
       <FormDecimalField
         control={form.control}
         name="maxC"
+        dependentName="minC"
         label="Maximum"
         isOptional
         range={TEMPERATURE_RANGE}

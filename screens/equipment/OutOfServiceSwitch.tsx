@@ -14,7 +14,7 @@ export default function OutOfServiceSwitch({ equipmentId }: { equipmentId: strin
       <RowGroup>
         <SwitchRow
           label="Hors service"
-          description="En panne ou à l’arrêt : aucun contrôle n’est attendu jusqu’à sa remise en service."
+          description="En panne ou à l’arrêt : aucun contrôle n’est attendu."
           value={isOutOfService}
           onChange={() => runCommand()}
         />

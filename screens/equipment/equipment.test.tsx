@@ -56,6 +56,16 @@ describe('equipment form', () => {
     expect(screen.getByLabelText('Minimum')).toHaveDisplayValue('4,5');
   });
 
+  it('clears the error of the minimum when the maximum is raised', async () => {
+    await renderForm();
+    await fillField('Minimum', '4,5');
+    await pressButton('Enregistrer');
+
+    await fillField('Maximum', '8');
+
+    expect(screen.queryByText(/^Le minimum doit/)).toBeNull();
+  });
+
   it('refuses the name of other equipment', async () => {
     await renderForm(' frigo Viandes');
 

@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import { getBusinessDate } from '../../domain/businessDay';
+import { formatTime } from '../../domain/frenchFormat';
 import { evaluateOilCheck } from '../../domain/oil';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useToday } from '../../hooks/useNow';
@@ -19,7 +20,7 @@ import StatusLine, { type StatusLineProps } from './StatusLine';
 
 function getDailyCheckLine(state: FryerState): StatusLineProps {
   if (state.isOutOfService) {
-    return { icon: PowerOff, color: 'muted', text: 'Hors service : aucun contrôle attendu' };
+    return { icon: PowerOff, color: 'muted', text: 'À l’arrêt : aucun contrôle attendu' };
   }
   if (state.isCheckDone) {
     return { icon: Check, color: 'success', text: 'Contrôle du jour fait' };
@@ -45,26 +46,28 @@ export default function BathSummary({ state }: { state: FryerState }) {
   const shownCheck = state.lastMeasurement ?? state.bath.checks.at(-1);
   const decidingCheck = shownCheck && findDecidingCheck(state, shownCheck);
   const { startChange } = state.bath;
-  const isFromToday = shownCheck && getBusinessDate(shownCheck.loggedAt, timeZone) === today;
-  const dailyCheckLine = <StatusLine {...getDailyCheckLine(state)} />;
+  const shownLog = shownCheck ?? startChange;
+  // The time of a log of today already says that the fryer was attended to.
+  const isCheckEvident =
+    state.isCheckDone &&
+    !state.isOutOfService &&
+    shownLog !== null &&
+    getBusinessDate(shownLog.loggedAt, timeZone) === today;
 
-  function formatLogDate({ loggedAt }: OilLog): string {
-    return formatRelativeDate(getBusinessDate(loggedAt, timeZone), today);
+  /** Formats `à 8 h 35` for a log of today, otherwise `hier` or `lundi 4 janvier`. */
+  function formatLogTime({ loggedAt }: OilLog): string {
+    const date = getBusinessDate(loggedAt, timeZone);
+    return date === today ? `à ${formatTime(loggedAt, timeZone)}` : formatRelativeDate(date, today);
   }
 
   return (
     <View className="grow gap-2">
       {shownCheck ? (
-        <OilMeasurement
-          criteria={shownCheck}
-          dateLabel={isFromToday ? undefined : formatLogDate(shownCheck)}
-        >
-          {dailyCheckLine}
-        </OilMeasurement>
+        <OilMeasurement criteria={shownCheck} dateLabel={formatLogTime(shownCheck)} />
       ) : (
         <AppText color="muted">
           {startChange
-            ? `Changée ${formatLogDate(startChange)}, pas de contrôle depuis.`
+            ? `Huile changée ${formatLogTime(startChange)}.`
             : 'Son suivi commence au premier contrôle, à l’œil ou au testeur.'}
         </AppText>
       )}
@@ -72,10 +75,10 @@ export default function BathSummary({ state }: { state: FryerState }) {
         <StatusLine
           icon={state.status === 'warning' ? Eye : TriangleAlert}
           color={state.status === 'warning' ? 'warning' : 'danger'}
-          text={`Constaté ${formatLogDate(decidingCheck)} : ${listCriteriaLabels(decidingCheck).join(', ')}`}
+          text={`Constaté ${formatLogTime(decidingCheck)} : ${listCriteriaLabels(decidingCheck).join(', ')}`}
         />
       )}
-      {!shownCheck && dailyCheckLine}
+      {!isCheckEvident && <StatusLine {...getDailyCheckLine(state)} />}
     </View>
   );
 }

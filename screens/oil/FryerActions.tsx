@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Button from '../../components/Button';
 import type { FryerState } from '../../services/selectors/oil';
 
-export default function FryerActions({ state: { fryer, status } }: { state: FryerState }) {
+export default function FryerActions({ state }: { state: FryerState }) {
+  const { fryer, status, isCheckExpected } = state;
   const navigation = useNavigation();
   const isChangeRequired = status === 'change_required';
   return (
@@ -11,9 +12,9 @@ export default function FryerActions({ state: { fryer, status } }: { state: Frye
       <Button
         label="Contrôler"
         accessibilityLabel={`Contrôler, ${fryer.name}`}
-        variant={isChangeRequired ? 'secondary' : 'primary'}
+        variant={isCheckExpected && !isChangeRequired ? 'primary' : 'secondary'}
         isCompact
-        className="min-w-[46%] grow"
+        className="min-w-[48%] grow"
         onPress={() => navigation.navigate('OilCheck', { fryerId: fryer.id })}
       />
       <Button
@@ -21,7 +22,7 @@ export default function FryerActions({ state: { fryer, status } }: { state: Frye
         accessibilityLabel={`Changer l’huile, ${fryer.name}`}
         variant={isChangeRequired ? 'primary' : 'secondary'}
         isCompact
-        className="min-w-[46%] grow"
+        className="min-w-[48%] grow"
         onPress={() => navigation.navigate('OilChange', { fryerId: fryer.id })}
       />
     </View>

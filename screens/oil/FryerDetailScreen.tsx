@@ -57,7 +57,7 @@ export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>)
   return (
     <ListScreen
       header={<EquipmentHeader equipment={fryer} />}
- footer={state && <FryerActions state={state} />}
+      footer={state && <FryerActions state={state} />}
       refresh={refresh}
       items={loadStatus.isLoading || loadStatus.error ? [] : items}
       getKey={item => ('checks' in item ? `bath:${item.endChange.id}` : item.id)}
@@ -65,8 +65,8 @@ export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>)
       renderRow={item => ('checks' in item ? <OilBathRow bath={item} /> : <OilLogRow log={item} />)}
     >
       <EquipmentStateBanner equipment={fryer} />
-{state && <CurrentBathSection state={state} />}
-<PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
+      {state && <CurrentBathSection state={state} />}
+      <PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
       <LoadBoundary status={loadStatus}>
         {items.length > 0 ? (
           <OilChartCard logs={periodLogs} range={range} statistics={statistics} />

@@ -9,6 +9,7 @@ import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import { evaluateOilCheck } from '../../domain/oil';
+import { useFryerState } from '../../hooks/oil/useFryers';
 import { parseDecimalInRange } from '../../utils/decimalInput';
 import RecordTimeField from '../records/RecordTimeField';
 import MaintenanceField from './MaintenanceField';
@@ -27,6 +28,7 @@ export default function OilCheckForm(props: OilFormProps) {
   const { form, submission, subtitle, maxC } = useOilForm('check', props);
   const { control } = form;
   const isChangeSuggested = useWatch({ control, compute: isFailingCheck }) && !props.edit;
+  const isChangePending = useFryerState(props.fryerId)?.status === 'change_required' && !props.edit;
 
   function submitCheck({ isOilChanged }: { isOilChanged: boolean }): void {
     form.setValue('isOilChanged', isOilChanged);
@@ -69,7 +71,15 @@ export default function OilCheckForm(props: OilFormProps) {
           tone="danger"
           icon={TriangleAlert}
           title="Cette huile doit être changée."
-          message="La changer démarre un nouveau bain. Sinon, une anomalie sera ouverte."
+          message="Sans changement, une anomalie sera ouverte."
+        />
+      )}
+      {isChangePending && !isChangeSuggested && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title="Cette huile reste à changer,"
+          message="même si ce contrôle est bon."
         />
       )}
       <OilTemperatureField control={control} maxC={maxC} />

@@ -17,6 +17,7 @@ import { formatLitres } from '../../utils/oilLabels';
 import AnomalyLink from '../anomalies/AnomalyLink';
 import RecordDetail from '../records/RecordDetail';
 import RecordMarks from '../records/RecordMarks';
+import EndedBathSection from './EndedBathSection';
 import { OIL_STATUS_BADGES } from './oilAppearance';
 import OilMeasurement from './OilMeasurement';
 import OverheatBanner from './OverheatBanner';
@@ -85,6 +86,7 @@ export default function OilLogDetail({ log }: { log: OilLog }) {
         <DetailRow label="Saisi par" value={getUserName(log.userId)} />
         {log.comment !== null && <DetailRow label="Commentaire" value={log.comment} />}
       </RowGroup>
+      {!isCheck && <EndedBathSection change={log} />}
     </RecordDetail>
   );
 }

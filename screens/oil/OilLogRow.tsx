@@ -1,7 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 import Flame from 'lucide-react-native/icons/flame';
+import Funnel from 'lucide-react-native/icons/funnel';
+import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo } from 'react';
 import AppText from '../../components/AppText';
@@ -43,26 +45,37 @@ function OilLogRow({ log, hasFryerName }: OilLogRowProps) {
   const now = useNow();
   const getUserName = useUserNames();
   const fryerName = useFryer(log.fryerId)?.name ?? 'Friteuse';
-  const details = compact([
-    hasFryerName
-      ? formatTime(log.loggedAt, timeZone)
-      : upperFirst(formatRelativeTime(log.loggedAt, now, timeZone)),
-    getUserName(log.userId),
-    log.isFiltered && 'Filtration',
-    log.isToppedUp && 'Appoint',
-  ]);
+  const time = hasFryerName
+    ? formatTime(log.loggedAt, timeZone)
+    : upperFirst(formatRelativeTime(log.loggedAt, now, timeZone));
+  const maintenanceLabels = compact([log.isFiltered && 'filtration', log.isToppedUp && 'appoint']);
   const badge = log.type === 'check' ? OIL_STATUS_BADGES[evaluateOilCheck(log)] : CHANGE_BADGE;
+
+  /** navigate would replace the detail of a change, which lists these rows too. */
+  function openDetail(): void {
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.push('OilLogDetail', { oilLogId: log.id }));
+    }
+  }
+
   return (
     <ListRow
       title={hasFryerName ? fryerName : formatSummary(log)}
       subtitle={hasFryerName ? formatSummary(log) : undefined}
       subtitleColor="ink"
       trailing={<Badge {...badge} />}
-      onPress={() => navigation.navigate('OilLogDetail', { oilLogId: log.id })}
+      onPress={openDetail}
     >
       <AppText variant="caption" color="muted">
-        {details.join(' · ')}
+        {`${time} · ${getUserName(log.userId)}`}
       </AppText>
+      {maintenanceLabels.length > 0 && (
+        <StatusLine
+          icon={log.isFiltered ? Funnel : Plus}
+          color="muted"
+          text={upperFirst(maintenanceLabels.join(' et '))}
+        />
+      )}
       {log.tempC !== null && isOilOverheated(log) && (
         <StatusLine
           icon={Flame}

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import { formatPercent } from '../../domain/frenchFormat';
@@ -12,8 +11,6 @@ interface OilMeasurementProps {
   criteria: OilCriteria;
   /** Completes the caption, for example « hier ». */
   dateLabel?: string;
-  /** Shown under the caption. */
-  children?: ReactNode;
 }
 
 function getDisplay({ polarPct, visual }: OilCriteria) {
@@ -37,23 +34,20 @@ function getDisplay({ polarPct, visual }: OilCriteria) {
 }
 
 /** The percentage on its gauge or, without one, the visual state on the scale of oil colours. */
-export default function OilMeasurement({ criteria, dateLabel, children }: OilMeasurementProps) {
+export default function OilMeasurement({ criteria, dateLabel }: OilMeasurementProps) {
   const display = getDisplay(criteria);
   if (!display) {
     return null;
   }
   return (
     <View className="gap-1.5">
-      <View accessible className="flex-row flex-wrap items-center gap-x-2.5">
+      <View accessible className="flex-row flex-wrap items-baseline gap-x-2.5">
         <AppText variant="figureLarge" color={OIL_FIGURE_COLORS[display.status]}>
           {display.figure}
         </AppText>
-        <View className="max-w-full">
-          <AppText variant="caption" color="muted">
-            {dateLabel ? `${display.caption}, ${dateLabel}` : display.caption}
-          </AppText>
-          {children}
-        </View>
+        <AppText variant="caption" color="muted" className="max-w-full">
+          {dateLabel ? `${display.caption}, ${dateLabel}` : display.caption}
+        </AppText>
       </View>
       {display.gauge}
     </View>

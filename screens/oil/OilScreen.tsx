@@ -1,6 +1,7 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Grid from '../../components/Grid';
@@ -13,6 +14,7 @@ import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import { useIsManager } from '../../hooks/useUsers';
 import type { TabScreenProps } from '../../navigation/types';
 import type { FryerState } from '../../services/selectors/oil';
+import ManageEquipmentButton from '../equipment/ManageEquipmentButton';
 import FryerCard from './FryerCard';
 import LimitEstimateBanner from './LimitEstimateBanner';
 
@@ -66,15 +68,18 @@ export default function OilScreen({ navigation }: TabScreenProps<'Oil'>) {
           )}
         </EmptyState>
       ) : (
-        <Grid phoneColumnCount={1} tabletColumnCount={2}>
-          {states.map(state => (
-            <FryerCard key={state.fryer.id} state={state} />
-          ))}
-        </Grid>
+        <>
+          <Grid phoneColumnCount={1} tabletColumnCount={2}>
+            {states.map(state => (
+              <View key={state.fryer.id} className="grow gap-3">
+                <FryerCard state={state} />
+                <LimitEstimateBanner state={state} subject={state.fryer.name} />
+              </View>
+            ))}
+          </Grid>
+          <ManageEquipmentButton />
+        </>
       )}
-      {states.map(state => (
-        <LimitEstimateBanner key={state.fryer.id} state={state} subject={state.fryer.name} />
-      ))}
     </Screen>
   );
 }

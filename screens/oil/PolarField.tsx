@@ -53,11 +53,17 @@ export default function PolarField({ control }: { control: Control<OilFormValues
                 allowFontScaling={false}
                 numberOfLines={1}
                 className="opacity-0"
+                style={styles.figure}
               >
                 {field.value || PLACEHOLDER}
               </AppText>
               {!field.value.includes(POLAR_RANGE.unit) && (
-                <AppText variant="figureExtraLarge" allowFontScaling={false} color={color}>
+                <AppText
+                  variant="figureExtraLarge"
+                  allowFontScaling={false}
+                  color={color}
+                  style={styles.figure}
+                >
                   {POLAR_RANGE.unit}
                 </AppText>
               )}
@@ -74,7 +80,7 @@ export default function PolarField({ control }: { control: Control<OilFormValues
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               className="absolute h-full w-full p-0"
-              style={[styles.input, { color: colors[color] }]}
+              style={[styles.figure, styles.input, { color: colors[color] }]}
             />
           </View>
           {field.value === '' && visual === null && (
@@ -95,11 +101,7 @@ export default function PolarField({ control }: { control: Control<OilFormValues
 }
 
 const styles = StyleSheet.create({
+  figure: { fontFamily: fonts.serif, fontSize: typeScale['figure-xl'][0] },
   // The card's border indicates the focus.
-  input: {
-    fontFamily: fonts.serif,
-    fontSize: typeScale['figure-xl'][0],
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -59,6 +59,18 @@ describe('the fryer list', () => {
     expect(screen.getByText('Constaté hier : 27 %, aspect bon')).toBeOnTheScreen();
   });
 
+  it('shows the time of a measurement of today', async () => {
+    await openOilTab({ oilLogs: [buildOilCheck(fryer, { polarPct: 14 })] });
+
+    expect(screen.getByText('de composés polaires, à 9 h')).toBeOnTheScreen();
+  });
+
+  it('asks for the daily check when the last one is from yesterday', async () => {
+    await openOilTab({ oilLogs: [buildOilCheck(fryer, { loggedAt: '2027-01-07T08:00:00.000Z' })] });
+
+    expect(screen.getByText('Contrôle du jour à faire')).toBeOnTheScreen();
+  });
+
   it('estimates the date of the limit', async () => {
     const oilLogs = [10, 13, 16].map((polarPct, index) =>
       buildOilCheck(fryer, { polarPct, loggedAt: `2027-01-0${6 + index}T08:00:00.000Z` }),
@@ -106,13 +118,33 @@ describe('the fryer detail', () => {
     expect(screen.getByText('6,5 jours')).toBeOnTheScreen();
   });
 
-  it('sums the litres of the selected period', async () => {
+  it.each([
+    ['30 jours', '37 L'],
+    ['7 jours', '15 L'],
+  ])('sums the litres of %s to %s', async (period, expected) => {
     await openDetail();
-    expect(screen.getByText('37 L')).toBeOnTheScreen();
 
-    await selectRadio('7 jours');
+    await selectRadio(period);
 
-    expect(screen.getByText('15 L')).toBeOnTheScreen();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('opens a past bath on its checks', async () => {
+    await openDetail();
+
+    await pressButton(/Du 30\/12 au 06\/01/);
+
+    expect(screen.getByRole('button', { name: /aspect/ })).toHaveTextContent(/^26\s%/);
+  });
+
+  it('returns to a past bath from one of its checks', async () => {
+    await openDetail();
+    await pressButton(/Du 30\/12 au 06\/01/);
+    await pressButton(/^26\s% · aspect/);
+
+    await pressButton('Retour');
+
+    expect(screen.getByRole('heading', { name: 'Bain remplacé' })).toBeOnTheScreen();
   });
 
   it('lists a past bath with its duration and last value', async () => {

@@ -1,3 +1,4 @@
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
@@ -66,9 +67,11 @@ export default function DishSheet({
         control={form.control}
         name="product"
         label="Plat"
+        placeholder="Gratin, salade…"
         requiredMessage="Indiquez le nom du plat."
       />
       <SuggestionChips
+        icon={History}
         suggestions={listSuggestions(
           recentReadings.flatMap(reading => reading.product ?? []),
           form.watch('product'),

@@ -43,7 +43,7 @@ export default function EquipmentHistoryScreen({
   return (
     <ListScreen
       header={<EquipmentHeader equipment={equipment} />}
- footer={
+      footer={
         equipment.active && (
           <Button
             label="Nouveau relevé"
@@ -61,7 +61,7 @@ export default function EquipmentHistoryScreen({
       )}
     >
       <EquipmentStateBanner equipment={equipment} />
-<PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
+      <PeriodSelector dayCounts={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
       <LoadBoundary status={status}>
         <TemperatureChartCard limits={equipment} range={range} readings={readings} />
         <DriftNotice equipment={equipment} readings={readings} />

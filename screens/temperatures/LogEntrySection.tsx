@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import Badge from '../../components/Badge';
 import Banner from '../../components/Banner';
@@ -10,6 +11,7 @@ import NamedReadingRow from './NamedReadingRow';
 import { STATUS_BADGES } from './statusBadges';
 
 export default function LogEntrySection({ entry }: { entry: LogEntry }) {
+  const navigation = useNavigation();
   const title = formatLogEntryTitle(entry);
   if (entry.kind === 'closed') {
     return (
@@ -22,6 +24,7 @@ export default function LogEntrySection({ entry }: { entry: LogEntry }) {
     );
   }
   const round = entry.kind === 'round' ? entry.round : undefined;
+  const isRoundOpen = round?.state === 'due' || round?.state === 'overdue';
   return (
     <>
       <SectionHeader
@@ -30,7 +33,16 @@ export default function LogEntrySection({ entry }: { entry: LogEntry }) {
       />
       <RowGroup>
         {round?.missingEquipment.map(({ id, name }) => (
-          <ListRow key={id} title={name} trailing={<Badge {...STATUS_BADGES[round.state]} />} />
+          <ListRow
+            key={id}
+            title={name}
+            trailing={<Badge {...STATUS_BADGES[round.state]} />}
+            onPress={
+              isRoundOpen
+                ? () => navigation.navigate('ReadingEntry', { equipmentId: id })
+                : undefined
+            }
+          />
         ))}
         {entry.readings.map(reading => (
           <NamedReadingRow key={reading.id} reading={reading} />

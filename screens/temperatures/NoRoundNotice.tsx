@@ -17,7 +17,7 @@ export default function NoRoundNotice() {
         tone="neutral"
         icon={Moon}
         title="Cuisine fermée aujourd’hui."
-        message="Aucun relevé n’est attendu. Touchez un équipement pour en saisir un quand même."
+        message="Les relevés sont facultatifs."
       />
     );
   }

@@ -25,12 +25,16 @@ export default function ReadingEditForm({ reading, editReason }: ReadingEditForm
       isDishChanged={product !== reading.product}
       trailing={
         serviceType && (
-          <DishButton initialDish={{ product: product ?? '', serviceType }} isTypeFixed onConfirm={dish => setProduct(dish.product)} />
+          <DishButton
+            initialDish={{ product: product ?? '', serviceType }}
+            isTypeFixed
+            onConfirm={dish => setProduct(dish.product)}
+          />
         )
       }
       onSave={async input =>
         closeForm(await editReading(reading, { ...input, product }, editReason), reading)
       }
-/>
+    />
   );
 }

@@ -1,6 +1,5 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import IconButton from '../../components/IconButton';
-import { EQUIPMENT_KIND_LABELS } from '../../domain/frenchLabels';
 import { useCloseReadingForm } from '../../hooks/temperatures/useCloseReadingForm';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useReadingCommands } from '../../hooks/temperatures/useReadings';
@@ -21,7 +20,7 @@ export default function ReadingEntryScreen({ navigation, route }: ScreenProps<'R
     <ReadingForm
       key={equipmentId}
       title={equipment.name}
-      subtitle={`Nouveau relevé · ${EQUIPMENT_KIND_LABELS[equipment.kind]}`}
+      subtitle="Nouveau relevé"
       limits={equipment}
       startsNegative={equipment.kind === 'freezer'}
       trailing={

@@ -4,7 +4,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Play from 'lucide-react-native/icons/play';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import { formatCount, formatWallTime } from '../../domain/frenchFormat';
+import { formatWallTime, pluralizeNoun } from '../../domain/frenchFormat';
 import { listRoundProgress } from '../../domain/rounds';
 import { useSchedule } from '../../hooks/useEstablishment';
 import { useNow, useToday } from '../../hooks/useNow';
@@ -53,7 +53,7 @@ export default function RoundPrompt({ overview }: { overview: StorageOverview })
         label={
           overview.readCount === 0
             ? 'Commencer la tournée'
-            : `Continuer la tournée · ${formatCount(remainingCount, 'restant')}`
+            : `Continuer la tournée · ${remainingCount} ${pluralizeNoun(remainingCount, 'restant')}`
         }
         onPress={() => navigation.navigate('Round')}
       />

@@ -75,7 +75,7 @@ export default function RoundSummary({ title, items, onResume }: RoundSummaryPro
         </>
       }
     >
-      <View>
+      <View className="-mb-5 -mt-7">
         <EmptyState {...getOutcome(items, unreadItems.length)} />
       </View>
       <RowGroup>

@@ -21,6 +21,6 @@ export default function ServiceReadingScreen({ route }: ScreenProps<'ServiceRead
       isDishChanged={!isEqual(dish, route.params)}
       trailing={<DishButton initialDish={dish} onConfirm={setDish} />}
       onSave={async input => closeForm(await addServiceReading(dish, input))}
-/>
+    />
   );
 }

@@ -29,7 +29,7 @@ export default function ServiceSection() {
         <EmptyState
           icon={Utensils}
           title="Aucun plat relevé aujourd’hui"
-          message="Ajoutez votre premier relevé du jour : la température à cœur d’un plat, au moment de le servir."
+          message="Relevez la température à cœur d’un plat au moment de le servir."
         >
           {addButton}
         </EmptyState>

@@ -1,31 +1,19 @@
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
-import TabHeader from '../../components/TabHeader';
 import { READING_KINDS } from '../../domain/enums';
 import { READING_KIND_LABELS } from '../../domain/frenchLabels';
-import {
-  useStorageOverview,
-  type StorageOverview,
-} from '../../hooks/temperatures/useStorageOverview';
+import { useStorageOverview } from '../../hooks/temperatures/useStorageOverview';
 import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { TabScreenProps } from '../../navigation/types';
-import { formatRoundName } from '../../utils/temperatureLabels';
 import CoolingSection from '../cooling/CoolingSection';
 import ServiceSection from './ServiceSection';
 import StorageSection from './StorageSection';
+import TemperaturesHeader from './TemperaturesHeader';
 
 const SECTION_CHOICES = READING_KINDS.map(kind => ({
   value: kind,
   label: READING_KIND_LABELS[kind],
 }));
-
-function formatProgress({ round, roundItems, readCount }: StorageOverview): string {
-  return round && roundItems.length > 0
-    ? `Relevés ${formatRoundName(round.name)} : ${readCount} sur ${roundItems.length}`
-    : 'Aucune tournée en cours';
-}
 
 export default function TemperaturesScreen({ navigation, route }: TabScreenProps<'Temperatures'>) {
   const section = route.params?.section ?? 'storage';
@@ -34,19 +22,7 @@ export default function TemperaturesScreen({ navigation, route }: TabScreenProps
     <Screen
       isWide
       refresh={usePullToRefresh()}
-      header={
-        <TabHeader
-          overline={formatProgress(overview)}
-          title="Températures"
-          trailing={
-            <IconButton
-              icon={History}
-              label="Journal des relevés"
-              onPress={() => navigation.navigate('TemperatureLog')}
-            />
-          }
-        />
-      }
+      header={<TemperaturesHeader section={section} overview={overview} />}
     >
       <SegmentedControl
         label="Type de relevé"

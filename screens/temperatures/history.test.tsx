@@ -15,21 +15,30 @@ function buildDailyReadings(values: number[]) {
 }
 
 describe('equipment history', () => {
+  const novemberReading = buildReading(fridge, { takenAt: '2026-11-01T08:00:00.000Z' });
+
   async function renderHistory(tempReadings) {
     await renderApp({ equipment: [fridge], tempReadings });
     await openEquipmentHistory('Frigo viandes');
   }
 
-  it('shows the mean and the compliance rate of the period', async () => {
+  it.each([
+    ['mean', '3,5°'],
+    ['compliance rate', '75 %'],
+  ])('shows the %s of the period', async (_statistic, expected) => {
     await renderHistory(buildDailyReadings([2, 3, 2.5, 6.5]));
 
-    expect(screen.getByText('3,5°')).toBeOnTheScreen();
-    expect(screen.getByText('75 %')).toBeOnTheScreen();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('includes an older reading in a longer period only', async () => {
-    await renderHistory([buildReading(fridge, { takenAt: '2026-11-01T08:00:00.000Z' })]);
+  it('omits a reading that precedes the period', async () => {
+    await renderHistory([novemberReading]);
+
     expect(screen.getByText('Aucun relevé sur cette période')).toBeOnTheScreen();
+  });
+
+  it('includes an older reading in a longer period', async () => {
+    await renderHistory([novemberReading]);
 
     await selectRadio('90 jours');
 
@@ -87,6 +96,15 @@ describe('kitchen log', () => {
     await pressButton('0 relevé');
 
     expect(screen.getByText('Hors service')).toBeOnTheScreen();
+  });
+
+  it('opens the keypad of equipment that the current round still expects', async () => {
+    await renderLog();
+    await pickDateTime('Aller à un jour', '2027-01-08');
+
+    await pressButton(/^Frigo viandes/);
+
+    expect(screen.getByText('Saisissez la température')).toBeOnTheScreen();
   });
 
   it('opens the readings of a picked day', async () => {

@@ -31,6 +31,13 @@ describe('storage reading', () => {
 
     expect(server.rows.tempReadings).toMatchObject([{ tempC: 3, status: 'ok' }]);
     expect(server.rows.anomalies).toEqual([]);
+  });
+
+  it('shows the saved value and its time on the grid', async () => {
+    await renderStaffApp();
+
+    await submitReading('Frigo viandes', '3,0');
+
     expect(
       screen.getByRole('button', { name: 'Frigo viandes, 3,0 °C, Conforme · 9 h' }),
     ).toBeOnTheScreen();
@@ -45,13 +52,20 @@ describe('storage reading', () => {
     expect(server.rows.anomalies).toMatchObject([{ sourceType: 'temperature', status: 'open' }]);
   });
 
-  it('signals an alert with a haptic and the corrective action sheet, offline too', async () => {
+  it('signals an alert with a haptic', async () => {
+    const { device } = await renderStaffApp();
+
+    await submitReading('Frigo viandes', '6,5');
+
+    expect(device.hapticFeedbacks).toEqual(['alert']);
+  });
+
+  it('opens the corrective action sheet after an alert entered offline', async () => {
     const app = await renderStaffApp();
     await app.setOnline(false);
 
     await submitReading('Frigo viandes', '6,5');
 
-    expect(app.device.hapticFeedbacks).toEqual(['alert']);
     expect(screen.getByRole('heading', { name: 'Action corrective' })).toBeOnTheScreen();
   });
 

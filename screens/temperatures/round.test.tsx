@@ -107,7 +107,7 @@ describe('grid', () => {
 
     await app.setNow(EVENING);
 
-    expect(getFridgeCard()).toHaveAccessibleName('Frigo viandes, 7,0 °C, Alerte');
+    expect(getFridgeCard()).toHaveAccessibleName('Frigo viandes, 7,0 °C, Alerte · À relever');
   });
 
   it('reports a round that is past its due time', async () => {
