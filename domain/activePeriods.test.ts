@@ -25,6 +25,12 @@ describe('getActivePeriods', () => {
   ])('%s', (_description, period, isActive, expected) => {
     expect(getActivePeriods([period], isActive, FRIDAY)).toEqual(expected);
   });
+
+  it('adds no period to equipment that was already reactivated', () => {
+    const periods = [endedPeriod, { from: TUESDAY, until: null }];
+
+    expect(getActivePeriods(periods, true, FRIDAY)).toHaveLength(2);
+  });
 });
 
 describe('isActiveAt', () => {

@@ -22,4 +22,8 @@ describe('getAnomalySourceType', () => {
   it('reads the type when sourceId contains a colon', () => {
     expect(getAnomalySourceType(getAnomalyId('cleaning', 'oil:2027-01-08'))).toBe('cleaning');
   });
+
+  it('falls back to manual for an id with no known prefix', () => {
+    expect(getAnomalySourceType('unknown:1')).toBe('manual');
+  });
 });

@@ -4,10 +4,13 @@ import {
   getBusinessDayEnd,
   getBusinessDayStart,
   getBusinessInstant,
+  getBusinessMinute,
   getElapsedMinutes,
   getTrailingRange,
   getWeekday,
+  isDateInRange,
   listDates,
+  WALL_TIME_PATTERN,
 } from './businessDay';
 
 describe('getBusinessDate', () => {
@@ -62,6 +65,14 @@ it.each([
   ).toBe(expected);
 });
 
+it.each([
+  ['04:00', 240],
+  ['23:30', 1410],
+  ['03:59', 1679],
+])('counts %s as business minute %d', (time, expected) => {
+  expect(getBusinessMinute(time)).toBe(expected);
+});
+
 describe('date arithmetic', () => {
   it('includes a leap day', () => {
     expect(addDaysToDate('2028-02-28', 2)).toBe('2028-03-01');
@@ -78,4 +89,24 @@ describe('date arithmetic', () => {
   it('numbers Monday 1 and Sunday 7', () => {
     expect(['2027-01-04', '2027-01-10'].map(getWeekday)).toEqual([1, 7]);
   });
+});
+
+it.each([
+  ['2027-01-07', false],
+  ['2027-01-08', true],
+  ['2027-01-10', true],
+  ['2027-01-11', false],
+])('given 8 to 10 January, isDateInRange(%s) is %s', (date, expected) => {
+  expect(isDateInRange(date, { from: '2027-01-08', to: '2027-01-10' })).toBe(expected);
+});
+
+it.each([
+  ['00:00', true],
+  ['23:59', true],
+  ['24:00', false],
+  ['10:60', false],
+  ['110:00', false],
+  ['10:00:00', false],
+])('judges the wall time %s as valid: %s', (time, expected) => {
+  expect(WALL_TIME_PATTERN.test(time)).toBe(expected);
 });

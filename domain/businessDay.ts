@@ -38,11 +38,11 @@ export function listDates({ from, to }: DateRange): IsoDate[] {
   );
 }
 
-/** Returns the range of dayCount dates that ends on lastDate. */
 export function isDateInRange(date: IsoDate, { from, to }: DateRange): boolean {
   return from <= date && date <= to;
 }
 
+/** Returns the range of dayCount dates that ends on lastDate. */
 export function getTrailingRange(lastDate: IsoDate, dayCount: number): DateRange {
   return { from: addDaysToDate(lastDate, 1 - dayCount), to: lastDate };
 }

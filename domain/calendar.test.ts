@@ -28,6 +28,17 @@ function listEndTimes(schedule: Schedule, date: string) {
   return listMealServices(schedule, date).map(mealService => mealService.endTime);
 }
 
+it('has a lunch and a dinner by default', () => {
+  expect(listMealServices(buildSchedule(), FRIDAY)).toMatchObject([
+    { name: 'midi', endAt: '2027-01-08T14:00:00.000Z' },
+    { name: 'soir', endAt: '2027-01-08T22:00:00.000Z' },
+  ]);
+});
+
+it('gives each default round the id of its meal service', () => {
+  expect(DEFAULT_CALENDAR.rounds.map(round => round.id)).toEqual(['lunch', 'dinner']);
+});
+
 describe('listRounds', () => {
   it('ends a round when the next one starts or the day ends', () => {
     expect(listRounds(buildSchedule(), FRIDAY)).toMatchObject([
@@ -70,6 +81,7 @@ describe('listRounds', () => {
 describe('a change to the lunch service, which ended at 15:00', () => {
   it.each([
     ['moves it when made in time', { endTime: '16:00' }, '11:00', ['16:00', '23:00']],
+    ['moves it when made at its end', { endTime: '16:00' }, '14:00', ['16:00', '23:00']],
     ['does not repeat it once it has ended', { endTime: '16:00' }, '14:30', ['15:00', '23:00']],
     ['does not move it into the past', { endTime: '14:00' }, '13:30', ['15:00', '23:00']],
     ['removes it when made in time', { weekdays: [] }, '11:00', ['23:00']],
@@ -113,6 +125,12 @@ it('orders services and rounds by time, whatever their stored order', () => {
 });
 
 describe('closed days', () => {
+  it('is open on a day with one service', () => {
+    const calendars = [updateMealService(DEFAULT_CALENDAR, 'dinner', { weekdays: [] })];
+
+    expect(isOpenDay(buildSchedule({ calendars }), FRIDAY)).toBe(true);
+  });
+
   it('has no round on a day without a service', () => {
     const calendars = [{ ...DEFAULT_CALENDAR, mealServices: [] }];
 

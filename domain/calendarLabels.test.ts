@@ -9,6 +9,7 @@ describe('formatCalendarSummary', () => {
     ['Du lundi au vendredi, midi', [1, 2, 3, 4, 5], []],
     ['Du jeudi au lundi, soir', [], [1, 4, 5, 6, 7]],
     ['Du mardi au samedi, midi et soir selon le jour', [2, 3, 4, 5], [5, 6]],
+    ['Tous les jours, midi et soir selon le jour', WEEKDAYS, [6]],
     ['Les lundis, mardis, jeudis et vendredis, midi', [1, 2, 4, 5], []],
     ['Les samedis et dimanches, midi', [6, 7], []],
     ['Aucun jour d’ouverture', [], []],

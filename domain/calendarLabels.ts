@@ -1,6 +1,6 @@
 import { WEEKDAYS } from './businessDay';
 import type { Calendar } from './calendar';
-import { listOpenWeekdays } from './calendarRules';
+import { listMealServicesInUse, listOpenWeekdays } from './calendarRules';
 import { joinWithAnd } from './frenchFormat';
 
 const WEEKDAY_NAMES = ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'];
@@ -26,7 +26,7 @@ function formatWeekdays(weekdays: number[]): string {
 
 /** Formats the open days and the meal services in use: `Du mardi au dimanche, midi et soir`. */
 export function formatCalendarSummary(calendar: Pick<Calendar, 'mealServices'>): string {
-  const mealServices = calendar.mealServices.filter(({ weekdays }) => weekdays.length > 0);
+  const mealServices = listMealServicesInUse(calendar.mealServices);
   const openWeekdays = listOpenWeekdays(mealServices);
   if (openWeekdays.length === 0) {
     return 'Aucun jour d’ouverture';

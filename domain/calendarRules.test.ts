@@ -1,5 +1,10 @@
 import { DEFAULT_CALENDAR } from './calendar';
-import { isValidCalendar, toggleMealService, updateRound } from './calendarRules';
+import {
+  getRoundViolation,
+  isValidCalendar,
+  toggleMealService,
+  updateRound,
+} from './calendarRules';
 
 describe('isValidCalendar', () => {
   it.each([
@@ -15,8 +20,22 @@ describe('isValidCalendar', () => {
   });
 });
 
-it('rejects a calendar with no open weekday', () => {
-  expect(isValidCalendar({ ...DEFAULT_CALENDAR, mealServices: [] })).toBe(false);
+it.each([
+  ['16:00', '15:00', 'due_before_start'],
+  ['15:00', '17:00', 'overlaps_other_round'],
+])('names the violation of a third round from %s to %s', (startTime, dueTime, expected) => {
+  const round = { id: 'afternoon', name: 'après-midi', weekdays: [1], startTime, dueTime };
+
+  expect(getRoundViolation(round, DEFAULT_CALENDAR.rounds)).toBe(expected);
+});
+
+it.each([
+  [[], false],
+  [[6], true],
+])('judges a calendar that is open on the weekdays %j as valid: %s', (weekdays, expected) => {
+  const mealServices = [{ id: 'lunch', name: 'midi', endTime: '15:00', weekdays }];
+
+  expect(isValidCalendar({ ...DEFAULT_CALENDAR, mealServices })).toBe(expected);
 });
 
 describe('toggleMealService', () => {

@@ -3,6 +3,10 @@ import type { Calendar, MealService, Round } from './calendar';
 
 export type RoundViolation = 'due_before_start' | 'overlaps_other_round';
 
+export function listMealServicesInUse(mealServices: MealService[]): MealService[] {
+  return mealServices.filter(({ weekdays }) => weekdays.length > 0);
+}
+
 export function listOpenWeekdays(mealServices: MealService[]): number[] {
   return WEEKDAYS.filter(weekday =>
     mealServices.some(({ weekdays }) => weekdays.includes(weekday)),

@@ -33,8 +33,8 @@ describe('frequencies', () => {
     const task = buildCleaningTask({ id: 'task', frequency: 'per_service' });
 
     expect(listOccurrences(task, '2027-01-08', '2027-01-08')).toMatchObject([
-      { id: 'task:2027-01-08:lunch', dueAt: '2027-01-08T14:00:00.000Z' },
-      { id: 'task:2027-01-08:dinner', dueAt: '2027-01-08T22:00:00.000Z' },
+      { id: 'task:2027-01-08:lunch', mealServiceName: 'midi', dueAt: '2027-01-08T14:00:00.000Z' },
+      { id: 'task:2027-01-08:dinner', mealServiceName: 'soir', dueAt: '2027-01-08T22:00:00.000Z' },
     ]);
   });
 
@@ -71,6 +71,17 @@ describe('changes to a task', () => {
     expect(listDueDates(task, '2027-01-07', '2027-01-09')).toEqual(['2027-01-09']);
   });
 
+  it('starts at dinner when it is per service and created after lunch', () => {
+    const task = buildCleaningTask({
+      frequency: 'per_service',
+      createdAt: '2027-01-08T15:00:00.000Z',
+    });
+
+    expect(listOccurrences(task, '2027-01-08', '2027-01-08')).toMatchObject([
+      { mealServiceId: 'dinner' },
+    ]);
+  });
+
   it('keeps an overdue occurrence when the task is postponed', () => {
     const task = buildCleaningTask();
     const scheduleVersions = getScheduleVersions(
@@ -85,7 +96,7 @@ describe('changes to a task', () => {
   });
 
   it('keeps only the occurrences that expired before the task was deleted', () => {
-    const task = buildCleaningTask({ deletedAt: '2027-01-09T10:00:00.000Z' });
+    const task = buildCleaningTask({ deletedAt: '2027-01-09T11:00:00.000Z' });
 
     expect(listDueDates(task, '2027-01-08', '2027-01-10')).toEqual(['2027-01-08']);
   });
@@ -108,6 +119,19 @@ describe('closed days', () => {
     ]);
   });
 
+  it('does not move a weekly task that falls on an open day', () => {
+    const task = buildCleaningTask({ frequency: 'weekly', weekdays: [4] });
+
+    expect(listDueDates(task, '2027-01-08', '2027-01-17', closedOnMonday)).toEqual(['2027-01-14']);
+  });
+
+  it('lists a monthly task on reopening after 30 days', () => {
+    const task = buildCleaningTask({ frequency: 'monthly', dayOfMonth: 1 });
+    const closures = [buildClosure({ startDate: '2027-08-01', endDate: '2027-08-30' })];
+
+    expect(listDueDates(task, '2027-08-01', '2027-08-31', { closures })).toEqual(['2027-08-31']);
+  });
+
   it('lists a weekly task once on reopening after 21 days', () => {
     const closures = [buildClosure({ startDate: '2027-01-08', endDate: '2027-01-28' })];
 
@@ -116,48 +140,50 @@ describe('closed days', () => {
     ]);
   });
 
-  it('moves nothing from a day that precedes the creation of the task', () => {
-    const task = buildCleaningTask({
-      frequency: 'weekly',
-      weekdays: [1],
-      createdAt: '2027-01-12T06:00:00.000Z',
-    });
+  it.each([
+    ['2027-01-11T09:00:00.000Z', ['2027-01-12']],
+    ['2027-01-11T09:01:00.000Z', []],
+  ])('moves only a task that existed at its due time: created at %s', (createdAt, expected) => {
+    const task = buildCleaningTask({ frequency: 'weekly', weekdays: [1], createdAt });
 
-    expect(listDueDates(task, '2027-01-12', '2027-01-12', closedOnMonday)).toEqual([]);
+    expect(listDueDates(task, '2027-01-12', '2027-01-12', closedOnMonday)).toEqual(expected);
   });
 
-  it('moves nothing to a day that precedes the declaration of the closure', () => {
-    const closures = [
-      buildClosure({
-        startDate: '2027-01-11',
-        endDate: '2027-01-11',
-        createdAt: '2027-01-14T08:00:00.000Z',
-      }),
-    ];
+  it.each([
+    ['2027-01-12T09:00:00.000Z', ['2027-01-12']],
+    ['2027-01-12T09:01:00.000Z', []],
+  ])('moves no task into the past: closure declared at %s', (createdAt, expected) => {
+    const closures = [buildClosure({ startDate: '2027-01-11', endDate: '2027-01-11', createdAt })];
 
-    expect(listDueDates(mondayTask, '2027-01-08', '2027-01-17', { closures })).toEqual([]);
+    expect(listDueDates(mondayTask, '2027-01-08', '2027-01-17', { closures })).toEqual(expected);
   });
 
-  it('adds no past occurrence when the day is opened after the due time', () => {
-    const calendars = [
-      ...closedOnMonday.calendars,
-      buildOpeningCalendar([1], '2027-01-11T12:00:00.000Z'),
-    ];
+  it.each([
+    ['2027-01-11T09:00:00.000Z', ['2027-01-11']],
+    ['2027-01-11T09:01:00.000Z', []],
+  ])('adds no past occurrence: day opened at %s', (effectiveFrom, expected) => {
+    const calendars = [...closedOnMonday.calendars, buildOpeningCalendar([1], effectiveFrom)];
 
     expect(listDueDates(buildCleaningTask(), '2027-01-11', '2027-01-11', { calendars })).toEqual(
-      [],
+      expected,
     );
   });
 });
 
-it.each(['task:2027-01-08', 'task:2027-01-08:lunch'])('reads the due date from the id %s', id => {
-  expect(parseDueDate(id)).toBe('2027-01-08');
+it.each([
+  ['task:2027-01-08', '2027-01-08'],
+  ['task:2027-01-08:lunch', '2027-01-08'],
+  ['task:2026-12-01:2027-01-08:lunch', '2027-01-08'],
+  ['task', undefined],
+])('reads from the id %s the due date %s', (id, expected) => {
+  expect(parseDueDate(id)).toBe(expected);
 });
 
-it('orders the occurrences of a day by due time', () => {
+it('orders the occurrences of a day by due time, then as their tasks', () => {
   const tasks = [
     buildCleaningTask({ id: 'evening', dueTime: '22:00' }),
-    buildCleaningTask({ id: 'morning' }),
+    buildCleaningTask({ id: 'first' }),
+    buildCleaningTask({ id: 'second' }),
   ];
   const schedule = { timeZone: 'Europe/Paris', calendars: [], closures: [] };
 
@@ -166,5 +192,5 @@ it('orders the occurrences of a day by due time', () => {
     to: '2027-01-08',
   });
 
-  expect(occurrences.map(({ id }) => id)).toEqual(['morning:2027-01-08', 'evening:2027-01-08']);
+  expect(occurrences.map(({ taskId }) => taskId)).toEqual(['first', 'second', 'evening']);
 });

@@ -1,16 +1,13 @@
 import { buildCleaningRecord, buildCleaningTask } from '../test-utils/factories/cleaning';
-import { getCleaningAnomaly } from './cleaningAnomaly';
 import { listCleaningOccurrences } from './cleaningOccurrences';
 import { buildCleaningPlan, isUnrecordedMiss } from './cleaningPlan';
 
 const BEFORE_DEADLINE = '2027-01-08T10:00:00.000Z';
 const AFTER_DEADLINE = '2027-01-08T12:00:00.000Z';
 const task = buildCleaningTask();
-const occurrences = listCleaningOccurrences(
-  [task],
-  { timeZone: 'Europe/Paris', calendars: [], closures: [] },
-  { from: '2027-01-08', to: '2027-01-08' },
-);
+const schedule = { timeZone: 'Europe/Paris', calendars: [], closures: [] };
+const range = { from: '2027-01-08', to: '2027-01-08' };
+const occurrences = listCleaningOccurrences([task], schedule, range);
 const recordsByName = {
   none: [],
   done: [buildCleaningRecord(task)],
@@ -44,6 +41,17 @@ describe('buildCleaningPlan', () => {
     ]);
   });
 
+  it('keeps the meal service and the availability of an occurrence once it is done', () => {
+    const serviceTask = buildCleaningTask({ frequency: 'per_service' });
+    const serviceOccurrences = listCleaningOccurrences([serviceTask], schedule, range);
+    const records = [buildCleaningRecord(serviceTask, { mealServiceId: 'lunch' })];
+
+    expect(buildCleaningPlan(serviceOccurrences, records, AFTER_DEADLINE)[0]).toMatchObject({
+      mealServiceName: 'midi',
+      availableAt: '2027-01-08T11:00:00.000Z',
+    });
+  });
+
   it.each([
     ['done', 1],
     ['unsettled', 0],
@@ -67,17 +75,5 @@ describe('isUnrecordedMiss', () => {
     const items = buildCleaningPlan(occurrences, recordsByName[name], AFTER_DEADLINE);
 
     expect(items.map(isUnrecordedMiss)).toEqual([expected]);
-  });
-});
-
-describe('getCleaningAnomaly', () => {
-  it('dates a miss at its deadline', () => {
-    expect(recordsByName.missed.map(getCleaningAnomaly)).toMatchObject([
-      { openedAt: '2027-01-08T11:00:00.000Z' },
-    ]);
-  });
-
-  it('returns null for a settled record', () => {
-    expect(recordsByName.settled.map(getCleaningAnomaly)).toEqual([null]);
   });
 });

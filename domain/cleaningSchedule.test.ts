@@ -24,6 +24,15 @@ describe('getScheduleVersions', () => {
   it('ends the version of a paused task', () => {
     expect(editTask({ active: false }).scheduleVersions).toMatchObject([{ until: TEST_NOW }]);
   });
+
+  it('adds a version when a paused task resumes', () => {
+    const { scheduleVersions } = editTask({ active: false });
+
+    expect(getScheduleVersions(scheduleVersions, task, '2027-01-09T08:00:00.000Z')).toMatchObject([
+      { until: TEST_NOW },
+      { from: '2027-01-09T08:00:00.000Z', until: null },
+    ]);
+  });
 });
 
 describe('isRecurrenceDate', () => {

@@ -9,6 +9,25 @@ const calendar = buildCalendar({
   ],
 });
 
+it.each([
+  ['per_service', 6],
+  ['daily', 9],
+  ['weekly', 6],
+  ['monthly', 4],
+])('has %s tasks under %d distinct names', (frequency, expectedCount) => {
+  const tasks = CLEANING_TEMPLATE.filter(task => task.frequency === frequency);
+
+  expect(new Set(tasks.map(task => task.name)).size).toBe(expectedCount);
+});
+
+it('gives each task a name, a product and a method', () => {
+  expect(CLEANING_TEMPLATE.filter(task => !task.name || !task.product || !task.method)).toEqual([]);
+});
+
+it('builds no paused task', () => {
+  expect(buildTemplateTasks(CLEANING_TEMPLATE, calendar).filter(task => !task.active)).toEqual([]);
+});
+
 it('makes tasks due at the end of the last meal service in use', () => {
   const dueTimes = buildTemplateTasks(CLEANING_TEMPLATE, calendar).map(task => task.dueTime);
 
@@ -29,6 +48,7 @@ it('schedules monthly tasks one week apart', () => {
 
 it.each([
   ['listed latest first', [...calendar.mealServices].reverse(), '00:30'],
+  ['lunch only', calendar.mealServices.slice(0, 1), '15:00'],
   ['absent', [], '23:00'],
 ])(
   'finds the closing time when the meal services are %s',

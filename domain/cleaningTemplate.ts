@@ -1,6 +1,6 @@
 import { getBusinessMinute, WEEKDAYS, type WallTime } from './businessDay';
 import { DEFAULT_CALENDAR, type Calendar, type MealService } from './calendar';
-import { listOpenWeekdays } from './calendarRules';
+import { listMealServicesInUse, listOpenWeekdays } from './calendarRules';
 import { normalizeRecurrence, type Recurrence } from './cleaningSchedule';
 import type { CleaningFrequency } from './enums';
 
@@ -89,14 +89,14 @@ export const CLEANING_TEMPLATE: TemplateTask[] = Object.entries(TASKS_BY_ZONE).f
   ([zone, tasks]) => tasks.map(task => ({ ...task, zone })),
 );
 
-function listMealServicesInUse(calendar: Calendar): MealService[] {
-  const mealServices = calendar.mealServices.filter(({ weekdays }) => weekdays.length > 0);
+function listMealServicesOrDefaults(calendar: Calendar): MealService[] {
+  const mealServices = listMealServicesInUse(calendar.mealServices);
   return mealServices.length > 0 ? mealServices : DEFAULT_CALENDAR.mealServices;
 }
 
 /** Returns the end of the last meal service of the business day. */
 export function getClosingTime(calendar: Calendar): WallTime {
-  return listMealServicesInUse(calendar)
+  return listMealServicesOrDefaults(calendar)
     .map(mealService => mealService.endTime)
     .reduce((latest, time) =>
       getBusinessMinute(time) > getBusinessMinute(latest) ? time : latest,
@@ -111,7 +111,7 @@ export function buildTemplateTasks(
   templateTasks: TemplateTask[],
   calendar: Calendar,
 ): CleaningTaskFields[] {
-  const openWeekdays = listOpenWeekdays(listMealServicesInUse(calendar));
+  const openWeekdays = listOpenWeekdays(listMealServicesOrDefaults(calendar));
   return templateTasks.map(task => {
     const index = templateTasks.filter(other => other.frequency === task.frequency).indexOf(task);
     const recurrence = normalizeRecurrence({

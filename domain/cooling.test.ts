@@ -24,16 +24,32 @@ describe('evaluateCoolingCycle', () => {
   );
 
   it.each([
-    [120, 'running'],
-    [121, 'failed'],
-  ])('evaluates a cycle with no end after %s minutes as %s', (minuteCount, expected) => {
+    [120, 'running', []],
+    [121, 'failed', ['deadline_exceeded']],
+  ])('evaluates a cycle with no end after %s minutes as %s', (minuteCount, status, causes) => {
     const now = addMinutesToInstant(TEST_NOW, minuteCount);
 
-    expect(evaluateCoolingCycle(buildCoolingCycle(), now).status).toBe(expected);
+    expect(evaluateCoolingCycle(buildCoolingCycle(), now)).toMatchObject({ status, causes });
+  });
+
+  it('counts no elapsed time before the start', () => {
+    expect(
+      evaluateCoolingCycle(buildCoolingCycle(), '2027-01-08T07:58:00.000Z').elapsedMinutes,
+    ).toBe(0);
   });
 });
 
 describe('getCoolingAnomaly', () => {
+  it('names the cycle and its product', () => {
+    const cycle = buildEndedCoolingCycle({ id: 'cycle', endTempC: 12 });
+
+    expect(getCoolingAnomaly(cycle, TEST_NOW)).toMatchObject({
+      id: 'cooling:cycle',
+      sourceType: 'cooling',
+      title: 'Blanquette de veau\u00a0: refroidissement non conforme',
+    });
+  });
+
   it('returns null for a passing cycle', () => {
     expect(getCoolingAnomaly(buildEndedCoolingCycle(), TEST_NOW)).toBeNull();
   });
@@ -41,6 +57,7 @@ describe('getCoolingAnomaly', () => {
   it.each([
     [{ startTempC: 60 }, /: début à 60,0 °C \(minimum 63 °C\)$/],
     [{ endTempC: 12 }, /: fin à 12,0 °C \(maximum 10 °C\)$/],
+    [{ startTempC: 60, endTempC: 12 }, /\(minimum 63 °C\), fin à 12,0 °C/],
     [{ endAt: '2027-01-08T10:10:00.000Z' }, /: durée de 2 h 10 \(maximum 2 h\)$/],
     [{ endAt: null, endTempC: null }, /: aucun relevé de fin dans les 2 h$/],
   ])('names the cause of a failure with %j', (fields, expected) => {
@@ -68,6 +85,20 @@ describe('getCoolingAnomaly', () => {
 describe('listCoolingReadings', () => {
   it('returns only the start reading of a running cycle', () => {
     expect(listCoolingReadings(buildCoolingCycle())).toMatchObject([{ tempC: 70, status: 'ok' }]);
+  });
+
+  it('links the end reading to the start reading', () => {
+    expect(listCoolingReadings(buildEndedCoolingCycle({ id: 'cycle' }))).toMatchObject([
+      { id: 'cycle:start', kind: 'cooling', coolingStartId: null },
+      { id: 'cycle:end', kind: 'cooling', coolingStartId: 'cycle:start' },
+    ]);
+  });
+
+  it('gives each reading its limit', () => {
+    expect(listCoolingReadings(buildEndedCoolingCycle())).toMatchObject([
+      { minC: 63, maxC: null },
+      { minC: null, maxC: 10 },
+    ]);
   });
 
   it('attributes each reading to the user who took it', () => {

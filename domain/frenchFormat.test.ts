@@ -5,12 +5,16 @@ import {
   formatLimits,
   formatPercent,
   formatTemperature,
+  formatTime,
   formatWallTime,
+  joinWithAnd,
 } from './frenchFormat';
 
 it.each([
   [3, '3,0\u00a0°C'],
   [-18, '−18,0\u00a0°C'],
+  [0.5, '0,5\u00a0°C'],
+  [-0.5, '−0,5\u00a0°C'],
   [-0.04, '0,0\u00a0°C'],
 ])('formats the temperature %d', (tempC, expected) => {
   expect(formatTemperature(tempC)).toBe(expected);
@@ -59,4 +63,16 @@ it.each([
   [125, '2\u00a0h\u00a005'],
 ])('formats a duration of %d minutes', (minuteCount, expected) => {
   expect(formatDuration(minuteCount)).toBe(expected);
+});
+
+it('formats the local time of an instant', () => {
+  expect(formatTime('2027-01-08T13:30:00.000Z', 'Europe/Paris')).toBe('14\u00a0h\u00a030');
+});
+
+it.each([
+  [[], ''],
+  [['midi'], 'midi'],
+  [['matin', 'midi', 'soir'], 'matin, midi et soir'],
+])('joins %j', (items, expected) => {
+  expect(joinWithAnd(items)).toBe(expected);
 });

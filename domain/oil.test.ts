@@ -31,12 +31,27 @@ describe('isOilOverheated', () => {
     [175.1, 175, true],
     [190, null, false],
     [null, 175, false],
+    [null, -1, false],
   ])('evaluates tempC %s with maxC %s as %s', (tempC, maxC, expected) => {
     expect(isOilOverheated({ tempC, maxC })).toBe(expected);
   });
 });
 
 describe('getOilAnomaly', () => {
+  it('opens the anomaly of a check at 27 %', () => {
+    const check = buildOilCheck(fryer, { id: 'check', polarPct: 27 });
+
+    expect(getOilAnomaly(check, undefined)).toEqual({
+      id: 'oil:check',
+      sourceType: 'oil',
+      sourceId: 'check',
+      equipmentId: fryer.id,
+      title: 'Friteuse\u00a0: huile à changer',
+      description: 'Friteuse\u00a0: 27\u00a0% de composés polaires (limite\u00a0: 25\u00a0%)',
+      openedAt: '2027-01-08T08:00:00.000Z',
+    });
+  });
+
   it('names each failing criterion', () => {
     const check = buildOilCheck(fryer, { polarPct: 27, visual: 'bad' });
 
@@ -75,6 +90,7 @@ describe('estimateLimitInstant', () => {
     ['values off a straight line', [10, 16, 19], '2027-01-04T13:20:00.000Z'],
     ['a plateau between rising values', [10, 15, 15, 20], '2027-01-06T04:00:00.000Z'],
     ['three rising values after a decrease', [20, 10, 13, 16], '2027-01-07T08:00:00.000Z'],
+    ['a check without a value', [10, 13, null, 19], '2027-01-06T08:00:00.000Z'],
     ['two values', [10, 16], null],
     ['constant values', [12, 12, 12], null],
     ['a last value that decreases', [10, 13, 16, 14], null],
@@ -102,6 +118,12 @@ describe('getOilStatistics', () => {
   ];
 
   it('counts the whole life of a bath that started before the range', () => {
+    const range = { from: '2027-01-05', to: '2027-01-10' };
+
+    expect(getOilStatistics(changes, range, 'Europe/Paris').meanLifeDays).toBe(6);
+  });
+
+  it('averages the lives of the baths that ended in the range', () => {
     const range = { from: '2027-01-05', to: '2027-01-20' };
 
     expect(getOilStatistics(changes, range, 'Europe/Paris').meanLifeDays).toBe(6.5);
@@ -120,6 +142,14 @@ describe('getOilStatistics', () => {
     expect(getOilStatistics(changes, { from: date, to: date }, 'Europe/Paris').changedLitres).toBe(
       expected,
     );
+  });
+
+  it('has no volume when no change records one', () => {
+    const range = { from: '2027-01-08', to: '2027-01-08' };
+
+    expect(
+      getOilStatistics([buildOilChange(fryer)], range, 'Europe/Paris').changedLitres,
+    ).toBeNull();
   });
 
   it('has no mean life when the only ended bath has no recorded start', () => {

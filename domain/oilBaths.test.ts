@@ -1,7 +1,10 @@
 import { buildClosure } from '../test-utils/factories/establishment';
 import { buildFryer, buildOilChange, buildOilCheck } from '../test-utils/factories/oil';
+import { DEFAULT_CALENDAR } from './calendar';
+import { updateMealService } from './calendarRules';
 import {
   areSavedTogether,
+  getBathAgeDays,
   getBathStatus,
   getLastCriteria,
   getOilCheckDueAt,
@@ -21,6 +24,12 @@ describe('splitOilBaths', () => {
     ]);
   });
 
+  it('starts the current bath with the last of two changes of the same time', () => {
+    const changes = ['first', 'second'].map(id => buildOilChange(fryer, { id }));
+
+    expect(splitOilBaths(changes).currentBath.startChange?.id).toBe('second');
+  });
+
   it('assigns a later check to the new bath, whatever the order of logs', () => {
     const check = buildOilCheck(fryer, { loggedAt: '2027-01-09T08:00:00.000Z' });
 
@@ -31,6 +40,7 @@ describe('splitOilBaths', () => {
 describe('getBathStatus', () => {
   it.each([
     [[], null],
+    [[null], 'ok'],
     [[22, 18], 'ok'],
     [[22, null], 'warning'],
     [[27, 22], 'change_required'],
@@ -50,6 +60,25 @@ describe('getLastCriteria', () => {
 
     expect(pastBaths.map(getLastCriteria)).toEqual([{ polarPct: 26, visual: 'fair' }]);
   });
+
+  it('takes the aspect of the last check', () => {
+    const checks = [buildOilCheck(fryer), buildOilCheck(fryer, { visual: 'fair' })];
+
+    expect(getLastCriteria(splitOilBaths(checks).currentBath).visual).toBe('fair');
+  });
+
+  it('has no value for a bath with no log', () => {
+    expect(getLastCriteria(splitOilBaths([]).currentBath)).toEqual({
+      polarPct: null,
+      visual: null,
+    });
+  });
+});
+
+it('counts the age of the current bath in business days until now', () => {
+  const { currentBath } = splitOilBaths([buildOilChange(fryer)]);
+
+  expect(getBathAgeDays(currentBath, '2027-01-11T02:59:00.000Z', 'Europe/Paris')).toBe(2);
 });
 
 describe('areSavedTogether', () => {
@@ -76,6 +105,12 @@ describe('areSavedTogether', () => {
 describe('the daily check', () => {
   it('is due at the end of the last meal service', () => {
     expect(getOilCheckDueAt(fryer, schedule, '2027-01-08')).toBe('2027-01-08T22:00:00.000Z');
+  });
+
+  it('is expected on a lunch-only day', () => {
+    const calendars = [updateMealService(DEFAULT_CALENDAR, 'dinner', { weekdays: [] })];
+
+    expect(isOilCheckExpected(fryer, { ...schedule, calendars }, '2027-01-08')).toBe(true);
   });
 
   it.each([

@@ -17,8 +17,21 @@ describe('findCorrectingChange', () => {
 });
 
 describe('listMissingChangeActions', () => {
-  it('returns no action without a change', () => {
-    expect(listMissingChangeActions([anomaly], [], [])).toEqual([]);
+  it('records a change as discarded oil, in the name of its author', () => {
+    const change = buildOilChange(fryer, { userId: 'manager' });
+
+    expect(listMissingChangeActions([anomaly], [change], [])).toMatchObject([
+      { type: 'discarded', description: 'Huile changée', userId: 'manager' },
+    ]);
+  });
+
+  it('returns no action once the change and its action are deleted', () => {
+    const action = buildCorrectiveAction(anomaly, {
+      id: 'oil:check:change:0',
+      deletedAt: TEST_NOW,
+    });
+
+    expect(listMissingChangeActions([anomaly], [], [action])).toEqual([]);
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import { getBusinessDate, type DateRange } from './businessDay';
+import { getBusinessDate, isDateInRange, type DateRange } from './businessDay';
 import { getBathAgeDays, splitOilBaths, type OilEntry, type PastOilBath } from './oil';
 import { getMean, getSum, roundToTenth } from './statistics';
 
@@ -21,10 +21,9 @@ export function getOilStatistics<Log extends OilLog>(
   range: DateRange,
   timeZone: string,
 ): OilStatistics<Log> {
-  const endedBaths = splitOilBaths(logs).pastBaths.filter(({ endChange }) => {
-    const endDate = getBusinessDate(endChange.loggedAt, timeZone);
-    return range.from <= endDate && endDate <= range.to;
-  });
+  const endedBaths = splitOilBaths(logs).pastBaths.filter(({ endChange }) =>
+    isDateInRange(getBusinessDate(endChange.loggedAt, timeZone), range),
+  );
   const durations = endedBaths.flatMap(
     bath => getBathAgeDays(bath, bath.endChange.loggedAt, timeZone) ?? [],
   );

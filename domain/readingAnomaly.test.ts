@@ -16,3 +16,14 @@ it('names the dish, the value and the limit of a service alert', () => {
     'Gratin à 55,0\u00a0°C (limites\u00a0: 63\u00a0°C min)',
   );
 });
+
+it('opens the anomaly of an alert whose equipment name is unknown', () => {
+  const reading = buildReading(buildEquipment({ id: 'fridge' }), { id: 'reading', tempC: 6.5 });
+
+  expect(getReadingAnomaly(reading, undefined)).toMatchObject({
+    id: 'temperature:reading',
+    sourceType: 'temperature',
+    equipmentId: 'fridge',
+    title: 'Relevé à 6,5\u00a0°C',
+  });
+});

@@ -1,5 +1,6 @@
 import type { Instant } from './businessDay';
 import type { ReadingStatus } from './enums';
+import { getWholePercent } from './percent';
 import { getMean, roundToTenth } from './statistics';
 
 const DRIFT_READING_COUNT = 5;
@@ -30,7 +31,7 @@ export function getReadingStats(readings: Reading[]): ReadingStats | null {
     minC: Math.min(...values),
     meanC: getMean(values),
     maxC: Math.max(...values),
-    compliantPct: Math.floor((compliantCount * 100) / readings.length),
+    compliantPct: getWholePercent(compliantCount, readings.length),
   };
 }
 

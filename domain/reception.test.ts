@@ -3,6 +3,7 @@ import {
   getReceptionMaxC,
   getRefusalRate,
   getSuggestedDecision,
+  isTemperatureRequired,
   listDeliveryDefects,
 } from './reception';
 import { getReceptionAnomaly } from './receptionAnomaly';
@@ -22,12 +23,20 @@ describe('getReceptionMaxC', () => {
   });
 });
 
+it.each([
+  ['chilled', true],
+  ['dry', false],
+] as const)('requires a temperature for %s goods: %s', (category, expected) => {
+  expect(isTemperatureRequired(category)).toBe(expected);
+});
+
 describe('getSuggestedDecision', () => {
   it.each([
     [{ tempC: 4 }, 'accepted'],
     [{ tempC: 4.1 }, 'refused'],
     [{ tempC: -18, maxC: -18 }, 'accepted'],
     [{ tempC: -17.9, maxC: -18 }, 'refused'],
+    [{ tempC: null, maxC: -18 }, 'accepted'],
     [{ tempC: 22, maxC: null }, 'accepted'],
     [{ items: [{ useBy: '2027-01-08' }, { useBy: null }] }, 'accepted'],
     [{ items: [{ useBy: '2027-01-09' }, { useBy: '2027-01-07' }] }, 'refused'],
@@ -44,13 +53,17 @@ describe('getSuggestedDecision', () => {
 describe('getRefusalRate', () => {
   it('counts refusals, and neither reserves nor deleted receptions', () => {
     const rate = getRefusalRate([
-      buildReception(supplier),
+      buildReception(supplier, { decision: 'refused' }),
       buildReception(supplier, { decision: 'reserve' }),
       buildReception(supplier, { decision: 'refused' }),
       buildReception(supplier, { decision: 'refused', deletedAt: '2027-01-08T08:00:00.000Z' }),
     ]);
 
-    expect(rate).toEqual({ receptionCount: 3, refusedCount: 1, percent: 33.3 });
+    expect(rate).toEqual({ receptionCount: 3, refusedCount: 2, percent: 66.7 });
+  });
+
+  it('is 100 % when the only reception is refused', () => {
+    expect(getRefusalRate([buildReception(supplier, { decision: 'refused' })]).percent).toBe(100);
   });
 
   it('has no percentage without a reception', () => {
@@ -79,6 +92,15 @@ describe('getReceptionAnomaly', () => {
     expect(
       getReceptionAnomaly(buildReception(supplier, { decision, tempC: 7 }), undefined).title,
     ).toBe(expected);
+  });
+
+  it('names the reception as its source', () => {
+    const reception = buildReception(supplier, { id: 'delivery', decision: 'refused' });
+
+    expect(getReceptionAnomaly(reception, 'Metro')).toMatchObject({
+      id: 'reception:delivery',
+      sourceType: 'reception',
+    });
   });
 
   it('opens no anomaly for a reserve within the limit', () => {

@@ -1,4 +1,4 @@
-import type { IsoDate } from './businessDay';
+import type { Instant, IsoDate } from './businessDay';
 import type { ReceptionCategory, ReceptionDecision } from './enums';
 import { evaluateTemperature } from './temperature';
 
@@ -85,7 +85,7 @@ export function getSuggestedDecision(defects: DeliveryDefect[]): ReceptionDecisi
 
 /** Counts refused receptions over all receptions, deleted ones excluded. */
 export function getRefusalRate(
-  receptions: { decision: ReceptionDecision; deletedAt: string | null }[],
+  receptions: { decision: ReceptionDecision; deletedAt: Instant | null }[],
 ): RefusalRate {
   const countedReceptions = receptions.filter(reception => reception.deletedAt === null);
   const receptionCount = countedReceptions.length;

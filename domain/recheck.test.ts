@@ -1,5 +1,5 @@
 import { buildEquipment, buildReading } from '../test-utils/factories/temperatures';
-import { findRecheckReading, getRecheckDueAt } from './recheck';
+import { findRecheckReading, getRecheckDueAt, isFailedRecheck } from './recheck';
 
 const fridge = buildEquipment();
 const alert = buildReading(fridge, { tempC: 6.5, takenAt: '2027-01-08T08:00:00.000Z' });
@@ -33,6 +33,16 @@ describe('getRecheckDueAt', () => {
     const laterAlert = buildReading(fridge, { tempC: 7, takenAt: '2027-01-09T08:01:00.000Z' });
 
     expect(getRecheckDueAt(laterAlert, [alert, laterAlert])).toBe('2027-01-09T08:31:00.000Z');
+  });
+});
+
+describe('isFailedRecheck', () => {
+  it.each([
+    [3, '2027-01-08T08:30:00.000Z', false],
+    [7, '2027-01-09T08:00:00.000Z', true],
+    [7, '2027-01-09T08:01:00.000Z', false],
+  ])('given %d °C at %s after an alert returns %s', (tempC, takenAt, expected) => {
+    expect(isFailedRecheck(buildReading(fridge, { tempC, takenAt }), [alert])).toBe(expected);
   });
 });
 

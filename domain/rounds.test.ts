@@ -99,4 +99,14 @@ describe('listRoundProgressInRange', () => {
 
     expect(rounds.map(round => round.state)).toEqual(['missed', 'complete', 'due', 'upcoming']);
   });
+
+  it('ignores a reading outside the range', () => {
+    const rounds = listRoundProgressInRange(
+      { schedule, equipment: [fridge], readings: [buildReading(fridge)] },
+      { from: '2027-01-07', to: '2027-01-07' },
+      TEST_NOW,
+    );
+
+    expect(rounds.map(round => round.state)).toEqual(['missed', 'missed']);
+  });
 });

@@ -23,7 +23,6 @@ describe('evaluateTemperature', () => {
     ['freezer', -17.9, 'alert'],
     ['hot_holding', 63, 'ok'],
     ['hot_holding', 62.9, 'alert'],
-    ['cooling_cell', -40, 'ok'],
     ['fryer', 175, 'ok'],
     ['fryer', 175.1, 'alert'],
   ] as const)('judges a %s at %d °C as %s', (kind, tempC, expected) => {
@@ -92,9 +91,14 @@ describe('areLimitsOrdered', () => {
 });
 
 it.each([
+  ['Standard', 0, 4],
   ['Poissons et viandes hachées', 0, 2],
   ['Plats préparés', 0, 3],
   ['Fruits et légumes', null, 8],
 ])('presets a fridge for %s from %s to %s', (label, minC, maxC) => {
   expect(FRIDGE_PRESETS).toContainEqual({ label, limits: { minC, maxC } });
+});
+
+it('gives a cooling cell no default limit', () => {
+  expect(DEFAULT_EQUIPMENT_LIMITS.cooling_cell).toEqual({ minC: null, maxC: null });
 });
