@@ -9,10 +9,27 @@ export function requestRefresh(server: TestServer, refreshToken: string) {
   return server.http.post('/auth/refresh').send({ refreshToken });
 }
 
-export function requestReset(server: TestServer, { user }: TestClient, code: string) {
-  return server.http
-    .post('/auth/reset-password')
-    .send({ email: user.email, code, newPassword: 'new-password' });
+export function requestSignOut(server: TestServer, { session }: TestClient) {
+  return server.http.post('/auth/logout').send({ refreshToken: session.refreshToken }).expect(204);
+}
+
+export function requestPasswordChange(client: TestClient, fields: object = {}) {
+  return client.http
+    .post('/account/password')
+    .send({ currentPassword: TEST_PASSWORD, newPassword: 'new-password', ...fields });
+}
+
+export function requestResetCode(issuer: TestClient, member: TestClient) {
+  return issuer.http.post('/auth/reset-codes').send({ userId: member.user.id });
+}
+
+export function requestReset(
+  server: TestServer,
+  { user }: TestClient,
+  code: string,
+  newPassword = 'new-password',
+) {
+  return server.http.post('/auth/reset-password').send({ email: user.email, code, newPassword });
 }
 
 /** Pulls with the client's current access token, without renewing it. */

@@ -1,4 +1,4 @@
-import { createTestFixture, type TestFixture } from './test-fixture';
+import { createTestFixture, RECORD_TABLES, type TestFixture } from './test-fixture';
 import { setUpTestServer } from './test-server';
 
 const server = setUpTestServer();
@@ -31,6 +31,42 @@ it.each([
   expect(fieldNames.filter(name => typeof row[name] === 'string')).toEqual([]);
 });
 
+function buildItems(itemCount: number) {
+  return Array(itemCount).fill({ productName: 'Épaule de veau' });
+}
+
+function buildMealServices(serviceCount: number) {
+  return Array.from({ length: serviceCount }, (_, index) => ({
+    id: `service-${index}`,
+    name: 'midi',
+    endTime: '15:00',
+    weekdays: [5],
+  }));
+}
+
+it.each([
+  ['suppliers', 'id', 'x'.repeat(200), 'x'.repeat(201)],
+  ['suppliers', 'name', 'x'.repeat(120), 'x'.repeat(121)],
+  ['suppliers', 'contact', 'x'.repeat(2000), 'x'.repeat(2001)],
+  ['equipment', 'sortOrder', 100_000, 100_001],
+  ['cleaningTasks', 'dayOfMonth', 31, 32],
+  ['oilLogs', 'volumeLitres', 500, 500.1],
+  ['receptions', 'items', buildItems(100), buildItems(101)],
+  ['calendars', 'mealServices', buildMealServices(6), buildMealServices(7)],
+] as const)('accepts %s.%s up to its limit', async (table, fieldName, ...values) => {
+  const { manager, buildPayload } = fixture;
+  const operations = [];
+  for (const value of values) {
+    operations.push(
+      manager.buildOperation(table, { ...(await buildPayload(table)), [fieldName]: value }),
+    );
+  }
+
+  const results = await manager.pushOperations(operations);
+
+  expect(results).toMatchObject([{ status: 'applied' }, { errorCode: 'INVALID_INPUT' }]);
+});
+
 describe.each([
   ['receptions', 'receivedAt'],
   ['tempReadings', 'takenAt'],
@@ -53,16 +89,21 @@ describe.each([
   });
 });
 
-it.each([
-  'receptions',
-  'tempReadings',
-  'coolingCycles',
-  'labelPhotos',
-  'oilLogs',
-  'cleaningRecords',
-  'correctiveActions',
-])('stores the sender as the author of %s, whatever userId says', async table => {
-  const row = await storeRow(table, { userId: fixture.manager.user.id });
+describe.each(RECORD_TABLES)('the author of %s', table => {
+  it('is the sender, whatever userId says', async () => {
+    const row = await storeRow(table, { userId: fixture.manager.user.id });
 
-  expect(row.userId).toBe(fixture.staff.user.id);
+    expect(row.userId).toBe(fixture.staff.user.id);
+  });
+
+  it('is kept by a manager’s edit', async () => {
+    const row = await storeRow(table, {});
+
+    await fixture.manager.pushRow(table, { ...row, editReason: 'Erreur de saisie' });
+
+    expect(await fixture.pullRow(table, row.id)).toMatchObject({
+      userId: fixture.staff.user.id,
+      editedAt: expect.any(String),
+    });
+  });
 });

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_CALENDAR } from '@domain/calendar';
-import { TABLES, type WritableTable } from '@domain/tables';
+import { HISTORY_TABLES, TABLES, type WritableTable } from '@domain/tables';
 import { buildAnomaly, buildCorrectiveAction } from './payloads/anomalies';
+import { buildCleaningRecord, buildCleaningTask } from './payloads/cleaning';
+import { buildCoolingCycle } from './payloads/cooling';
+import { buildOilCheck } from './payloads/oil';
 import { buildEquipment, buildReading } from './payloads/temperatures';
 import { buildLabel, buildReception, buildSupplier } from './payloads/traceability';
 import { TEST_NOW, type TestServer } from './test-server';
 
 export const WRITABLE_TABLES = TABLES.filter(table => table !== 'auditEntries');
+export const RECORD_TABLES = HISTORY_TABLES.filter(table => table !== 'auditEntries');
 /** Their rows come from a sign-up, never from an operation. */
 export const SIGN_UP_TABLES = ['establishments', 'users'];
 const MANAGER_TABLES = ['calendars', 'closures', 'equipment', 'cleaningTasks'];
@@ -50,35 +54,22 @@ export async function createTestFixture(server: TestServer) {
       case 'equipment':
         return buildEquipment();
       case 'cleaningTasks':
-        return {
-          id,
-          zone: 'Plonge',
-          name: 'Sols',
-          frequency: 'daily',
-          dueTime: '22:00',
-          active: true,
-        };
+        return buildCleaningTask({ dueTime: '22:00' });
       case 'receptions':
         return buildReception((await createRow('suppliers')).id);
       case 'tempReadings':
         return buildReading((await createRow('equipment')).id);
       case 'coolingCycles':
-        return { id, product: 'Blanquette', startTempC: 70, startAt: TEST_NOW };
+        return buildCoolingCycle();
       case 'labelPhotos':
         return buildLabel();
       case 'oilLogs': {
         const fryer = await createRow('equipment', { kind: 'fryer' });
-        return { id, fryerId: fryer.id, type: 'check', visual: 'good', loggedAt: TEST_NOW };
+        return buildOilCheck(fryer.id);
       }
       case 'cleaningRecords': {
         const task = await createRow('cleaningTasks');
-        return {
-          id: `${task.id}:2027-01-08`,
-          taskId: task.id,
-          dueDate: '2027-01-08',
-          status: 'done',
-          doneAt: TEST_NOW,
-        };
+        return buildCleaningRecord(task.id, { doneAt: TEST_NOW });
       }
       case 'anomalies':
         return buildAnomaly();

@@ -3,10 +3,26 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** Decodes the body of a single-part quoted-printable message. */
-function decodeBody(source: string) {
-  const body = source.slice(source.indexOf('\r\n\r\n'));
-  return decodeURIComponent(body.replace(/=\r\n/g, '').replace(/%/g, '%25').replace(/=/g, '%'));
+function decodeQuotedPrintable(source: string) {
+  return decodeURIComponent(source.replace(/=\r\n/g, '').replace(/%/g, '%25').replace(/=/g, '%'));
+}
+
+/** Parses a single-part quoted-printable message. Folded header lines are joined. */
+function parseMessage(source: string) {
+  const bodyIndex = source.indexOf('\r\n\r\n');
+  return {
+    headerLines: source
+      .slice(0, bodyIndex)
+      .split(/\r\n(?!\s)/)
+      .map(decodeHeaderLine),
+    html: decodeQuotedPrintable(source.slice(bodyIndex)),
+  };
+}
+
+function decodeHeaderLine(line: string) {
+  return line.replace(/=\?UTF-8\?Q\?(.*?)\?=\s*/g, (_match, word) =>
+    decodeQuotedPrintable(word.replace(/_/g, ' ')),
+  );
 }
 
 /** An SMTP server on a loopback port that records what it receives. */
@@ -15,7 +31,7 @@ export class TestMailbox {
   acceptConnection = async () => {};
   readonly refusedAddresses = new Set<string | null>();
   url!: string;
-  private readonly messages: { to: string; html: string }[] = [];
+  private readonly messages: { to: string; headerLines: string[]; html: string }[] = [];
   private readonly smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -23,8 +39,8 @@ export class TestMailbox {
     onRcptTo: ({ address }, _session, callback) =>
       callback(this.refusedAddresses.has(address) ? new Error(`<${address}> is unknown`) : null),
     onData: async (stream, { envelope }, callback) => {
-      const html = decodeBody(await text(stream));
-      this.messages.push(...envelope.rcptTo.map(({ address }) => ({ to: address, html })));
+      const message = parseMessage(await text(stream));
+      this.messages.push(...envelope.rcptTo.map(({ address }) => ({ to: address, ...message })));
       callback();
     },
   });
@@ -39,8 +55,7 @@ export class TestMailbox {
     return new Promise<void>(resolve => this.smtpServer.close(resolve));
   }
 
-  /** Returns the HTML of each message sent to address. */
   listMessages(address: string | null) {
-    return this.messages.filter(message => message.to === address).map(message => message.html);
+    return this.messages.filter(message => message.to === address);
   }
 }

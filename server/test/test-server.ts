@@ -64,11 +64,12 @@ export class TestServer {
   }
 }
 
-/** Starts a server for the enclosing suite and resets its clock before each test. */
+/** Starts a server for the enclosing suite and resets its clock around each test. */
 export function setUpTestServer(overrides: Partial<Environment> = {}) {
   const server = new TestServer();
   beforeAll(() => server.startInstance(overrides));
   beforeEach(() => server.clock.setNow(TEST_NOW));
+  afterEach(() => server.clock.setNow(TEST_NOW));
   afterAll(() => server.app.close());
   return server;
 }

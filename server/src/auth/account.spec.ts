@@ -1,4 +1,9 @@
-import { requestPull, requestSignIn, startSecondSession } from '../../test/account-requests';
+import {
+  requestPasswordChange,
+  requestPull,
+  requestSignIn,
+  startSecondSession,
+} from '../../test/account-requests';
 import { buildReading } from '../../test/payloads/temperatures';
 import type { TestClient } from '../../test/test-client';
 import { setUpTestServer, TEST_PASSWORD } from '../../test/test-server';
@@ -7,16 +12,10 @@ import { RefreshToken } from './entities/refresh-token.entity';
 const server = setUpTestServer();
 
 describe('POST /account/password', () => {
-  function requestChange(client: TestClient, currentPassword = TEST_PASSWORD) {
-    return client.http
-      .post('/account/password')
-      .send({ currentPassword, newPassword: 'new-password' });
-  }
-
   it('replaces the password', async () => {
     const { staff } = await server.createTeam();
 
-    await requestChange(staff).expect(204);
+    await requestPasswordChange(staff).expect(204);
 
     expect((await requestSignIn(server, staff.user.email)).status).toBe(401);
     expect((await requestSignIn(server, staff.user.email, 'new-password')).status).toBe(200);
@@ -26,7 +25,7 @@ describe('POST /account/password', () => {
     const { staff } = await server.createTeam();
     const secondSession = await startSecondSession(server, staff);
 
-    await requestChange(staff);
+    await requestPasswordChange(staff);
 
     expect((await requestPull(secondSession)).status).toBe(401);
     expect((await requestPull(staff)).status).toBe(200);
@@ -35,17 +34,20 @@ describe('POST /account/password', () => {
   it('is audited', async () => {
     const { manager, staff } = await server.createTeam();
 
-    await requestChange(staff);
+    await requestPasswordChange(staff);
 
     expect(await manager.pullRows('auditEntries')).toMatchObject([
       { recordId: staff.user.id, reason: 'Mot de passe modifié' },
     ]);
   });
 
-  it('rejects a wrong current password', async () => {
+  it.each([
+    [{ currentPassword: 'wrong-password' }, 'WRONG_PASSWORD'],
+    [{ newPassword: '1234567' }, 'INVALID_INPUT'],
+  ])('rejects %j with %s', async (fields, errorCode) => {
     const { staff } = await server.createTeam();
 
-    expect((await requestChange(staff, 'wrong-password')).body.errorCode).toBe('WRONG_PASSWORD');
+    expect((await requestPasswordChange(staff, fields)).body.errorCode).toBe(errorCode);
   });
 });
 

@@ -14,16 +14,14 @@ import { AuthController } from './auth.controller';
 import { AuthGuard } from './auth.guard';
 import { AuthService } from './auth.service';
 import { Credential } from './entities/credential.entity';
-import { ResetCode } from './entities/reset-code.entity';
 import { PasswordResetController } from './password-reset.controller';
 import { PasswordResetService } from './password-reset.service';
-import { ResetCodesService } from './reset-codes.service';
-import { SecretHasher } from './secret-hasher';
+import { ResetCodesModule } from './reset-codes.module';
 import { TokensService } from './tokens.service';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([Credential, ResetCode, User]),
+    TypeOrmModule.forFeature([Credential, User]),
     JwtModule.registerAsync({
       inject: [Environment],
       useFactory: (environment: Environment) => ({
@@ -35,6 +33,7 @@ import { TokensService } from './tokens.service';
     }),
     EstablishmentsModule,
     MailModule,
+    ResetCodesModule,
     SyncModule,
   ],
   controllers: [AccountController, AuthController, PasswordResetController],
@@ -42,8 +41,6 @@ import { TokensService } from './tokens.service';
     AccountService,
     AuthService,
     PasswordResetService,
-    ResetCodesService,
-    SecretHasher,
     TokensService,
     { provide: APP_GUARD, useClass: AuthGuard },
   ],

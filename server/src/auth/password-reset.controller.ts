@@ -6,6 +6,7 @@ import { CurrentUser, Public } from './authenticated-request';
 import { EmailDto } from './dto/credentials.dto';
 import { MemberDto, PasswordResetDto, ResetCodeDto, ResetMailDto } from './dto/password.dto';
 import { SessionDto } from './dto/session.dto';
+import { ManagerGuard } from './manager.guard';
 import { PasswordResetService } from './password-reset.service';
 import { ResetCodesService } from './reset-codes.service';
 
@@ -19,6 +20,7 @@ export class PasswordResetController {
 
   @ApiBearerAuth()
   @Post('reset-codes')
+  @UseGuards(ManagerGuard)
   issueResetCode(@CurrentUser() user: User, @Body() body: MemberDto): Promise<ResetCodeDto> {
     return this.resetCodes.issueForStaff(user, body.userId);
   }

@@ -7,7 +7,6 @@ import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { generateCode } from '../common/random-code';
 import { TransactionsService } from '../sync/transactions.service';
-import { assertManager } from '../sync/write-rules';
 import { User } from '../users/entities/user.entity';
 import { auditAccountEvent } from './account-audit';
 import type { ResetCodeDto } from './dto/password.dto';
@@ -29,7 +28,6 @@ export class ResetCodesService {
 
   /** A code gives its issuer access to the account, so a manager cannot issue one for a manager. */
   async issueForStaff(issuer: User, userId: string): Promise<ResetCodeDto> {
-    assertManager(issuer);
     const user = await this.users.findOneBy({
       id: userId,
       establishmentId: issuer.establishmentId,

@@ -1,8 +1,8 @@
 import { Logger } from '@nestjs/common';
-import { requestReset } from '../../test/account-requests';
+import { editMember, requestReset, requestResetCode } from '../../test/account-requests';
 import type { TestClient } from '../../test/test-client';
 import { TestMailbox } from '../../test/test-mailbox';
-import { TestServer } from '../../test/test-server';
+import { TEST_NOW, TestServer } from '../../test/test-server';
 
 const mailbox = new TestMailbox();
 const server = new TestServer();
@@ -11,6 +11,8 @@ beforeAll(async () => {
   await mailbox.startListening();
   await server.startInstance({ SMTP_URL: mailbox.url });
 });
+
+beforeEach(() => server.clock.setNow(TEST_NOW));
 
 afterAll(async () => {
   await server.app.close();
@@ -22,7 +24,7 @@ function requestMail(email: string | null) {
 }
 
 function getMailedCode({ user }: TestClient) {
-  return mailbox.listMessages(user.email)[0].match(/[A-Z2-9]{4}-[A-Z2-9]{4}/)?.[0] ?? '';
+  return mailbox.listMessages(user.email)[0].html.match(/[A-Z2-9]{4}-[A-Z2-9]{4}/)?.[0] ?? '';
 }
 
 describe('POST /auth/reset-mail with SMTP_URL', () => {
@@ -34,18 +36,40 @@ describe('POST /auth/reset-mail with SMTP_URL', () => {
     expect((await requestReset(server, manager, getMailedCode(manager))).status).toBe(200);
   });
 
-  it('sends one message for two requests within a minute', async () => {
+  it.each([
+    ['2027-01-08T08:00:00.000Z', 1],
+    ['2027-01-08T08:01:59.000Z', 2],
+  ])('sends one message a minute: a second request at %s makes %d', async (now, expectedCount) => {
     const { manager } = await server.createTeam();
+    await requestMail(manager.user.email);
+    server.clock.setNow(now);
 
     await requestMail(manager.user.email);
-    await requestMail(manager.user.email);
 
-    expect(mailbox.listMessages(manager.user.email)).toHaveLength(1);
+    expect(mailbox.listMessages(manager.user.email)).toHaveLength(expectedCount);
+  });
+
+  it('sends a code although a manager has just issued one', async () => {
+    const { manager, staff } = await server.createTeam();
+    await requestResetCode(manager, staff);
+
+    await requestMail(staff.user.email);
+
+    expect(mailbox.listMessages(staff.user.email)).toHaveLength(1);
+  });
+
+  it('sends nothing to a deactivated member', async () => {
+    const { manager, staff } = await server.createTeam();
+    await editMember(manager, staff, { active: false });
+
+    await requestMail(staff.user.email);
+
+    expect(mailbox.listMessages(staff.user.email)).toEqual([]);
   });
 
   it('leaves a manager’s code valid', async () => {
     const { manager, staff } = await server.createTeam();
-    const { body } = await manager.http.post('/auth/reset-codes').send({ userId: staff.user.id });
+    const { body } = await requestResetCode(manager, staff);
 
     await requestMail(staff.user.email);
 

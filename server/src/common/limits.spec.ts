@@ -46,6 +46,15 @@ describe('request body', () => {
     expect(response.body).toMatchObject({ statusCode, message: expect.stringContaining(message) });
   });
 
+  it.each([
+    ['500 operations', Array(500).fill({})],
+    ['10 levels', [{ payload: [[[[[[[]]]]]]] }]],
+    ['a list of 1,000 items', [{ payload: Array(1000).fill(0) }]],
+    ['an object of 100 keys', [{ ...Array(100).fill(0) }]],
+  ])('accepts a body that has %s', async (_description, ops) => {
+    await manager.http.post('/ops').send({ ops }).expect(200);
+  });
+
   it('applies the size limit after decompression', async () => {
     const response = await fetch(`${server.url}/auth/login`, {
       method: 'POST',
@@ -102,6 +111,13 @@ describe('request rate', () => {
     await pullFromAddress('192.0.2.2');
 
     await pullFromAddress('192.0.2.3').expect(401);
+  });
+
+  it('ignores the addresses that a client itself puts in X-Forwarded-For', async () => {
+    await pullFromAddress('192.0.2.4');
+    await pullFromAddress('192.0.2.4');
+
+    await pullFromAddress('192.0.2.5, 192.0.2.4').expect(429);
   });
 
   it('applies the stricter limit to sign-in attempts', async () => {

@@ -24,3 +24,12 @@ it('logs a failed query without its parameters', async () => {
   expect(lines).toEqual([expect.stringContaining('violates not-null constraint')]);
   expect(lines[0]).not.toContain('argon2id');
 });
+
+it('logs a request without its headers', () => {
+  const lines: string[] = [];
+  const { logger } = pinoHttp(getLoggerOptions('info'), { write: line => lines.push(line) });
+
+  logger.info({ req: { method: 'GET', url: '/sync', headers: { authorization: 'Bearer token' } } });
+
+  expect(JSON.parse(lines[0]).req).toEqual({ method: 'GET', url: '/sync' });
+});

@@ -1,4 +1,5 @@
 import { closeAnomaly } from '../../test/close-anomaly';
+import { buildCorrectiveAction } from '../../test/payloads/anomalies';
 import {
   addCycleEnd,
   buildCoolingCycle,
@@ -86,6 +87,15 @@ describe('an end that arrives after the expiry', () => {
 
     expect(await staff.pullRows('coolingCycles')).toMatchObject([{ status: 'ok' }]);
     expect(await staff.pullRows('anomalies')).toMatchObject([{ status: 'withdrawn' }]);
+  });
+
+  it('keeps open an anomaly that has a corrective action', async () => {
+    const { staff, cycle } = await createExpiredCycle();
+    await staff.pushRow('correctiveActions', buildCorrectiveAction(`cooling:${cycle.id}`));
+
+    await staff.pushRow('coolingCycles', addCycleEnd(cycle, 8, 95), getCycleTime(95));
+
+    expect(await staff.pullRows('anomalies')).toMatchObject([{ status: 'open' }]);
   });
 
   it('keeps the anomaly open when it is a late entry', async () => {

@@ -72,6 +72,34 @@ it('gives each restore of one backup its own restoreId', async () => {
   expect(restoreIds.size).toBe(3);
 });
 
+describe('a member who joined after the backup', () => {
+  async function restoreWithoutMember() {
+    const { server, manager } = await backUpFixture();
+    const [{ inviteCode }] = await manager.pullRows('establishments');
+    const { user: lostUser } = await server.signUp({ inviteCode });
+    return { lostUser, inviteCode, restoredServer: await startRestoredInstance() };
+  }
+
+  it('joins again with the same id, so that their phone resends their records', async () => {
+    const { lostUser, inviteCode, restoredServer } = await restoreWithoutMember();
+
+    const { user } = await restoredServer.signUp({ email: lostUser.email, inviteCode });
+
+    expect(user.id).toBe(lostUser.id);
+  });
+
+  it('joins another establishment with another id', async () => {
+    const { lostUser, restoredServer } = await restoreWithoutMember();
+
+    const { user } = await restoredServer.signUp({
+      email: lostUser.email,
+      establishmentName: 'Le Zinc',
+    });
+
+    expect(user.id).not.toBe(lostUser.id);
+  });
+});
+
 it('refuses to restore into a database that is not empty', async () => {
   const { databaseUrl } = await backUpFixture();
 

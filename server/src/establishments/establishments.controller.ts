@@ -1,6 +1,7 @@
-import { Controller, Post } from '@nestjs/common';
+import { Controller, Post, UseGuards } from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/authenticated-request';
+import { ManagerGuard } from '../auth/manager.guard';
 import { User } from '../users/entities/user.entity';
 import { InviteCodeDto } from './dto/invite-code.dto';
 import { InviteCodesService } from './invite-codes.service';
@@ -11,6 +12,7 @@ export class EstablishmentsController {
   constructor(private readonly inviteCodes: InviteCodesService) {}
 
   @Post('invite-code')
+  @UseGuards(ManagerGuard)
   async renewInviteCode(@CurrentUser() user: User): Promise<InviteCodeDto> {
     return { inviteCode: await this.inviteCodes.renewCode(user) };
   }

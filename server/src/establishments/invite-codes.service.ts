@@ -4,7 +4,6 @@ import type { EntityManager } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { generateCode } from '../common/random-code';
 import { TransactionsService } from '../sync/transactions.service';
-import { assertManager } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
 import type { User } from '../users/entities/user.entity';
 import { Establishment } from './entities/establishment.entity';
@@ -29,7 +28,6 @@ export class InviteCodesService {
   }
 
   renewCode(user: User): Promise<string> {
-    assertManager(user);
     return this.transactions.runTransaction(user.establishmentId, transaction =>
       this.replaceCode(transaction, user.id),
     );

@@ -26,6 +26,7 @@ export class MailService {
             url: SMTP_URL,
             connectionTimeout: SMTP_TIMEOUT_MS,
             greetingTimeout: SMTP_TIMEOUT_MS,
+            socketTimeout: SMTP_TIMEOUT_MS,
           },
           { from: MAIL_FROM },
         )

@@ -1,6 +1,7 @@
-import { Body, Controller, Get, Put } from '@nestjs/common';
+import { Body, Controller, Get, Put, UseGuards } from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/authenticated-request';
+import { ManagerGuard } from '../auth/manager.guard';
 import { User } from '../users/entities/user.entity';
 import {
   NotificationSettingsDto,
@@ -19,6 +20,7 @@ export class NotificationSettingsController {
   }
 
   @Put()
+  @UseGuards(ManagerGuard)
   updateSettings(
     @CurrentUser() user: User,
     @Body() body: UpdateNotificationSettingsDto,

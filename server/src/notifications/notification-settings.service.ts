@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
 import { MailService } from '../mail/mail.service';
-import { assertManager } from '../sync/write-rules';
 import type { User } from '../users/entities/user.entity';
 import type {
   NotificationSettingsDto,
@@ -30,7 +29,6 @@ export class NotificationSettingsService {
     user: User,
     { isEmailEnabled }: UpdateNotificationSettingsDto,
   ): Promise<NotificationSettingsDto> {
-    assertManager(user);
     await this.settings.upsert({ userId: user.id, isEmailEnabled }, ['userId']);
     return this.getSettings(user);
   }

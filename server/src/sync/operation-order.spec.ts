@@ -20,6 +20,26 @@ it('supersedes a deletion that precedes the last edit', async () => {
   expect(result.status).toBe('superseded');
 });
 
+it('lets an edit replace a write that a wrong clock dated in the future', async () => {
+  const { manager } = await server.createTeam();
+  const fridge = buildEquipment();
+  await manager.pushRow('equipment', fridge, '2028-01-01T00:00:00.000Z');
+
+  const result = await manager.pushRow('equipment', { ...fridge, maxC: 3 });
+
+  expect(result.status).toBe('applied');
+});
+
+it('answers superseded again when a superseded operation is replayed', async () => {
+  const { manager } = await server.createTeam();
+  const fridge = buildEquipment();
+  const batch = [manager.buildOperation('equipment', fridge, '2027-01-08T07:00:00.000Z')];
+  await manager.pushRow('equipment', fridge);
+  await manager.pushOperations(batch);
+
+  expect(await manager.pushOperations(batch)).toMatchObject([{ status: 'superseded' }]);
+});
+
 it('supersedes an edit of a cleaning entry that a later tick has replaced', async () => {
   const { manager, staff, pushRecord } = await createCleaningTeam(server);
   const entry = { status: 'not_done', reason: 'Manque de temps' };

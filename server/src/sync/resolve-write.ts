@@ -3,6 +3,7 @@ import { ApiError } from '../common/api-error';
 import type { RowPayloadDto } from './dto/row-payload.dto';
 import type { SyncedRow } from './entities/synced-row.entity';
 import type { RowWrite, WriteDecision } from './table-handler';
+import { precedesLastWrite } from './write-rules';
 import type { WriteTransaction } from './write-transaction';
 
 export interface ResolvedWrite {
@@ -36,7 +37,7 @@ export function resolveWrite(
     return { action: 'create', after, isSuperseded: false };
   }
 
-  const isOlder = current.updatedAt !== null && writtenAt < current.updatedAt;
+  const isOlder = precedesLastWrite(writtenAt, current);
   const isBlocked =
     decision.isSuperseded === true || (current.deletedAt !== null && !decision.restoresRow);
 

@@ -2,6 +2,7 @@ import type { Instant } from '@domain/businessDay';
 import { getEditRestriction, type AuthoredRecord } from '@domain/recordRules';
 import { ApiError } from '../common/api-error';
 import type { User } from '../users/entities/user.entity';
+import type { SyncedRow } from './entities/synced-row.entity';
 import type { RowWrite } from './table-handler';
 
 export function assertManager(user: User): void {
@@ -26,6 +27,10 @@ export function assertCanEdit({
       `createdAt ${writtenAt} is more than 24 hours after the record's creation`,
     );
   }
+}
+
+export function precedesLastWrite(writtenAt: Instant, current: SyncedRow): boolean {
+  return current.updatedAt !== null && writtenAt < current.updatedAt;
 }
 
 export function getReferencedRow<Row>(

@@ -1,7 +1,7 @@
-import { Controller, Get } from '@nestjs/common';
+import { Controller, Get, UseGuards } from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/authenticated-request';
-import { assertManager } from '../sync/write-rules';
+import { ManagerGuard } from '../auth/manager.guard';
 import { SyncTimeDto } from './dto/sync-time.dto';
 import { User } from './entities/user.entity';
 import { UsersService } from './users.service';
@@ -12,8 +12,8 @@ export class UsersController {
   constructor(private readonly users: UsersService) {}
 
   @Get('sync-times')
+  @UseGuards(ManagerGuard)
   listSyncTimes(@CurrentUser() user: User): Promise<SyncTimeDto[]> {
-    assertManager(user);
     return this.users.listSyncTimes(user.establishmentId);
   }
 }

@@ -1,4 +1,3 @@
-import type { Instant } from '@domain/businessDay';
 import { isActiveManager } from '@domain/team';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
@@ -13,14 +12,11 @@ import {
   type WriteDecision,
   type WriteEvaluator,
 } from '../sync/table-handler';
+import { precedesLastWrite } from '../sync/write-rules';
 import type { WriteTransaction } from '../sync/write-transaction';
 import type { SyncTimeDto } from './dto/sync-time.dto';
 import { userPayloadSchema, type UserPayloadDto } from './dto/user-payload.dto';
 import { User } from './entities/user.entity';
-
-function precedesLastEdit(writtenAt: Instant, current: User): boolean {
-  return current.updatedAt !== null && writtenAt < current.updatedAt;
-}
 
 /** A rename made offline applies even when a manager has changed the member's access since. */
 function evaluateRename(
@@ -29,7 +25,7 @@ function evaluateRename(
 ): WriteDecision<User> {
   return {
     fields: { ...current, displayName: payload.displayName },
-    isTransition: precedesLastEdit(writtenAt, current),
+    isTransition: precedesLastWrite(writtenAt, current),
   };
 }
 
@@ -59,7 +55,7 @@ function evaluateAccessChange(
   }
 
   // A deactivation or a demotion made offline applies even when the row has been edited since.
-  const isOlder = precedesLastEdit(writtenAt, current);
+  const isOlder = precedesLastWrite(writtenAt, current);
   const isDemotion = current.role === 'manager' && payload.role === 'staff';
   if (isOlder && active && !isDemotion) {
     return { fields, isSuperseded: true };

@@ -1,11 +1,12 @@
 import { TABLES } from '@domain/tables';
 import {
   createTestFixture,
+  RECORD_TABLES,
   SIGN_UP_TABLES,
   WRITABLE_TABLES,
   type TestFixture,
 } from '../test-fixture';
-import { setUpTestServer } from '../test-server';
+import { setUpTestServer, TEST_NOW } from '../test-server';
 import { createCallers, type Callers } from './callers';
 
 /** `staff` is the author of every record. */
@@ -88,6 +89,28 @@ describe.each(WRITABLE_TABLES)('writing %s', table => {
 
       expect((await fixture.manager.pullPage()).changes).toEqual(changes);
     });
+  });
+});
+
+describe.each(RECORD_TABLES)('writing %s near the end of the edit window', table => {
+  beforeAll(setUpFixture);
+
+  it.each([
+    ['staff', 'at 24 hours', '2027-01-09T08:00:00.000Z', 'applied'],
+    ['staff', 'after 24 hours', '2027-01-09T08:00:00.001Z', 'EDIT_WINDOW_EXPIRED'],
+    ['manager', 'after 24 hours', '2027-01-09T08:00:00.001Z', 'applied'],
+  ])('edit by %s %s (%s): %s', async (callerName, _description, editedAt, expectedOutcome) => {
+    const row = await fixture.buildPayload(table);
+    await fixture.staff.pushRow(table, row, TEST_NOW);
+    server.clock.setNow('2027-01-10T08:00:00.000Z');
+
+    const result = await callers[callerName].pushRow(
+      table,
+      { ...row, editReason: 'Erreur de saisie' },
+      editedAt,
+    );
+
+    expect(result.errorCode ?? result.status).toBe(expectedOutcome);
   });
 });
 

@@ -7,7 +7,7 @@ import { openEventStream } from '../event-stream';
 import { TEST_PASSWORD } from '../test-server';
 import { DatabaseProxy } from './database-proxy';
 import { ReleaseInstance } from './release-instance';
-import { waitUntil } from './wait-until';
+import { waitUntil } from '../wait-until';
 import { buildPhoto, WriteLoad } from './write-load';
 
 const { PRIMARY_URL = '', STANDBY_URL = '', KILL_PRIMARY_COMMAND = '' } = process.env;

@@ -2,7 +2,7 @@ import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { waitUntil } from './wait-until';
+import { waitUntil } from '../wait-until';
 
 const JWT_SECRET = randomUUID();
 

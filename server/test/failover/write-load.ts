@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import request from 'supertest';
 import { buildJpeg, buildLabel } from '../payloads/traceability';
-import { waitUntil } from './wait-until';
+import { waitUntil } from '../wait-until';
 
 const WRITER_COUNT = 4;
 const RETRY_DELAY_MS = 20;
