@@ -42,6 +42,14 @@ it('uses the singular for 0 and 1', () => {
 });
 
 it.each([
+  [999, '999 relevés'],
+  [1393, '1\u00a0393 relevés'],
+  [1048210, '1\u00a0048\u00a0210 relevés'],
+])('groups the thousands of the count %d', (count, expected) => {
+  expect(formatCount(count, 'relevé')).toBe(expected);
+});
+
+it.each([
   ['08:00', '8\u00a0h'],
   ['00:05', '0\u00a0h\u00a005'],
   ['14:30', '14\u00a0h\u00a030'],

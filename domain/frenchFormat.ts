@@ -46,8 +46,10 @@ export function pluralizeNoun(count: number, singular: string, plural = `${singu
   return count < 2 ? singular : plural;
 }
 
+/** Formats a count and its noun: `1 393 relevés`. */
 export function formatCount(count: number, singular: string, plural?: string): string {
-  return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
+  const groupedDigits = formatNumber(count).replace(/\B(?=(\d{3})+\b)/g, NBSP);
+  return `${groupedDigits} ${pluralizeNoun(count, singular, plural)}`;
 }
 
 /** Formats `14:30` as `14 h 30` and `08:00` as `8 h`. */

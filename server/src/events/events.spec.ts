@@ -1,8 +1,11 @@
+import { JwtService } from '@nestjs/jwt';
 import { openEventStream } from '../../test/event-stream';
 import { buildEquipment } from '../../test/payloads/temperatures';
 import { setUpTestServer } from '../../test/test-server';
 
 const server = setUpTestServer();
+
+afterEach(() => jest.restoreAllMocks());
 
 it('ends the stream of a user who is deactivated', async () => {
   const { manager, staff } = await server.createTeam();
@@ -35,7 +38,8 @@ it('sends no event for a change in another establishment', async () => {
 
 it('ends the stream when its access token expires', async () => {
   const manager = await server.signUp({ establishmentName: 'Le Comptoir' });
-  server.clock.setNow('2027-01-08T08:14:57.000Z');
+  const { exp } = server.app.get(JwtService).decode(manager.session.accessToken);
+  jest.spyOn(server.clock, 'getTime').mockReturnValue(exp * 1000 - 200);
 
   const stream = await openEventStream(server, manager);
 

@@ -1,4 +1,5 @@
 import type { Instant } from '@domain/businessDay';
+import { sortOilLogs } from '@domain/oil';
 import {
   findCorrectingChange,
   isOilChangeAction,
@@ -49,9 +50,29 @@ export class OilChangeActionsService {
     await transaction.saveChanges<CorrectiveAction>(CORRECTIVE_ACTIONS, 'create', creations);
   }
 
+  /** Gives oilChanges the actions that a later change of their fryer took because it synced first. */
+  async updateActionsAfter(transaction: WriteTransaction, oilChanges: OilLog[]): Promise<void> {
+    const [oldestChange] = sortOilLogs(oilChanges);
+    if (!oldestChange) {
+      return;
+    }
+    const storedChanges = await findOilChangesFrom(transaction, oldestChange.loggedAt);
+    const otherChanges = sortOilLogs(
+      storedChanges.filter(stored => !oilChanges.some(({ id }) => id === stored.id)),
+    );
+    for (const { fryerId, loggedAt } of oilChanges) {
+      const nextChange = otherChanges.find(
+        other => other.fryerId === fryerId && other.loggedAt > loggedAt,
+      );
+      if (nextChange) {
+        await this.updateActionsAt(transaction, nextChange.loggedAt);
+      }
+    }
+  }
+
   /**
-   * Updates the actions of an oil change that is no longer dated at. Each one moves to the change
-   * that now follows its anomaly, or is deleted when there is none.
+   * Updates the oil change actions that are dated at. Each one moves to the change that now follows
+   * its anomaly, or is deleted when there is none.
    */
   async updateActionsAt(transaction: WriteTransaction, at: Instant): Promise<void> {
     const actions = await transaction
@@ -82,7 +103,8 @@ export class OilChangeActionsService {
       await transaction.saveChanges(CORRECTIVE_ACTIONS, 'delete', [{ before, after }]);
       await this.anomalies.reopenAnomaliesWithoutAction(transaction, [anomaly.id]);
     } else if (oilChange.loggedAt !== before.at) {
-      const after = { ...before, at: oilChange.loggedAt, userId: oilChange.userId };
+      const { loggedAt, userId, createdAt } = oilChange;
+      const after = { ...before, at: loggedAt, userId, createdAt };
       await transaction.saveChanges(CORRECTIVE_ACTIONS, 'edit', [{ before, after }]);
     }
   }

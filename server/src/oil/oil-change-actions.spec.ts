@@ -43,6 +43,18 @@ describe('an oil change', () => {
     expect(await staff.pullRows('correctiveActions')).toMatchObject([{ userId: manager.user.id }]);
   });
 
+  it('takes the action of a later change that synced before it', async () => {
+    const { manager, staff, fryer, check, change } = await createScenario();
+    await staff.pushRow('oilLogs', check);
+    await staff.pushRow('oilLogs', buildOilChange(fryer.id));
+
+    await manager.pushRow('oilLogs', change, CHANGED_AT);
+
+    expect(await staff.pullRows('correctiveActions')).toMatchObject([
+      { at: CHANGED_AT, createdAt: CHANGED_AT, userId: manager.user.id },
+    ]);
+  });
+
   it('is not the action of a later check', async () => {
     const { staff, check, change } = await createScenario();
 

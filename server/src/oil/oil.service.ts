@@ -48,6 +48,13 @@ function listDisplacedOilChanges(changes: RowChange<OilLog>[]): OilLog[] {
   );
 }
 
+/** Returns the oil changes that were created or given another time. */
+function listNewlyDatedOilChanges(changes: RowChange<OilLog>[]): OilLog[] {
+  return changes.flatMap(({ before, after }) =>
+    after.type === 'change' && after.loggedAt !== before?.loggedAt ? after : [],
+  );
+}
+
 @Injectable()
 @HandlesTable()
 export class OilService implements TableHandler<OilLog, OilLogPayloadDto> {
@@ -113,6 +120,7 @@ export class OilService implements TableHandler<OilLog, OilLogPayloadDto> {
       await this.anomalies.openAnomaliesForChanges(transaction, checkChanges, getDraft);
       await this.changeActions.updateActionsAt(transaction, oilChange.loggedAt);
     }
+    await this.changeActions.updateActionsAfter(transaction, listNewlyDatedOilChanges(changes));
     await this.changeActions.addMissingActions(transaction, [...fryersById.keys()]);
   }
 
