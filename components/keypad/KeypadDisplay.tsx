@@ -4,7 +4,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { TemperatureLimits } from '../../domain/temperature';
 import { typeScale } from '../../theme/tokens';
 import { tones } from '../../theme/tones';
@@ -14,9 +14,11 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import { useKeypadField, type KeypadField, type KeypadFieldProps } from './useKeypadField';
+import { useKeypadScale } from './useKeypadScale';
 
-/** A longer text is scaled down to the width of this many characters. */
-const FULL_SIZE_CHARACTER_COUNT = 3.6;
+/** A text fits while its font size times its length is within this ratio of the window width. */
+const TEXT_WIDTH_RATIO = 0.8;
+const CARET_HEIGHT = 56;
 
 const FEEDBACK_ICONS = {
   neutral: Thermometer,
@@ -66,11 +68,14 @@ export default function KeypadDisplay<Values extends FieldValues>({
   const { tone, message, caption } = getFieldFeedback(field, limits, overrides);
   const { color, backgroundClass } = tones[tone];
   const [fullFontSize, lineHeight] = typeScale.keypad;
-  const fontSize = fullFontSize * Math.min(1, FULL_SIZE_CHARACTER_COUNT / field.text.length);
+  const scale = useKeypadScale();
+  const maxFontSize = (useWindowDimensions().width * TEXT_WIDTH_RATIO) / field.text.length;
+  const fontSize = Math.min(fullFontSize * scale, maxFontSize);
   return (
     <View
       className={clsx(
-        'max-h-[440px] grow justify-center gap-0.5 rounded-hero px-3 pb-3',
+        'grow justify-center rounded-hero px-3 pb-3',
+        scale < 1 ? 'gap-0.5' : 'gap-2',
         backgroundClass,
       )}
     >
@@ -85,12 +90,15 @@ export default function KeypadDisplay<Values extends FieldValues>({
             variant="keypad"
             color={color}
             allowFontScaling={false}
-            style={{ fontSize, lineHeight }}
+            style={{ fontSize, lineHeight: lineHeight * scale }}
           >
             {field.text || ' '}
           </AppText>
           {parseDecimal(field.text) === null && (
-            <View className="h-14 w-1 rounded-full bg-primary" />
+            <View
+              className="w-1 rounded-full bg-primary"
+              style={{ height: CARET_HEIGHT * scale }}
+            />
           )}
           <AppText variant="figure" color={color} isScaleLimited>
             °C

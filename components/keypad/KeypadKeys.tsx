@@ -1,24 +1,22 @@
-import clamp from 'lodash/clamp';
 import { memo } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { shadows } from '../../theme/tokens';
 import AppText from '../AppText';
 import { KEY_ROWS, type KeypadKey } from './keypadInput';
+import { useKeypadScale } from './useKeypadScale';
 
 const KEY_LABELS: Partial<Record<KeypadKey, string>> = { sign: 'Changer le signe', ',': 'Virgule' };
-
-const MIN_KEY_HEIGHT = 48;
-const MAX_KEY_HEIGHT = 88;
-/** The height of a key relative to that of the window. */
-const KEY_HEIGHT_RATIO = 0.071;
+const KEY_HEIGHT = 60;
+const KEY_GAP = 8;
 
 function KeypadKeys({ onKeyPress }: { onKeyPress: (key: KeypadKey) => void }) {
-  const windowHeight = useWindowDimensions().height;
-  const height = clamp(Math.round(windowHeight * KEY_HEIGHT_RATIO), MIN_KEY_HEIGHT, MAX_KEY_HEIGHT);
+  const scale = useKeypadScale();
+  const height = Math.round(KEY_HEIGHT * scale);
+  const gap = Math.round(KEY_GAP * scale);
   return (
-    <View className="gap-2 pb-1">
+    <View className="pb-1" style={{ gap }}>
       {KEY_ROWS.map(keys => (
-        <View key={keys[0]} className="flex-row gap-2">
+        <View key={keys[0]} className="flex-row" style={{ gap }}>
           {keys.map(key => (
             <Pressable
               key={key}

@@ -34,6 +34,7 @@ export default function CoolingDetail({ cycle }: { cycle: CoolingCycle }) {
   const getUserName = useUserNames();
   const now = useNow();
   const evaluation = evaluateCoolingCycle(cycle, now);
+  const isStartTooCold = cycle.startTempC < COOLING_START_MIN_C;
 
   function getStatColor(cause: CoolingFailureCause): ColorName {
     return evaluation.causes.includes(cause) ? 'danger' : 'ink';
@@ -92,9 +93,9 @@ export default function CoolingDetail({ cycle }: { cycle: CoolingCycle }) {
       <RowGroup>
         {cycle.endTempC === null && (
           <DetailRow
-            label="Température de début"
+            label={isStartTooCold ? 'Début trop froid' : 'À cœur au début'}
             value={formatTemperature(cycle.startTempC)}
-            valueColor={cycle.startTempC < COOLING_START_MIN_C ? 'danger' : 'ink'}
+            valueColor={isStartTooCold ? 'danger' : 'ink'}
           />
         )}
         <DetailRow label="Début" value={formatDateTime(cycle.startAt, timeZone)} />

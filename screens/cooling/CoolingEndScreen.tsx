@@ -1,3 +1,4 @@
+import DoubleTapGuard from '../../components/DoubleTapGuard';
 import type { ScreenProps } from '../../navigation/types';
 import RecordLoader from '../records/RecordLoader';
 import CoolingDetail from './CoolingDetail';
@@ -8,7 +9,15 @@ export default function CoolingEndScreen({ route }: ScreenProps<'CoolingEnd'>) {
   return (
     <RecordLoader table="coolingCycles" recordId={route.params.cycleId}>
       {cycle =>
-        cycle.endAt === null ? <CoolingEndForm cycle={cycle} /> : <CoolingDetail cycle={cycle} />
+        cycle.endAt === null ? (
+          <CoolingEndForm cycle={cycle} />
+        ) : (
+          <>
+            <CoolingDetail cycle={cycle} />
+            {/* « Supprimer » appears at the position of « Terminer ». */}
+            <DoubleTapGuard />
+          </>
+        )
       }
     </RecordLoader>
   );

@@ -9,7 +9,6 @@ import IconButton from '../../components/IconButton';
 import Sheet from '../../components/Sheet';
 import { useIsManager } from '../../hooks/useUsers';
 import type { Equipment } from '../../services/api/types';
-import { formatEquipmentSummary } from '../../utils/temperatureLabels';
 import OutOfServiceSwitch from './OutOfServiceSwitch';
 
 /** A header button and the sheet of settings that it opens. */
@@ -31,11 +30,7 @@ export default function EquipmentMenu({ equipment }: { equipment: Equipment }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet
-          title={equipment.name}
-          subtitle={formatEquipmentSummary(equipment)}
-          onClose={() => setIsOpen(false)}
-        >
+        <Sheet title="Réglages" subtitle={equipment.name} onClose={() => setIsOpen(false)}>
           <OutOfServiceSwitch equipmentId={equipment.id} />
           {isManager ? (
             <Button

@@ -18,12 +18,15 @@ import { listCriteriaLabels } from '../../utils/oilLabels';
 import OilMeasurement from './OilMeasurement';
 import StatusLine, { type StatusLineProps } from './StatusLine';
 
-function getDailyCheckLine(state: FryerState): StatusLineProps {
+/** Returns null when the badge of the fryer, or the time of a log of today, already says it. */
+function getDailyCheckLine(state: FryerState, isTodayShown: boolean): StatusLineProps | null {
   if (state.isOutOfService) {
-    return { icon: PowerOff, color: 'muted', text: 'À l’arrêt : aucun contrôle attendu' };
+    return state.status === 'change_required'
+      ? { icon: PowerOff, color: 'muted', text: 'Hors service' }
+      : null;
   }
   if (state.isCheckDone) {
-    return { icon: Check, color: 'success', text: 'Contrôle du jour fait' };
+    return isTodayShown ? null : { icon: Check, color: 'success', text: 'Contrôle du jour fait' };
   }
   return state.isCheckExpected
     ? { icon: Clock, color: 'warning', text: 'Contrôle du jour à faire' }
@@ -47,12 +50,8 @@ export default function BathSummary({ state }: { state: FryerState }) {
   const decidingCheck = shownCheck && findDecidingCheck(state, shownCheck);
   const { startChange } = state.bath;
   const shownLog = shownCheck ?? startChange;
-  // The time of a log of today already says that the fryer was attended to.
-  const isCheckEvident =
-    state.isCheckDone &&
-    !state.isOutOfService &&
-    shownLog !== null &&
-    getBusinessDate(shownLog.loggedAt, timeZone) === today;
+  const isTodayShown = shownLog !== null && getBusinessDate(shownLog.loggedAt, timeZone) === today;
+  const dailyCheckLine = getDailyCheckLine(state, isTodayShown);
 
   /** Formats `à 8 h 35` for a log of today, otherwise `hier` or `lundi 4 janvier`. */
   function formatLogTime({ loggedAt }: OilLog): string {
@@ -61,7 +60,7 @@ export default function BathSummary({ state }: { state: FryerState }) {
   }
 
   return (
-    <View className="grow gap-2">
+    <View className="gap-2">
       {shownCheck ? (
         <OilMeasurement criteria={shownCheck} dateLabel={formatLogTime(shownCheck)} />
       ) : (
@@ -78,7 +77,7 @@ export default function BathSummary({ state }: { state: FryerState }) {
           text={`Constaté ${formatLogTime(decidingCheck)} : ${listCriteriaLabels(decidingCheck).join(', ')}`}
         />
       )}
-      {!isCheckEvident && <StatusLine {...getDailyCheckLine(state)} />}
+      {dailyCheckLine && <StatusLine {...dailyCheckLine} />}
     </View>
   );
 }

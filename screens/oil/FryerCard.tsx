@@ -22,11 +22,11 @@ function FryerCard({ state }: { state: FryerState }) {
   const { fryer, bath, status, ageDays } = state;
   const lastLog = bath.checks.at(-1) ?? bath.startChange;
   return (
-    <Card className="grow">
+    <Card>
       <Pressable
         role="button"
         accessibilityHint="Ouvre le suivi de la friteuse"
-        className="grow gap-2 active:opacity-60"
+        className="gap-2 active:opacity-60"
         onPress={() => navigation.navigate('FryerDetail', { fryerId: fryer.id })}
       >
         <View className="flex-row items-center gap-3">

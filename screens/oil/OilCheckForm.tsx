@@ -71,7 +71,7 @@ export default function OilCheckForm(props: OilFormProps) {
           tone="danger"
           icon={TriangleAlert}
           title="Cette huile doit être changée."
-          message="Sans changement, une anomalie sera ouverte."
+          message="Sinon, une anomalie sera ouverte."
         />
       )}
       {isChangePending && !isChangeSuggested && (

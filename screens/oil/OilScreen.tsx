@@ -71,7 +71,7 @@ export default function OilScreen({ navigation }: TabScreenProps<'Oil'>) {
         <>
           <Grid phoneColumnCount={1} tabletColumnCount={2}>
             {states.map(state => (
-              <View key={state.fryer.id} className="grow gap-3">
+              <View key={state.fryer.id} className="gap-3">
                 <FryerCard state={state} />
                 <LimitEstimateBanner state={state} subject={state.fryer.name} />
               </View>

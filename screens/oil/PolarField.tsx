@@ -14,6 +14,7 @@ import PolarGauge from './PolarGauge';
 
 const LABEL = 'Composés polaires';
 const PLACEHOLDER = '––';
+const FIGURE_STYLE = { fontFamily: fonts.serif, fontSize: typeScale['figure-xl'][0] };
 
 function getPolarError(text: string): string | undefined {
   return text.trim() === '' ? undefined : (getDecimalError(text, POLAR_RANGE) ?? undefined);
@@ -53,7 +54,7 @@ export default function PolarField({ control }: { control: Control<OilFormValues
                 allowFontScaling={false}
                 numberOfLines={1}
                 className="opacity-0"
-                style={styles.figure}
+                style={FIGURE_STYLE}
               >
                 {field.value || PLACEHOLDER}
               </AppText>
@@ -62,7 +63,7 @@ export default function PolarField({ control }: { control: Control<OilFormValues
                   variant="figureExtraLarge"
                   allowFontScaling={false}
                   color={color}
-                  style={styles.figure}
+                  style={FIGURE_STYLE}
                 >
                   {POLAR_RANGE.unit}
                 </AppText>
@@ -80,7 +81,7 @@ export default function PolarField({ control }: { control: Control<OilFormValues
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               className="absolute h-full w-full p-0"
-              style={[styles.figure, styles.input, { color: colors[color] }]}
+              style={[FIGURE_STYLE, styles.input, { color: colors[color] }]}
             />
           </View>
           {field.value === '' && visual === null && (
@@ -101,7 +102,6 @@ export default function PolarField({ control }: { control: Control<OilFormValues
 }
 
 const styles = StyleSheet.create({
-  figure: { fontFamily: fonts.serif, fontSize: typeScale['figure-xl'][0] },
   // The card's border indicates the focus.
   input: { outlineStyle: 'solid', outlineWidth: 0 },
 });

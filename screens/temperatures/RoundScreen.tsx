@@ -6,6 +6,7 @@ import { getAnomalyId } from '../../domain/anomaly';
 import { useReadingCommands, type ReadingInput } from '../../hooks/temperatures/useReadings';
 import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import { useStorageOverview } from '../../hooks/temperatures/useStorageOverview';
+import { useUserServices } from '../../hooks/useServices';
 import { useUserNames } from '../../hooks/useUsers';
 import type { Equipment } from '../../services/api/types';
 import type { EquipmentOverview } from '../../services/selectors/temperatures';
@@ -26,6 +27,7 @@ export default function RoundScreen() {
   const { round, roundItems } = useStorageOverview();
   const { addStorageReading } = useReadingCommands();
   const { showSuccess, showAnomaly } = useSaveFeedback();
+  const { userId } = useUserServices();
   const getUserName = useUserNames();
   const [visitedIds, setVisitedIds] = useState<string[]>([]);
   // The position is state, so a reading that syncs does not change the equipment during input.
@@ -69,12 +71,11 @@ export default function RoundScreen() {
       onSkip={() => showNextEquipment([...visitedIds, equipment.id])}
       onSave={saveReading}
     >
-      {currentReading && (
+      {currentReading && currentReading.userId !== userId && (
         <Banner
           tone="info"
           icon={Users}
-          title={`Déjà relevé par ${getUserName(currentReading.userId)}.`}
-          message="Vous pouvez passer."
+          message={`Déjà relevé par ${getUserName(currentReading.userId)}.`}
         />
       )}
     </ReadingForm>
