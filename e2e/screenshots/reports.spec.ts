@@ -26,7 +26,7 @@ async function saveInspectionFile(phone: Phone, page: Page, name: string) {
 }
 
 test('the reports of the demo kitchen', async ({ environment, page }) => {
-  const phone = await environment.openDemoKitchen({ labelsPerDay: 1 });
+  const phone = await environment.openDemoKitchen({ dayCount: 30 });
   await phone.pressButton(/^Dossier d’inspection/);
   await phone.getHeading('Dans le dossier').waitFor();
   await captureScreen(phone, 'inspection-file');

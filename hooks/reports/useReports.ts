@@ -68,10 +68,15 @@ export function useReportExport(type: ReportType) {
   const abortController = useRef<AbortController | null>(null);
   const command = useCommand((range: DateRange) => {
     abortController.current = new AbortController();
-    return exportReport(services, type, range, {
-      signal: abortController.current.signal,
-      onProgress: ratio => setProgressPercent(Math.floor(100 * ratio)),
-    });
+    const { signal } = abortController.current;
+    // exportReport ends only after its current step, and a PDF conversion can last 30 s.
+    return Promise.race([
+      exportReport(services, type, range, {
+        signal,
+        onProgress: ratio => setProgressPercent(Math.floor(100 * ratio)),
+      }),
+      new Promise(resolve => signal.addEventListener('abort', resolve)),
+    ]);
   });
   const cancelExport = useCallback(() => abortController.current?.abort(), []);
 

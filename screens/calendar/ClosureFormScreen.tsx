@@ -82,6 +82,7 @@ export default function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>)
     }
   });
   const isDeletedElsewhere = closureId !== undefined && !closure && !deletion.isPending;
+  const hasUnsavedDates = startDate !== closure?.startDate || endDate !== closure.endDate;
 
   function selectStartDate(date: IsoDate): void {
     form.setValue('startDate', date, { shouldDirty: true });
@@ -149,7 +150,7 @@ export default function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>)
         isOptional
         getSuggestions={text => listSuggestions(COMMON_REASONS, text)}
       />
-      {startDate < today && (
+      {hasUnsavedDates && startDate < today && (
         <Banner
           tone="info"
           icon={Info}

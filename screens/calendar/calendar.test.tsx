@@ -123,6 +123,15 @@ describe('closures', () => {
     expect(screen.getByText('La fin ne peut pas précéder le début.')).toBeOnTheScreen();
   });
 
+  it('explains the effect of past dates', async () => {
+    await renderApp();
+    await openSettings(/^Fermetures/, 'Ajouter une fermeture');
+
+    await pickDateTime('Premier jour fermé', '2027-01-07');
+
+    expect(screen.getByText('Dates passées.')).toBeOnTheScreen();
+  });
+
   it('extends a closure', async () => {
     const { server } = await renderApp({ closures: [buildClosure({ reason: 'Travaux' })] });
     await openSettings(/^Fermetures/, /^Travaux/);

@@ -29,10 +29,8 @@ function getStatus(
     };
   }
   if (countRecords(data, subject) === 0) {
-    return {
-      message: 'Aucune saisie sur cette période.',
-      canExport: false,
-    };
+    const emptyLabel = subject === 'inspection' ? 'Aucune saisie' : REGISTERS[subject].emptyLabel;
+    return { message: `${emptyLabel} sur cette période.`, canExport: false };
   }
   return {
     message: subject === 'inspection' ? null : REGISTERS[subject].formatContents(data),

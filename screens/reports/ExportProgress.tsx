@@ -19,7 +19,7 @@ export default function ExportProgress({ percent, onCancel }: ExportProgressProp
           variant="strong"
           className="flex-1"
         >{`Préparation… ${formatPercent(percent)}`}</AppText>
-        <Button isCompact variant="text" label="Annuler" onPress={onCancel} />
+        <Button isCompact variant="text" label="Annuler" className="-mr-3" onPress={onCancel} />
       </View>
       <View
         accessible

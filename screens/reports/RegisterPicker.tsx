@@ -30,7 +30,10 @@ export default function RegisterPicker({ value, onChange }: RegisterPickerProps)
                 name === value ? 'border-primary bg-primary-soft' : 'border-surface bg-surface',
               )}
             >
-              <IconSquare icon={MODULE_STYLES[name].icon} tone={MODULE_STYLES[name].tone} />
+              <IconSquare
+                icon={MODULE_STYLES[name].icon}
+                tone={name === value ? 'primary' : MODULE_STYLES[name].tone}
+              />
               <AppText
                 variant="badge"
                 font="semibold"

@@ -81,7 +81,7 @@ describe('reports', () => {
 
     await selectRadio('Mois dernier');
 
-    expect(screen.getByText('Aucune saisie sur cette période.')).toBeOnTheScreen();
+    expect(screen.getByText('Aucun relevé sur cette période.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Exporter le PDF' })).toBeDisabled();
   });
 
@@ -113,6 +113,17 @@ describe('reports', () => {
 
     await finishConversion();
     expect(await screen.findByRole('button', { name: 'Exporter le PDF' })).toBeEnabled();
+  });
+
+  it('cancels without waiting for the PDF conversion', async () => {
+    const { device } = await openReports();
+    const finishConversion = holdPdfConversion(device);
+    await pressButton('Exporter le PDF');
+
+    await pressButton('Annuler');
+
+    expect(screen.getByRole('button', { name: 'Exporter le PDF' })).toBeEnabled();
+    await finishConversion();
   });
 
   it('opens no share sheet over a screen that was opened during the export', async () => {

@@ -124,7 +124,7 @@ export async function exportReport(
   let reportedPercent = -1;
   async function reportProgress(ratio: number): Promise<void> {
     // A yield costs a frame, and a month has a step for each of its hundreds of photos.
-    if (Math.floor(100 * ratio) !== reportedPercent) {
+    if (Math.floor(100 * ratio) !== reportedPercent && !signal?.aborted) {
       reportedPercent = Math.floor(100 * ratio);
       onProgress?.(ratio);
       await yieldToEventLoop();

@@ -235,7 +235,7 @@ describe('corrective action', () => {
       ],
     });
 
-    expectText(page, 'Action corrective : Autre action · Chef prévenu · Yanis · 08/01/2027 à 9 h');
+    expectText(page, 'Action corrective : Autre action · Chef prévenu (Yanis · 08/01/2027 à 9 h)');
   });
 });
 
@@ -338,6 +338,12 @@ describe('inspection file', () => {
     const [summary] = await exportPdfPages('inspection', fridgeRows);
 
     expectText(summary, 'Températures 1 relevé 7 relevés manquants 2 Huiles de friture');
+  });
+
+  it('says so when the period has no non-conformity', async () => {
+    const [summary] = await exportPdfPages('inspection', fridgeRows);
+
+    expectText(summary, 'Non-conformités Aucune non-conformité');
   });
 
   it('claims no certification', async () => {

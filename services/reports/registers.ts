@@ -35,6 +35,7 @@ export type ReportSubject = RegisterName | 'inspection';
 interface Register {
   title: string;
   fileSlug: string;
+  emptyLabel: string;
   /** The tables whose audit events form the annex of its PDF. */
   auditedTables: WritableTable[];
   countRecords(data: ReportData): number;
@@ -79,6 +80,7 @@ export const REGISTERS: Record<RegisterName, Register> = {
   temperatures: {
     title: 'Températures',
     fileSlug: 'temperatures',
+    emptyLabel: 'Aucun relevé',
     auditedTables: ['tempReadings', 'coolingCycles'],
     countRecords: countReadings,
     formatContents: data => formatCount(countReadings(data), 'relevé'),
@@ -88,6 +90,7 @@ export const REGISTERS: Record<RegisterName, Register> = {
   oil: {
     title: 'Huiles de friture',
     fileSlug: 'huiles',
+    emptyLabel: 'Aucun contrôle',
     auditedTables: ['oilLogs'],
     countRecords: data => data.rows.oilLogs.length,
     formatContents: formatOilContents,
@@ -97,6 +100,7 @@ export const REGISTERS: Record<RegisterName, Register> = {
   cleaning: {
     title: 'Nettoyage',
     fileSlug: 'nettoyage',
+    emptyLabel: 'Aucune tâche',
     auditedTables: ['cleaningRecords', 'cleaningTasks'],
     countRecords: countCleaningItems,
     formatContents: data => formatCount(countCleaningItems(data), 'tâche'),
@@ -106,6 +110,7 @@ export const REGISTERS: Record<RegisterName, Register> = {
   receptions: {
     title: 'Réceptions',
     fileSlug: 'receptions',
+    emptyLabel: 'Aucune réception',
     auditedTables: ['receptions'],
     countRecords: data => data.rows.receptions.length,
     formatContents: formatReceptionContents,
@@ -115,6 +120,7 @@ export const REGISTERS: Record<RegisterName, Register> = {
   labels: {
     title: 'Étiquettes',
     fileSlug: 'etiquettes',
+    emptyLabel: 'Aucune étiquette',
     auditedTables: ['labelPhotos'],
     countRecords: data => data.rows.labelPhotos.length,
     formatContents: data => formatCount(data.rows.labelPhotos.length, 'étiquette'),
@@ -124,6 +130,7 @@ export const REGISTERS: Record<RegisterName, Register> = {
   anomalies: {
     title: 'Non-conformités',
     fileSlug: 'non-conformites',
+    emptyLabel: 'Aucune non-conformité',
     auditedTables: ['anomalies', 'correctiveActions'],
     countRecords: data => data.rows.anomalies.length,
     formatContents: formatAnomalyContents,
@@ -141,7 +148,8 @@ export function countRecords(data: ReportData, subject: ReportSubject): number {
 }
 
 export function formatRegisterContents(data: ReportData, name: RegisterName): string {
-  return countRecords(data, name) > 0 ? REGISTERS[name].formatContents(data) : 'Aucune saisie';
+  const register = REGISTERS[name];
+  return register.countRecords(data) > 0 ? register.formatContents(data) : register.emptyLabel;
 }
 
 /** Returns the labels whose photos the PDF of subject prints. */

@@ -81,13 +81,12 @@ export function formatActionType({ type }: CorrectiveAction): string {
 
 /** Returns one line for each corrective action of the anomaly, oldest first. */
 export function listActionLines(data: ReportData, anomalyId: string): string[] {
-  return (data.actionsByAnomalyId.get(anomalyId) ?? []).map(action =>
-    joinParts([
-      formatActionType(action),
-      action.description,
+  return (data.actionsByAnomalyId.get(anomalyId) ?? []).map(action => {
+    const attribution = joinParts([
       getAuthorName(data, action.userId),
       formatDateTime(action.at, data.timeZone),
       formatMarks(data, action, action.at),
-    ]),
-  );
+    ]);
+    return `${joinParts([formatActionType(action), action.description])} (${attribution})`;
+  });
 }
