@@ -59,3 +59,25 @@ test('a task done offline in time withdraws its anomaly', async ({ environment }
   await expect.poll(() => manager.pullRows('anomalies')).toMatchObject([{ status: 'withdrawn' }]);
   await expect(getTaskRow(phone)).toHaveText(/Faite à 9\sh.* par Yanis$/);
 });
+
+test('a double tap on an undo does not tick the task under the sheet', async ({ environment }) => {
+  const { manager, staff } = await createTeamWithTask(environment);
+  const otherTasks = Array.from({ length: 8 }, (_, index) =>
+    buildCleaningTask({ name: `Étagère ${index + 1}`, dueTime: '11:00' }),
+  );
+  await pushRows(manager, 'cleaningTasks', otherTasks);
+  const phone = await environment.openPhone(staff);
+  await phone.openTab('Nettoyage');
+  await getTaskRow(phone).click();
+  await phone.pressButton('Détails, Trancheuse');
+
+  // The centre of the button is above a divider, and this position above a row.
+  await phone.getButton('Annuler ma saisie').click({ position: { x: 250, y: 10 } });
+  await phone.page.waitForTimeout(140);
+  await phone.page.mouse.down();
+  await phone.page.mouse.up();
+  // A trial click waits until the list accepts taps again.
+  await getTaskRow(phone).click({ trial: true });
+
+  await expect(phone.page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+});

@@ -29,7 +29,7 @@ function useSource({ sourceType, sourceId, revision, status }: Anomaly) {
   const { row: record, ...loadStatus } = useHistoryRow(table, hasRecord ? sourceId : undefined);
   // The server deletes the miss of a task that was not due. That is not a user's deletion.
   const isWithdrawnMiss =
-    sourceType === 'cleaning' && status === 'withdrawn' && record?.deletedAt !== null;
+    sourceType === 'cleaning' && status === 'withdrawn' && Boolean(record?.deletedAt);
   const source: AnomalySource | undefined =
     record && !isWithdrawnMiss ? { table, record } : undefined;
   return { ...loadStatus, source };

@@ -5,10 +5,10 @@ import { getBusinessDate, isDateInRange, type DateRange } from '../../domain/bus
 import type { AnomalySourceType } from '../../domain/enums';
 import type { Anomaly } from '../../services/api/types';
 import type { AwaitedStep } from '../../services/selectors/anomalies';
-import { useOpenAnomalies } from './useAnomalies';
 import { useTimeZone } from '../useEstablishment';
 import { useHistory, usePagedHistory } from '../useHistory';
 import { useToday } from '../useNow';
+import { useOpenAnomalies } from './useAnomalies';
 
 const STEP_ORDER: AwaitedStep[] = ['action', 'recheck', 'manager'];
 

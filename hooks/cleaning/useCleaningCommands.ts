@@ -57,11 +57,12 @@ export function useCleaningCommands() {
       );
   }
 
-  function undoEntries(records: CleaningRecord[]): Promise<void> {
+  async function undoEntries(records: CleaningRecord[]): Promise<void> {
     const deletedAt = clock.getNow();
-    return writer.saveChanges(
+    await writer.saveChanges(
       records.map(record => buildTransition('cleaningRecords', record, { deletedAt })),
     );
+    showSuccess('Saisie annulée');
   }
 
   /** Saves one entry per item, and confirms with a toast that offers to undo an entry made in time. */

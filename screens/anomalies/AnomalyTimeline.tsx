@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import Card from '../../components/Card';
 import type { Instant } from '../../domain/businessDay';
 import { formatTemperature } from '../../domain/frenchFormat';
+import { useOpenRecord } from '../../hooks/records/useOpenRecord';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
-import { useOpenRecord } from '../../hooks/records/useOpenRecord';
 import { useUserNames } from '../../hooks/useUsers';
 import type { Anomaly, CorrectiveAction, TempReading } from '../../services/api/types';
 import type { AwaitedStep } from '../../services/selectors/anomalies';
@@ -100,6 +100,7 @@ function buildWithdrawalEvent(withdrawnAt: Instant, hasSource: boolean): Timelin
 
 interface AnomalyTimelineProps {
   anomaly: Anomaly;
+  /** False for a withdrawn anomaly whose task was not due. */
   hasSource: boolean;
   actions: CorrectiveAction[];
   recheckReading: TempReading | undefined;

@@ -14,10 +14,10 @@ import {
   type CorrectiveActionInput,
 } from '../../hooks/anomalies/useAnomalyCommands';
 import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
-import { useTimeZone } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
-import { useRows } from '../../hooks/useRows';
 import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
+import { useTimeZone } from '../../hooks/useEstablishment';
+import { useRows } from '../../hooks/useRows';
 import type { ScreenProps } from '../../navigation/types';
 import { DEFAULT_ACTION_TYPES, getActionSubject } from './correctiveActionChoices';
 import CorrectiveActionFields from './CorrectiveActionFields';

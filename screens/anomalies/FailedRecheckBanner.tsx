@@ -3,8 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
-import { useCommand } from '../../hooks/useCommand';
 import { useOutOfService } from '../../hooks/equipment/useOutOfService';
+import { useCommand } from '../../hooks/useCommand';
 
 /** Offers « Hors service » for equipment that is still out of range at its recheck. */
 export default function FailedRecheckBanner({ equipmentId }: { equipmentId: string }) {

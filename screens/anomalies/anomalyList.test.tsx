@@ -9,6 +9,7 @@ import { buildCleaningTask } from '../../test-utils/factories/cleaning';
 import { buildCoolingCycle } from '../../test-utils/factories/cooling';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { failRoute } from '../../test-utils/failRoute';
+import { FakeStorage } from '../../test-utils/FakeStorage';
 import {
   fillField,
   openModule,
@@ -47,6 +48,15 @@ describe('the list', () => {
 
     expect(screen.getByRole('radio', { name: 'Ouvertes · 1' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Clôturées · 2' })).toBeOnTheScreen();
+  });
+
+  it('omits the count of closed anomalies while the history is loading', async () => {
+    await renderApp({ anomalies: [buildAnomaly({ status: 'closed' })] });
+    jest.spyOn(FakeStorage.prototype, 'getMany').mockReturnValueOnce(new Promise(() => undefined));
+
+    await openAnomalyList();
+
+    expect(screen.getByRole('radio', { name: 'Clôturées' })).toBeOnTheScreen();
   });
 
   it('shows the age of an open anomaly', async () => {

@@ -96,7 +96,6 @@ export default function CleaningScreen({ navigation }: TabScreenProps<'Cleaning'
           onChange={setIsRemainingOnly}
         />
       )}
-      {/* The banner replaces the filter, so the last tick does not move the rows. */}
       {isFinished && (
         <Banner tone="success" icon={Sparkles} title="Impec !" message="Plus rien à faire." />
       )}

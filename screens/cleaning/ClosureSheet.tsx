@@ -15,12 +15,12 @@ import {
   type IsoDate,
 } from '../../domain/businessDay';
 import { formatCount, formatDate } from '../../domain/frenchFormat';
-import { useCalendarCommands } from '../../hooks/settings/useCalendarSettings';
 import { useCleaningHistory } from '../../hooks/cleaning/useCleaningPlan';
-import { useCommand } from '../../hooks/useCommand';
 import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
-import { useToday } from '../../hooks/useNow';
 import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
+import { useCalendarCommands } from '../../hooks/settings/useCalendarSettings';
+import { useCommand } from '../../hooks/useCommand';
+import { useToday } from '../../hooks/useNow';
 import { getInactiveRange } from '../../services/selectors/cleaningResults';
 
 const SEARCH_DAY_COUNT = 45;

@@ -1,5 +1,6 @@
 import partition from 'lodash/partition';
 import { useState, type ReactNode } from 'react';
+import DoubleTapGuard from '../../components/DoubleTapGuard';
 import ListScreen from '../../components/ListScreen';
 import SectionHeader from '../../components/SectionHeader';
 import type { IsoDate } from '../../domain/businessDay';
@@ -93,8 +94,11 @@ export default function DayPlanList({
           />
         )}
       />
-      {openItem && (
+      {/* A double tap that opens this list or closes the sheet must not tick the row under it. */}
+      {openItem ? (
         <OccurrenceSheet hasDetailLink item={openItem} onClose={() => setPressedItem(null)} />
+      ) : (
+        <DoubleTapGuard />
       )}
     </>
   );

@@ -7,10 +7,10 @@ import ErrorBanner from '../../components/ErrorBanner';
 import Sheet from '../../components/Sheet';
 import SubmitButton from '../../components/SubmitButton';
 import { useCleaningCommands } from '../../hooks/cleaning/useCleaningCommands';
-import { useCommand } from '../../hooks/useCommand';
 import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
-import { useTimeZone } from '../../hooks/useEstablishment';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useCommand } from '../../hooks/useCommand';
+import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
 import { useCurrentUser } from '../../hooks/useUsers';
 import {

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import { useCleaningTaskCommands } from '../../hooks/cleaning/useCleaningTasks';
-import { useCommand } from '../../hooks/useCommand';
 import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
+import { useCommand } from '../../hooks/useCommand';
 import { useDevice } from '../../hooks/useServices';
 import type { CleaningTask } from '../../services/api/types';
 

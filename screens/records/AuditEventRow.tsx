@@ -44,7 +44,7 @@ export default function AuditEventRow({ event, recordTitle, trailing }: AuditEve
         <IconSquare {...ACTION_STYLES[event.action]} />
         <View className="flex-1">
           {recordTitle ? (
-            <AppText variant="strong" numberOfLines={2}>
+            <AppText variant="strong" numberOfLines={4}>
               {recordTitle}
             </AppText>
           ) : null}
