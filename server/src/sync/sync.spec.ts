@@ -136,6 +136,25 @@ describe('GET /sync', () => {
     expect(await otherTeam.manager.pullRows('equipment')).toEqual([]);
   });
 
+  it('returns each row once, in order, across a page boundary', async () => {
+    const { staff, fridge } = await createTeamWithFridge();
+    const pushedIds = [];
+    for (let batchCount = 0; batchCount < 5; batchCount++) {
+      const readings = Array.from({ length: 500 }, () => buildReading(fridge.id));
+      await staff.pushOperations(
+        readings.map(reading => staff.buildOperation('tempReadings', reading)),
+      );
+      pushedIds.push(...readings.map(reading => reading.id));
+    }
+
+    const firstPage = await staff.pullPage();
+    const secondPage = await staff.pullPage(firstPage.cursor);
+
+    const pages = [firstPage, secondPage];
+    expect(pages.map(page => page.hasMore)).toEqual([true, false]);
+    expect(pages.flatMap(page => page.changes.tempReadings).map(row => row.id)).toEqual(pushedIds);
+  });
+
   it('misses no row written by concurrent writers', async () => {
     const { manager, staff, fridge } = await createTeamWithFridge();
     const pulledIds = new Set();
