@@ -7,7 +7,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import type { Tone } from '../theme/tones';
 
-/** The label, icon and tone of each module's tile. */
+export interface ModuleStyle {
+  label: string;
+  icon: LucideIcon;
+  tone: Tone;
+}
+
 export const MODULE_STYLES = {
   temperatures: { label: 'Températures', icon: Thermometer, tone: 'info' },
   oil: { label: 'Huiles', icon: Droplet, tone: 'warning' },
@@ -15,4 +20,4 @@ export const MODULE_STYLES = {
   receptions: { label: 'Réceptions', icon: Truck, tone: 'primary' },
   labels: { label: 'Étiquettes', icon: Tag, tone: 'success' },
   anomalies: { label: 'Anomalies', icon: TriangleAlert, tone: 'danger' },
-} satisfies Record<string, { label: string; icon: LucideIcon; tone: Tone }>;
+} satisfies Record<string, ModuleStyle>;

@@ -14,17 +14,20 @@ async function readBlob(file: PhotoFile): Promise<Blob> {
 }
 
 async function writeBlob({ directory, name }: PhotoFile, blob: Blob): Promise<void> {
-  const headers = { 'Content-Length': String(blob.size), 'Modified-At-Ms': String(Date.now()) };
+  const headers = {
+    'File-Name': name,
+    'Content-Length': String(blob.size),
+    'Modified-At-Ms': String(Date.now()),
+  };
   await (await caches.open(directory)).put(`/${name}`, new Response(blob, { headers }));
 }
 
-async function describeCachedFile(request: Request): Promise<CachedFile> {
-  const file: PhotoFile = { directory: 'cache', name: new URL(request.url).pathname.slice(1) };
-  const headers = (await findEntry(file))?.headers;
+function describeCachedFile({ headers }: Response): CachedFile {
   return {
-    ...file,
-    byteCount: Number(headers?.get('Content-Length')),
-    modifiedAtMs: Number(headers?.get('Modified-At-Ms')),
+    directory: 'cache',
+    name: String(headers.get('File-Name')),
+    byteCount: Number(headers.get('Content-Length')),
+    modifiedAtMs: Number(headers.get('Modified-At-Ms')),
   };
 }
 
@@ -53,8 +56,8 @@ export const browserPhotoFiles: PhotoFiles = {
     await (await caches.open(directory)).delete(`/${name}`);
   },
   async listCachedFiles() {
-    const requests = await (await caches.open('cache')).keys();
-    return Promise.all(requests.map(describeCachedFile));
+    const entries = await (await caches.open('cache')).matchAll();
+    return entries.map(describeCachedFile);
   },
 };
 

@@ -71,7 +71,8 @@ describe('interrupted first sync', () => {
 
 it('asks for an update when a newer app has written the storage', async () => {
   await renderApp({
-    configureDevice: device => device.openStorage('user-manager').values.set('storageVersion', '2'),
+    configureDevice: device =>
+      device.openStorage('user-manager').values.set('storageVersion', '999'),
   });
 
   expect(screen.getByText(/Mettez l’application à jour/)).toBeOnTheScreen();
