@@ -1,4 +1,5 @@
-import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
+import { listDates } from '../../domain/businessDay';
+import { buildLabel, buildReception, buildSupplier } from '../../test-utils/factories/traceability';
 import { fillNewLabel, openModule } from '../steps/traceability';
 import { expect, test } from '../support/fixtures';
 import { pushRows } from '../support/TestEnvironment';
@@ -60,4 +61,25 @@ test('a label photographed offline survives a restart and opens on another phone
     'naturalWidth',
     1600,
   );
+});
+
+test('a search from the end of the label list starts at its newest result', async ({
+  environment,
+}) => {
+  const { staff } = await environment.createTeam();
+  const labels = listDates({ from: '2026-10-01', to: '2027-01-07' }).map(date =>
+    buildLabel({ product: `Terrine ${date}`, createdAt: `${date}T08:00:00.000Z` }),
+  );
+  await pushRows(staff, 'labelPhotos', labels);
+  const phone = await environment.openPhone(staff);
+  await openModule(phone, 'Étiquettes');
+  await phone.getText('Terrine 2027-01-07').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 20_000);
+    await expect(phone.getText('Terrine 2026-10-01')).toBeInViewport({ timeout: 200 });
+  }).toPass();
+
+  await phone.fillField('Rechercher', 'terrine 2026');
+
+  await expect(phone.getText('Terrine 2026-12-31')).toBeInViewport();
 });

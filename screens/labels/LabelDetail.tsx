@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Barcode from 'lucide-react-native/icons/barcode';
+import Tag from 'lucide-react-native/icons/tag';
 import DetailRow from '../../components/DetailRow';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
@@ -25,10 +26,11 @@ export default function LabelDetail({ label }: { label: LabelPhoto }) {
       subtitle={formatDateTime(label.createdAt, timeZone)}
       onEdit={editReason => navigation.navigate('LabelForm', { labelId: label.id, editReason })}
     >
-      <RecordMarks table="labelPhotos" record={label} />
       <PhotoPreview photoKey={label.photoKey} label="Photo de l’étiquette" />
       <RowGroup>
-        <DetailRow label="Produit" value={product} />
+        <ListRow icon={Tag} tone="success" title={product}>
+          <RecordMarks table="labelPhotos" record={label} />
+        </ListRow>
         <DetailRow label="Date de production" value={formatDate(producedOn)} />
         <DetailRow
           label="DLC"

@@ -78,20 +78,7 @@ export default function LabelForm({
   return (
     <Screen
       header={<StackHeader isForm title={label ? 'Modifier l’étiquette' : 'Nouvelle étiquette'} />}
-      footer={
-        <>
-          <SubmitButton label="Enregistrer" submission={submission} />
-          {!label && (
-            <Button
-              label="Enregistrer et continuer"
-              icon={Camera}
-              variant="secondary"
-              isCompact
-              onPress={submission.submitAndContinue}
-            />
-          )}
-        </>
-      }
+      footer={<SubmitButton label="Enregistrer" submission={submission} />}
     >
       <Field label="Photo de l’étiquette" error={photo.fieldState.error?.message}>
         <PhotoField
@@ -123,6 +110,16 @@ export default function LabelForm({
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {!label && (
+        <Button
+          label="Enregistrer et continuer"
+          icon={Camera}
+          variant="secondary"
+          isCompact
+          className="mt-auto"
+          onPress={submission.submitAndContinue}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import RecordMarks from '../records/RecordMarks';
 import { DECISION_BADGES } from './receptionAppearance';
 
 const TOO_WARM_BADGE = { ...ALERT_STYLE, label: 'Trop chaud' };
-const COMPLIANT_BADGE = { ...COMPLIANT_STYLE, label: 'Température conforme' };
+const COMPLIANT_BADGE = { ...COMPLIANT_STYLE, label: 'Conforme' };
 
 export default function ReceptionSummaryCard({ reception }: { reception: Reception }) {
   const { decision, category, tempC, maxC, reason } = reception;

@@ -45,7 +45,7 @@ describe('a saved reception', () => {
     await pressButton(/Boucherie Morel/);
 
     expect(screen.getByText('Sans limite')).toBeOnTheScreen();
-    expect(screen.queryByText('Température conforme')).toBeNull();
+    expect(screen.queryByText('Conforme')).toBeNull();
   });
 
   it('names only three of its products in the list', async () => {

@@ -16,7 +16,6 @@ import { usePullToRefresh } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
 import ReceptionRow from '../receptions/ReceptionRow';
 import RefusedOperationBanner from '../records/RefusedOperationBanner';
-import UnsentMark from '../records/UnsentMark';
 import RefusalRateCard from './RefusalRateCard';
 import SupplierActions from './SupplierActions';
 import SupplierContact from './SupplierContact';
@@ -67,7 +66,6 @@ export default function SupplierDetailScreen({ navigation, route }: ScreenProps<
       }
     >
       <RefusedOperationBanner table="suppliers" recordId={supplierId} />
-      <UnsentMark table="suppliers" rowId={supplierId} />
       {supplier.archived && (
         <Banner
           tone="neutral"
