@@ -1,13 +1,13 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import FormEmailField from '../../components/form/FormEmailField';
 import FormPasswordField from '../../components/form/FormPasswordField';
-import { useIsShortWindow } from '../../components/keypad/useIsShortWindow';
 import Screen from '../../components/Screen';
 import { useIsKeyboardVisible } from '../../hooks/form/useIsKeyboardVisible';
 import { useCommand } from '../../hooks/useCommand';
@@ -16,6 +16,9 @@ import type { ScreenProps } from '../../navigation/types';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { formatUnsentSummary } from '../../utils/unsentLabels';
 import BrandHeader from './BrandHeader';
+
+/** The window height that holds the full header, a banner and the form. */
+const FULL_LAYOUT_MIN_HEIGHT = 800;
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { session } = useAppServices();
@@ -26,7 +29,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const unsentQueues = signedOutState?.unsentQueues ?? [];
   // Both fields must fit between the status bar and the button above the keyboard.
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT;
   const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: { email: '', password: '' },
   });
