@@ -64,7 +64,9 @@ test('Home, temperatures, oil and cleaning pass WCAG A and AA', async ({ environ
   await pressButtons(phone, 'Fermer', 'Retour');
 
   await checkTab(phone, 'Nettoyage');
-  await checkScreens(phone, /^Détails,/);
+  const remainingTaskRow = phone.page.getByRole('checkbox', { checked: false }).locator('..');
+  await remainingTaskRow.getByRole('button').first().click();
+  await expectNoViolation(phone, 'task sheet');
   await phone.pressButton('Fermer le panneau');
   await checkScreens(phone, 'Historique du nettoyage');
   await phone.pressButton('Retour');
