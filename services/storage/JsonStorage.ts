@@ -16,6 +16,13 @@ export class StorageError extends Error {
   }
 }
 
+/** For a read or write that the caller can do without. */
+export function ignoreStorageError(error: unknown): undefined {
+  if (!(error instanceof StorageError)) {
+    throw error;
+  }
+}
+
 /** Stores JSON values and reports every failure as a StorageError. */
 export class JsonStorage {
   constructor(private readonly storage: KeyValueStorage) {}

@@ -117,12 +117,13 @@ it('finds a row offline when the index is corrupt', async () => {
 
 describe('a store of version 1', () => {
   /** The phone is offline. */
-  async function startWithVersion1() {
+  async function startWithVersion1({ isDiskFull = false } = {}) {
     const context = await startWithHistory();
     const { app, device, storage } = context;
     await storage.removeMany((await storage.getAllKeys()).filter(key => key.startsWith('search/')));
     device.openStorage('user-manager').values.set('storageVersion', '1');
     device.setOnline(false);
+    device.isDiskFull = isDiskFull;
     await app.startApp();
     return context;
   }
@@ -140,8 +141,7 @@ describe('a store of version 1', () => {
   });
 
   it('is searchable on a full disk', async () => {
-    const { app, device } = await startWithVersion1();
-    device.isDiskFull = true;
+    const { app } = await startWithVersion1({ isDiskFull: true });
 
     expect(await searchLot(app, 'a1')).toMatchObject([{ product: 'Terrine' }]);
   });

@@ -9,7 +9,7 @@ import {
   type SearchableTable,
   type SearchTerms,
 } from '../../utils/searchTerms';
-import { StorageError, type JsonStorage } from './JsonStorage';
+import { ignoreStorageError, type JsonStorage } from './JsonStorage';
 import { getSearchIndexKey } from './rowKeys';
 import { getStorageDay } from './rows';
 
@@ -22,16 +22,10 @@ function getDayTerms(day: IsoDate, rows: SearchableRow[]): SearchTerms {
   return { ...terms, dates: union(terms.dates, businessDates) };
 }
 
-/** An index that cannot be read or written leaves days without terms, which a search then reads. */
-function ignoreStorageError(error: unknown): undefined {
-  if (!(error instanceof StorageError)) {
-    throw error;
-  }
-}
-
 /**
  * The search terms of each storage day, under one key per table and month. A day's terms are either
  * absent or cover every row stored under that day, so skipping a day never hides a match.
+ * A key that cannot be read or written leaves its days without terms, and a search reads them.
  */
 export class SearchIndex {
   /** Keeps a search from overwriting the terms of a pull with those of the rows that it read earlier. */

@@ -1,4 +1,4 @@
-import { StorageError, type JsonStorage } from './JsonStorage';
+import { ignoreStorageError, StorageError, type JsonStorage } from './JsonStorage';
 
 /**
  * Increase it when a stored format changes, and convert the older data in checkStorageVersion.
@@ -11,7 +11,8 @@ const VERSION_KEY = 'storageVersion';
 export async function checkStorageVersion(userStorage: JsonStorage): Promise<void> {
   const version = await userStorage.readValue<number>(VERSION_KEY);
   if (version === undefined || version < STORAGE_VERSION) {
-    await userStorage.writeValues({ [VERSION_KEY]: STORAGE_VERSION });
+    // On a full disk the app still starts, and its next start writes the version.
+    await userStorage.writeValues({ [VERSION_KEY]: STORAGE_VERSION }).catch(ignoreStorageError);
   } else if (version > STORAGE_VERSION) {
     throw new StorageError('newerVersion', `${VERSION_KEY} ${version} exceeds ${STORAGE_VERSION}`);
   }
