@@ -1,3 +1,4 @@
+import { buildAnomaly } from '../../test-utils/factories/anomalies';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { openAnomaly, submitAction } from '../steps/anomalies';
 import { openKeypad, submitKeypad, submitReading, typeOnKeypad } from '../steps/temperatures';
@@ -79,6 +80,21 @@ test('a double tap that saves an alert leaves its sheet open', async ({ environm
   await submitAction(phone, 'Porte refermée');
 
   await expect.poll(() => manager.pullRows('correctiveActions')).toHaveLength(1);
+});
+
+test('a double tap that saves an action leaves its anomaly open', async ({ environment }) => {
+  const { manager } = await environment.createTeam();
+  await pushRows(manager, 'anomalies', [buildAnomaly()]);
+  const phone = await environment.openPhone(manager);
+  await openAnomaly(phone, /Nuisibles/);
+  await phone.pressButton('Ajouter une action');
+  await phone.pressButton('Prestataire appelé');
+
+  // This position is above « Clôturer ».
+  await phone.doubleTapButton('Enregistrer l’action', { x: 200, y: 24 });
+  await phone.pressButton(/^Autre action/);
+
+  await expect(phone.getButton(/^Anomalie ouverte/)).toBeVisible();
 });
 
 test('the offline sheet shows its suggested phrases on a small phone', async ({ environment }) => {

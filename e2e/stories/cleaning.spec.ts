@@ -72,10 +72,7 @@ test('a double tap on an undo does not tick the task under the sheet', async ({ 
   await phone.pressButton('Détails, Trancheuse');
 
   // The centre of the button is above a divider, and this position above a row.
-  await phone.getButton('Annuler ma saisie').click({ position: { x: 250, y: 10 } });
-  await phone.page.waitForTimeout(140);
-  await phone.page.mouse.down();
-  await phone.page.mouse.up();
+  await phone.doubleTapButton('Annuler ma saisie', { x: 250, y: 10 });
   // A trial click waits until the list accepts taps again.
   await getTaskRow(phone).click({ trial: true });
 

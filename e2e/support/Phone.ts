@@ -5,6 +5,7 @@ import { TEST_PASSWORD } from '../../dev/testLogins';
 type Name = string | RegExp;
 
 const PREVIEW_DIRECTORY = 'dev/dist';
+const DOUBLE_TAP_DELAY_MS = 140;
 
 /** Tests interrupt requests on purpose, and a sheet route listens to Android's back button. */
 const EXPECTED_LOG_PATTERN = /^(Failed to load resource|BackHandler is not supported on web)/;
@@ -66,6 +67,14 @@ export class Phone {
 
   pressButton(name: Name) {
     return this.getButton(name).click();
+  }
+
+  /** Unlike dblclick, it lets the second tap press whatever has replaced the button. */
+  async doubleTapButton(name: Name, position?: { x: number; y: number }) {
+    await this.getButton(name).click({ position });
+    await this.page.waitForTimeout(DOUBLE_TAP_DELAY_MS);
+    await this.page.mouse.down();
+    await this.page.mouse.up();
   }
 
   selectRadio(name: Name) {
