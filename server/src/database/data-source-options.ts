@@ -15,7 +15,8 @@ export function getDataSourceOptions(databaseUrl: string): DataSourceOptions {
   return {
     type: 'postgres',
     url: databaseUrl,
-    extra: CONNECTION_OPTIONS,
+    // With pipeline, a transaction sends its concurrent queries without waiting for each result.
+    extra: { ...CONNECTION_OPTIONS, pipeline: true },
     entities: [join(__dirname, '../**/*.entity.{ts,js}')],
     migrations: [join(__dirname, '../migrations/*.{ts,js}')],
     synchronize: false,

@@ -10,7 +10,7 @@ import { Restore } from './entities/restore.entity';
 import { getScopeColumn } from './scoped-query';
 import { SYNCED_ENTITIES } from './synced-entities';
 
-const PAGE_ROW_COUNT = 2000;
+const PAGE_ROW_COUNT = 5000;
 
 interface PageBounds {
   establishmentId: string;
@@ -49,10 +49,12 @@ function readChangedRows(
 ): Promise<object[]> {
   const entity = SYNCED_ENTITIES[table];
   const metadata = manager.dataSource.getMetadata(entity);
+  // Sorting in the subquery lets PostgreSQL format each row while Node parses the previous ones.
   return manager.query(
-    `SELECT ${buildSelectList(metadata)} FROM "${metadata.tableName}" AS source
-     WHERE "${getScopeColumn(entity)}" = $1 AND revision > $2 AND revision <= $3
-     ORDER BY source.revision`,
+    `SELECT ${buildSelectList(metadata)} FROM (
+       SELECT * FROM "${metadata.tableName}"
+       WHERE "${getScopeColumn(entity)}" = $1 AND revision > $2 AND revision <= $3 ORDER BY revision
+     ) AS source ORDER BY source.revision`,
     [establishmentId, since, cursor],
   );
 }
@@ -85,23 +87,19 @@ export class ChangesService {
     const extents = await findPageExtents(manager, establishmentId, since);
     const cursor = Math.max(since, ...extents.map(extent => extent.lastRevision));
 
-    const rowsByTable: Record<string, object[]> = Object.fromEntries(
-      TABLES.map(table => [table, []]),
+    const bounds = { establishmentId, since, cursor };
+    const changedTables = extents.map(extent => extent.table);
+    const tableEntries = await Promise.all(
+      TABLES.map(async (table): Promise<[TableName, object[]]> => [
+        table,
+        changedTables.includes(table) ? await readChangedRows(manager, table, bounds) : [],
+      ]),
     );
-    for (const table of TABLES) {
-      if (extents.some(extent => extent.table === table)) {
-        rowsByTable[table] = await readChangedRows(manager, table, {
-          establishmentId,
-          since,
-          cursor,
-        });
-      }
-    }
 
     const rowCount = extents.reduce((sum, extent) => sum + extent.rowCount, 0);
     const [lastRestore] = await manager.find(Restore, { order: { restoredAt: 'DESC' }, take: 1 });
     return {
-      changes: Object.assign(new ChangesDto(), rowsByTable),
+      changes: Object.assign(new ChangesDto(), Object.fromEntries(tableEntries)),
       cursor,
       hasMore: rowCount === PAGE_ROW_COUNT,
       restoreId: lastRestore?.id ?? null,

@@ -139,7 +139,7 @@ describe('GET /sync', () => {
   it('returns each row once, in order, across a page boundary', async () => {
     const { staff, fridge } = await createTeamWithFridge();
     const pushedIds = [];
-    for (let batchCount = 0; batchCount < 5; batchCount++) {
+    for (let batchCount = 0; batchCount < 11; batchCount++) {
       const readings = Array.from({ length: 500 }, () => buildReading(fridge.id));
       await staff.pushOperations(
         readings.map(reading => staff.buildOperation('tempReadings', reading)),
