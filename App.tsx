@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppServices } from './bootstrap/createAppServices';
 import { DateTimePickerContext } from './components/DateTimeField';
+import DoubleTapGuardHost from './components/DoubleTapGuardHost';
 import ErrorBoundary from './components/ErrorBoundary';
 import ToastHost from './components/ToastHost';
 import SessionRoot from './navigation/SessionRoot';
@@ -45,6 +46,7 @@ export default function App({ services }: { services: AppServices }) {
             </DateTimePickerContext>
           </QueryClientProvider>
         </ErrorBoundary>
+        <DoubleTapGuardHost />
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>

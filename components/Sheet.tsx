@@ -5,6 +5,7 @@ import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actio
 import { colors, layout, radii } from '../theme/tokens';
 import AppText from './AppText';
 import DoubleTapGuard from './DoubleTapGuard';
+import { startDoubleTapGuard } from './DoubleTapGuardHost';
 import IconButton from './IconButton';
 
 /** The value of CloseRequestType.BACK_PRESS, an enum that the library does not export. */
@@ -40,6 +41,8 @@ export default function Sheet({
   const latestConfirmClose = useRef(confirmClose);
 
   useEffect(() => sheetRef.current?.show(), [width]);
+  // An unmount uncovers the screen.
+  useEffect(() => startDoubleTapGuard, []);
   useEffect(() => {
     latestConfirmClose.current = confirmClose;
   }, [confirmClose]);

@@ -1,3 +1,4 @@
+import { startDoubleTapGuard } from '../components/DoubleTapGuardHost';
 import { useSyncState } from '../hooks/useSyncStatus';
 import FirstSyncScreen from '../screens/auth/FirstSyncScreen';
 import { anomalyRoutes } from './routes/anomalyRoutes';
@@ -16,12 +17,17 @@ import TabNavigator from './TabNavigator';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
 const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_LISTENERS = { focus: startDoubleTapGuard };
 
 function SignedInNavigator() {
   const hasSynced = useSyncState(state => state.lastSyncAt !== null);
   useNotificationNavigation(hasSynced);
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+      screenListeners={SCREEN_LISTENERS}
+    >
       {hasSynced ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -141,9 +141,7 @@ test('anomalies on an offline staff phone', async ({ environment }) => {
   await phone.pressButton('Retour');
   await captureScreen(phone, 'anomalies-list-offline');
 
-  await phone.page.route('**/ops', route =>
-    route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
-  );
+  await phone.refuseOperations();
   await phone.setOnline(true);
   await phone.pressButton(/11,5.*Envoi refusé/);
   await captureScreen(phone, 'anomalies-detail-refused');

@@ -162,9 +162,7 @@ test('the filter and the other days of the week', async ({ environment }) => {
 
 test('a tick that the server refuses', async ({ environment }) => {
   const { phone } = await openKitchen(environment);
-  await phone.page.route('**/ops', route =>
-    route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
-  );
+  await phone.refuseOperations();
   await pressCheckbox(phone, 'Trancheuse');
   await phone.getText('Envoi refusé').waitFor();
   await captureScreen(phone, 'cleaning-today-refused');

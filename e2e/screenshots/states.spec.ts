@@ -25,9 +25,7 @@ test('a reading that is pending, then refused', async ({ environment }) => {
   await phone.openTab('Accueil');
   await captureScreen(phone, 'state-pending-home');
 
-  await phone.page.route('**/ops', route =>
-    route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
-  );
+  await phone.refuseOperations();
   await phone.enterForeground();
   await phone.getButton(/^Erreur de synchro/).waitFor();
   await captureScreen(phone, 'state-sync-error-home');

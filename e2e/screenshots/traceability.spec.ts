@@ -92,9 +92,7 @@ async function waitUntilToastCloses(phone: Phone, message: string) {
 }
 
 async function reconnectAndRefuseQueue(phone: Phone) {
-  await phone.page.route('**/ops', route =>
-    route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
-  );
+  await phone.refuseOperations();
   await phone.setOnline(true);
   await phone.getButton('Ouvrir la file d’attente').waitFor();
 }

@@ -4,9 +4,7 @@ import type { Phone } from '../support/Phone';
 
 /** Starts offline, on the detail of an unsent record, and reconnects to a server that refuses it. */
 export async function refuseUnsentRecord(phone: Phone) {
-  await phone.page.route('**/ops', route =>
-    route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
-  );
+  await phone.refuseOperations();
   await phone.setOnline(true);
   await phone.getText('Envoi refusé.').waitFor();
 }

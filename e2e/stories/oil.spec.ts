@@ -66,3 +66,14 @@ test('a change made offline becomes the only corrective action of the anomaly', 
     { description: 'Huile changée', editedAt: null },
   ]);
 });
+
+test('a double tap that opens the oil change form does not submit it', async ({ environment }) => {
+  const { staffPhone } = await openTeamPhones(environment);
+  await staffPhone.openTab('Huiles');
+  await staffPhone.pressButton(/^Friteuse frites/);
+
+  await staffPhone.doubleTapButton('Changer l’huile, Friteuse frites');
+  await staffPhone.pressButton('Fermer');
+
+  await expect(staffPhone.getText('Huile neuve')).toBeHidden();
+});

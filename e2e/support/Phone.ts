@@ -103,6 +103,13 @@ export class Phone {
     await this.answerDialog('Valider');
   }
 
+  /** Makes the server refuse every operation of this phone. */
+  refuseOperations() {
+    return this.page.route('**/ops', route =>
+      route.fulfill({ status: 400, json: { errorCode: 'INVALID_INPUT' } }),
+    );
+  }
+
   setOnline(isOnline: boolean) {
     return this.page.context().setOffline(!isOnline);
   }

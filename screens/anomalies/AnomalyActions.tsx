@@ -1,8 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
-import DoubleTapGuard from '../../components/DoubleTapGuard';
 import ErrorBanner from '../../components/ErrorBanner';
 import { formatCount } from '../../domain/frenchFormat';
 import { useOpenAnomalies } from '../../hooks/anomalies/useAnomalies';
@@ -23,7 +22,6 @@ interface AnomalyActionsProps {
 /** The footer that adds a corrective action to anomalies and lets a manager close them. */
 export default function AnomalyActions({ anomalies, onClosed }: AnomalyActionsProps) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isManager = useIsManager();
   const { haptics } = useDevice();
   const { showSuccess } = useSaveFeedback();
@@ -71,8 +69,6 @@ export default function AnomalyActions({ anomalies, onClosed }: AnomalyActionsPr
             onPress={canClose ? runCommand : blockClosing}
           />
         )}
-        {/* A double tap on the button of a form above this screen must not close the anomalies. */}
-        {isFocused && <DoubleTapGuard />}
       </View>
     </>
   );

@@ -1,6 +1,5 @@
 import partition from 'lodash/partition';
 import { useState, type ReactNode } from 'react';
-import DoubleTapGuard from '../../components/DoubleTapGuard';
 import ListScreen from '../../components/ListScreen';
 import SectionHeader from '../../components/SectionHeader';
 import type { IsoDate } from '../../domain/businessDay';
@@ -94,11 +93,8 @@ export default function DayPlanList({
           />
         )}
       />
-      {/* A double tap that opens this list or closes the sheet must not tick the row under it. */}
-      {openItem ? (
+      {openItem && (
         <OccurrenceSheet hasDetailLink item={openItem} onClose={() => setPressedItem(null)} />
-      ) : (
-        <DoubleTapGuard />
       )}
     </>
   );
