@@ -3,7 +3,7 @@ import type { UserServices } from './startUserServices';
 
 const USER_DATABASE_PREFIXES = ['user', 'rows', 'queue', 'archive'];
 
-/** Deletes one user's photos and databases. Their services must be stopped. */
+/** Deletes one user's photos and databases, and every exported report. Their services must be stopped. */
 export async function eraseUserData({ device, userId, photos }: UserServices): Promise<void> {
   for (const { photoKey } of photos.captured.photos) {
     await photos.captured.deletePhoto(photoKey);
@@ -17,4 +17,5 @@ export async function eraseUserData({ device, userId, photos }: UserServices): P
     const storage = new JsonStorage(device.openStorage(`${prefix}-${userId}`));
     await storage.removeValues(await storage.listKeys());
   }
+  await device.documents.deleteAllFiles();
 }

@@ -10,6 +10,7 @@ jest.mock('react-native-blob-util', () => ({
     exists: jest.fn(),
     unlink: jest.fn(),
     mv: jest.fn(),
+    ls: jest.fn(),
   },
 }));
 jest.mock('react-native-html-to-pdf', () => ({
@@ -50,4 +51,13 @@ it('replaces an earlier PDF of the same name', async () => {
   await documents.writePdfFile('releves.pdf', '<p>');
 
   expect(BlobUtil.fs.unlink).toHaveBeenCalledWith('/cache/releves.pdf');
+});
+
+it('deletes the exports and no other cached file', async () => {
+  BlobUtil.fs.unlink.mockClear();
+  BlobUtil.fs.ls.mockResolvedValueOnce(['releves.csv', 'photo-a.jpg', 'dossier.pdf']);
+
+  await documents.deleteAllFiles();
+
+  expect(BlobUtil.fs.unlink.mock.calls).toEqual([['/cache/releves.csv'], ['/cache/dossier.pdf']]);
 });

@@ -1,14 +1,16 @@
 import BlobUtil from 'react-native-blob-util';
 import { generatePDF } from 'react-native-html-to-pdf';
 
-/** Each method writes to the cache directory and returns the file's URL. */
+/** Exported files, in the cache directory. Each write returns the file's URL. */
 export interface Documents {
   writeTextFile(fileName: string, content: string): Promise<string>;
   /** iOS ignores `@page` and applies a 12 mm margin, so html must declare the same one for Android. */
   writePdfFile(fileName: string, html: string): Promise<string>;
+  deleteAllFiles(): Promise<void>;
 }
 
 const A4_POINTS = { width: 595, height: 842, padding: 34 };
+const EXPORT_NAME_PATTERN = /\.(csv|pdf)$/;
 const BOM = '\ufeff';
 const BOM_BASE64 = '77u/';
 
@@ -34,5 +36,11 @@ export const documents: Documents = {
     }
     await BlobUtil.fs.mv(filePath, path);
     return `file://${path}`;
+  },
+  async deleteAllFiles() {
+    const fileNames = await BlobUtil.fs.ls(BlobUtil.fs.dirs.CacheDir);
+    for (const fileName of fileNames.filter(name => EXPORT_NAME_PATTERN.test(name))) {
+      await BlobUtil.fs.unlink(getCachePath(fileName));
+    }
   },
 };

@@ -5,7 +5,7 @@ import type { Sharing } from '../device/sharing';
 export class FakeExports implements Documents, Sharing {
   readonly sharedTexts: string[] = [];
   readonly sharedFiles: { fileName: string; mimeType: string; content?: string }[] = [];
-  private readonly contentsByName = new Map<string, string>();
+  readonly contentsByName = new Map<string, string>();
 
   async writeTextFile(fileName: string, content: string) {
     this.contentsByName.set(fileName, content);
@@ -14,6 +14,10 @@ export class FakeExports implements Documents, Sharing {
 
   writePdfFile(fileName: string, html: string) {
     return this.writeTextFile(fileName, html);
+  }
+
+  async deleteAllFiles() {
+    this.contentsByName.clear();
   }
 
   async shareText(message: string) {

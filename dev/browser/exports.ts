@@ -15,6 +15,10 @@ export function createBrowserExports(): Pick<Device, 'documents' | 'sharing'> {
     documents: {
       writeTextFile,
       writePdfFile: (fileName, html) => writeTextFile(`${fileName}.html`, html),
+      async deleteAllFiles() {
+        fileNamesByUrl.forEach((_fileName, url) => URL.revokeObjectURL(url));
+        fileNamesByUrl.clear();
+      },
     },
     sharing: {
       async shareText(message) {

@@ -53,6 +53,17 @@ describe('account deletion', () => {
     expect(device.secret).toBeNull();
   });
 
+  it('deletes the exported reports', async () => {
+    const { device } = await renderApp({ role: 'staff' });
+    await device.documents.writeTextFile('releves.csv', 'Yanis');
+    await openSettings(/Mon compte/, 'Supprimer mon compte');
+
+    await fillField('Mot de passe actuel', TEST_PASSWORD);
+    await pressButton('Supprimer définitivement');
+
+    expect(device.documents.contentsByName.size).toBe(0);
+  });
+
   it('asks the last manager to promote someone first', async () => {
     await renderApp();
 
