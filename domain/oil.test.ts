@@ -1,5 +1,6 @@
 import { buildFryer, buildOilChange, buildOilCheck } from '../test-utils/factories/oil';
-import { evaluateOilCheck, isOilOverheated, splitOilBaths } from './oil';
+import { evaluateOilCheck, isOilOverheated } from './oil';
+import { splitOilBaths } from './oilBaths';
 import { getOilAnomaly } from './oilAnomaly';
 import { estimateLimitInstant } from './oilEstimate';
 import { getOilStatistics } from './oilStatistics';

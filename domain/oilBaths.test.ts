@@ -2,15 +2,8 @@ import { buildClosure } from '../test-utils/factories/establishment';
 import { buildFryer, buildOilChange, buildOilCheck } from '../test-utils/factories/oil';
 import { DEFAULT_CALENDAR } from './calendar';
 import { updateMealService } from './calendarRules';
-import {
-  areSavedTogether,
-  getBathAgeDays,
-  getBathStatus,
-  getLastCriteria,
-  getOilCheckDueAt,
-  isOilCheckExpected,
-  splitOilBaths,
-} from './oil';
+import { areSavedTogether, getOilCheckDueAt, isOilCheckExpected } from './oil';
+import { getBathAgeDays, getBathStatus, getLastCriteria, splitOilBaths } from './oilBaths';
 
 const fryer = buildFryer();
 const schedule = { timeZone: 'Europe/Paris', calendars: [], closures: [] };

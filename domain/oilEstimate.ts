@@ -1,5 +1,6 @@
 import type { Instant } from './businessDay';
-import { getBathStatus, hasPolarPct, POLAR_LIMIT_PCT, type OilBath } from './oil';
+import { hasPolarPct, POLAR_LIMIT_PCT } from './oil';
+import { getBathStatus, type OilBath } from './oilBaths';
 import { getMean } from './statistics';
 
 const MIN_RISING_VALUE_COUNT = 3;

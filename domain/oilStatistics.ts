@@ -1,5 +1,6 @@
 import { getBusinessDate, isDateInRange, type DateRange } from './businessDay';
-import { getBathAgeDays, splitOilBaths, type OilEntry, type PastOilBath } from './oil';
+import type { OilEntry } from './oil';
+import { getBathAgeDays, splitOilBaths, type PastOilBath } from './oilBaths';
 import { getMean, getSum, roundToTenth } from './statistics';
 
 interface OilLog extends OilEntry {

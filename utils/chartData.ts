@@ -1,5 +1,6 @@
 import type { DateRange } from '../domain/businessDay';
-import { hasPolarPct, listBathLogs, POLAR_LIMIT_PCT, splitOilBaths } from '../domain/oil';
+import { hasPolarPct, POLAR_LIMIT_PCT } from '../domain/oil';
+import { listBathLogs, splitOilBaths } from '../domain/oilBaths';
 import type { TemperatureLimits } from '../domain/temperature';
 import type { OilLog, TempReading } from '../services/api/types';
 import type { ChartData } from './chartGeometry';

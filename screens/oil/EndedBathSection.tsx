@@ -1,7 +1,7 @@
 import LoadBoundary from '../../components/LoadBoundary';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
-import { getBathAgeDays, splitOilBaths } from '../../domain/oil';
+import { getBathAgeDays, splitOilBaths } from '../../domain/oilBaths';
 import { useFryerLogs } from '../../hooks/oil/useFryers';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import type { OilLog } from '../../services/api/types';

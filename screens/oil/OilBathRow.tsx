@@ -3,12 +3,8 @@ import upperFirst from 'lodash/upperFirst';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import { getBusinessDate } from '../../domain/businessDay';
-import {
-  evaluateOilCheck,
-  getBathAgeDays,
-  getLastCriteria,
-  type PastOilBath,
-} from '../../domain/oil';
+import { evaluateOilCheck } from '../../domain/oil';
+import { getBathAgeDays, getLastCriteria, type PastOilBath } from '../../domain/oilBaths';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import type { OilLog } from '../../services/api/types';
 import { formatDatePattern } from '../../utils/dateLabels';

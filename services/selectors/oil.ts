@@ -2,15 +2,12 @@ import groupBy from 'lodash/groupBy';
 import { getBusinessDate, type Instant, type IsoDate } from '../../domain/businessDay';
 import { isOutOfService, type Schedule } from '../../domain/calendar';
 import {
-  getBathAgeDays,
-  getBathStatus,
   getOilCheckDueAt,
   hasPolarPct,
   isOilCheckExpected,
-  splitOilBaths,
-  type OilBath,
   type OilStatus,
 } from '../../domain/oil';
+import { getBathAgeDays, getBathStatus, splitOilBaths, type OilBath } from '../../domain/oilBaths';
 import { estimateLimitInstant } from '../../domain/oilEstimate';
 import type { Equipment, OilLog, RowLists } from '../api/types';
 import { selectSchedule } from './establishment';

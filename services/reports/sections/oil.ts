@@ -24,17 +24,19 @@ import {
 import { OIL_LOG_TYPE_LABELS, OIL_VISUAL_LABELS } from '../../../domain/frenchLabels';
 import {
   evaluateOilCheck,
-  getBathAgeDays,
   getOilCheckDueAt,
   hasPolarPct,
   isOilOverheated,
-  listBathLogs,
   OIL_STATUS_LABELS,
   POLAR_LIMIT_PCT,
-  splitOilBaths,
-  type OilBath,
   type OilStatus,
 } from '../../../domain/oil';
+import {
+  getBathAgeDays,
+  listBathLogs,
+  splitOilBaths,
+  type OilBath,
+} from '../../../domain/oilBaths';
 import { getOilStatistics } from '../../../domain/oilStatistics';
 import { buildPolarChartData } from '../../../utils/chartData';
 import { formatBathDuration, formatLitres } from '../../../utils/oilLabels';
