@@ -11,12 +11,13 @@ import { useNow } from '../../hooks/useNow';
 import { useUserNames } from '../../hooks/useUsers';
 import type { Anomaly, CorrectiveAction, TempReading } from '../../services/api/types';
 import type { AwaitedStep } from '../../services/selectors/anomalies';
+import { formatActionTitle } from '../../utils/actionLabels';
 import { formatRelativeTime } from '../../utils/dateLabels';
 import PhotoThumbnail from '../photos/PhotoThumbnail';
 import RecordMarks from '../records/RecordMarks';
 import UnsentMark from '../records/UnsentMark';
 import { ANOMALY_STATUS_STYLES, AWAITED_STEP_STYLES } from './anomalyAppearance';
-import { CORRECTIVE_ACTION_ICONS, formatActionTitle } from './correctiveActionChoices';
+import { CORRECTIVE_ACTION_ICONS } from './correctiveActionChoices';
 import TimelineStep, { type TimelineStepProps } from './TimelineStep';
 
 interface TimelineEvent extends Omit<TimelineStepProps, 'caption' | 'isLast'> {

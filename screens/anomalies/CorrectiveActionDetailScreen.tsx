@@ -6,12 +6,13 @@ import { formatDateTime } from '../../domain/frenchFormat';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useUserNames } from '../../hooks/useUsers';
 import type { ScreenProps } from '../../navigation/types';
+import { formatActionTitle } from '../../utils/actionLabels';
 import PhotoPreview from '../photos/PhotoPreview';
 import RecordDetail from '../records/RecordDetail';
 import RecordLoader from '../records/RecordLoader';
 import RecordMarks from '../records/RecordMarks';
 import AnomalyLink from './AnomalyLink';
-import { CORRECTIVE_ACTION_ICONS, formatActionTitle } from './correctiveActionChoices';
+import { CORRECTIVE_ACTION_ICONS } from './correctiveActionChoices';
 
 export default function CorrectiveActionDetailScreen({
   navigation,

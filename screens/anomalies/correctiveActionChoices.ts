@@ -23,10 +23,6 @@ export const CORRECTIVE_ACTION_ICONS: Record<CorrectiveActionType, LucideIcon> =
   other: Ellipsis,
 };
 
-export function formatActionTitle(type: CorrectiveActionType): string {
-  return type === 'other' ? 'Autre action' : CORRECTIVE_ACTION_LABELS[type];
-}
-
 /** What an action applies to. A dish needs other choices than the equipment of a storage alert. */
 export type ActionSubject = AnomalySourceType | 'dish';
 

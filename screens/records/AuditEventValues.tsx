@@ -2,30 +2,7 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import { useNameTables } from '../../hooks/records/useNameTables';
 import type { AuditEvent } from '../../services/selectors/audit';
-import { listFieldChanges, type NameTables } from '../../utils/recordFields';
-
-interface ValueLine {
-  label: string;
-  /** The value that no longer applies. */
-  formerText: string;
-  currentText?: string;
-}
-
-function listValueLines(event: AuditEvent, tables: NameTables): ValueLine[] {
-  const { recordType, action, isSuperseded } = event;
-  if (action === 'delete') {
-    return listFieldChanges(recordType, event.after, {}, tables).map(({ label, before }) => ({
-      label,
-      formerText: before,
-    }));
-  }
-  return listFieldChanges(recordType, event.before ?? {}, event.after, tables).map(
-    ({ label, before, after }) =>
-      isSuperseded
-        ? { label, formerText: `${after} (non retenu), `, currentText: `${before} (conservé)` }
-        : { label, formerText: `${before} → `, currentText: after },
-  );
-}
+import { listValueLines } from '../../utils/auditValues';
 
 /** The values that event changed, or every value of the row that it deleted. */
 export default function AuditEventValues({ event }: { event: AuditEvent }) {

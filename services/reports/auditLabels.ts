@@ -1,4 +1,4 @@
-import { listFieldChanges } from '../../utils/recordFields';
+import { listValueLines } from '../../utils/auditValues';
 import type { Anomaly } from '../api/types';
 import type { AuditEvent } from '../selectors/audit';
 import type { ReportData } from './reportData';
@@ -13,17 +13,9 @@ export function isDeletion(event: AuditEvent): boolean {
   return event.action === 'delete' && !event.isSuperseded;
 }
 
-export function listValueLines({ configuration }: ReportData, event: AuditEvent): string[] {
-  if (isDeletion(event)) {
-    return listFieldChanges(event.recordType, event.after, {}, configuration).map(
-      ({ label, before }) => `${label} : ${before}`,
-    );
-  }
-  return listFieldChanges(event.recordType, event.before ?? {}, event.after, configuration).map(
-    ({ label, before, after }) =>
-      event.isSuperseded
-        ? `${label} : ${after} (non retenu), ${before} (conservé)`
-        : `${label} : ${before} → ${after}`,
+export function listValueTexts({ configuration }: ReportData, event: AuditEvent): string[] {
+  return listValueLines(event, configuration).map(
+    ({ label, formerText, currentText = '' }) => `${label} : ${formerText}${currentText}`,
   );
 }
 
@@ -37,7 +29,7 @@ export function listSourceCorrections(data: ReportData, anomaly: Anomaly) {
       userId: event.userId,
       name: isDeletion(event) ? 'Saisie supprimée' : 'Saisie corrigée',
       description: joinParts([
-        ...(isDeletion(event) ? [] : listValueLines(data, event)),
+        ...(isDeletion(event) ? [] : listValueTexts(data, event)),
         formatReason(event.reason),
       ]),
     }));

@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 import type { Instant } from '../../domain/businessDay';
 import { formatDateTime } from '../../domain/frenchFormat';
-import { CORRECTIVE_ACTION_LABELS } from '../../domain/frenchLabels';
 import { isLateEntry } from '../../domain/recordRules';
+import { formatActionTitle } from '../../utils/actionLabels';
 import { formatRecordStatus } from '../../utils/cleaningLabels';
 import { MARK_LABELS } from '../../utils/markLabels';
-import type { Anomaly, CoolingCycle, CorrectiveAction } from '../api/types';
+import type { Anomaly, CoolingCycle } from '../api/types';
 import { isUnsentAnomaly } from '../selectors/anomalies';
 import type { DisplayedItem } from '../selectors/cleaningResults';
 import { getMarkedEntry } from '../selectors/cooling';
@@ -75,10 +75,6 @@ export function getSupplierName(data: ReportData, supplierId: string): string {
   );
 }
 
-export function formatActionType({ type }: CorrectiveAction): string {
-  return type === 'other' ? 'Autre action' : CORRECTIVE_ACTION_LABELS[type];
-}
-
 /** Returns one line for each corrective action of the anomaly, oldest first. */
 export function listActionLines(data: ReportData, anomalyId: string): string[] {
   return (data.actionsByAnomalyId.get(anomalyId) ?? []).map(action => {
@@ -87,6 +83,6 @@ export function listActionLines(data: ReportData, anomalyId: string): string[] {
       formatDateTime(action.at, data.timeZone),
       formatMarks(data, action, action.at),
     ]);
-    return `${joinParts([formatActionType(action), action.description])} (${attribution})`;
+    return `${joinParts([formatActionTitle(action.type), action.description])} (${attribution})`;
   });
 }

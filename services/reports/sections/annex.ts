@@ -5,7 +5,7 @@ import { MARK_LABELS } from '../../../utils/markLabels';
 import { formatRecordTitle } from '../../../utils/recordTitles';
 import type { AuditEvent } from '../../selectors/audit';
 import { TIME_FIELDS } from '../../storage/rows';
-import { isDeletion, isEdit, listValueLines } from '../auditLabels';
+import { isDeletion, isEdit, listValueTexts } from '../auditLabels';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Column, type RowGroup } from '../pdf/table';
 import type { ReportData } from '../reportData';
@@ -50,7 +50,7 @@ function buildEventGroup(data: ReportData, event: AuditEvent): RowGroup {
         style: 'strong',
         detail: formatRecordTime(event, data.timeZone),
       },
-      listValueLines(data, event).join('\n'),
+      listValueTexts(data, event).join('\n'),
       getAuthorName(data, event.userId),
     ],
     buildNoteRow(formatReason(event.reason), marks, EDIT_COLUMNS.length),

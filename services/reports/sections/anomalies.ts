@@ -3,17 +3,12 @@ import type { Instant } from '../../../domain/businessDay';
 import { formatDateTime, formatTemperature } from '../../../domain/frenchFormat';
 import { ANOMALY_STATUS_LABELS } from '../../../domain/frenchLabels';
 import type { Anomaly } from '../../api/types';
+import { formatActionTitle } from '../../../utils/actionLabels';
 import { listSourceCorrections } from '../auditLabels';
 import type { Block } from '../pdf/blocks';
 import { buildTable, type Cell, type Column, type RowGroup } from '../pdf/table';
 import type { ReportData } from '../reportData';
-import {
-  formatActionType,
-  formatAnomalyMarks,
-  formatMarks,
-  getAuthorName,
-  joinParts,
-} from '../reportLabels';
+import { formatAnomalyMarks, formatMarks, getAuthorName, joinParts } from '../reportLabels';
 
 interface Step {
   at: Instant;
@@ -32,7 +27,7 @@ const COLUMNS: Column[] = [
 function listFollowUpSteps(data: ReportData, anomaly: Anomaly): Step[] {
   const steps = (data.actionsByAnomalyId.get(anomaly.id) ?? []).map((action): Step => ({
     at: action.at,
-    name: formatActionType(action),
+    name: formatActionTitle(action.type),
     description: {
       text: action.description,
       detail: joinParts([
