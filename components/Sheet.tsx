@@ -4,8 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { colors, layout, radii } from '../theme/tokens';
 import AppText from './AppText';
-import DoubleTapGuard from './DoubleTapGuard';
-import { startDoubleTapGuard } from './DoubleTapGuardHost';
+import DoubleTapGuardHost, { startDoubleTapGuard } from './DoubleTapGuardHost';
 import IconButton from './IconButton';
 
 /** The value of CloseRequestType.BACK_PRESS, an enum that the library does not export. */
@@ -75,7 +74,7 @@ export default function Sheet({
       overlayColor={colors.ink}
       defaultOverlayOpacity={0.45}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
-      ExtraOverlayComponent={<DoubleTapGuard />}
+      ExtraOverlayComponent={<DoubleTapGuardHost />}
       containerStyle={styles.container}
       indicatorStyle={styles.indicator}
     >

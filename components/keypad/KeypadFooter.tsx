@@ -1,5 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import DoubleTapGuard from '../DoubleTapGuard';
 import ErrorBanner from '../ErrorBanner';
 import KeypadKeys from './KeypadKeys';
 import { useKeypadField, type KeypadFieldProps } from './useKeypadField';
@@ -22,7 +24,11 @@ export default function KeypadFooter<Values extends FieldValues>({
       {/* KeypadDisplay shows the error of the value. */}
       {!error && <ErrorBanner message={errorMessage} />}
       <KeypadKeys onKeyPress={pressKey} />
-      {buttons}
+      <View className="gap-2">
+        {buttons}
+        {/* The buttons can replace those of a previous step. The keys are usable at once. */}
+        <DoubleTapGuard />
+      </View>
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { openSettings, TEAM_ROW } from '../steps/settings';
 import { expect, test } from '../support/fixtures';
 
+const RESET_CODE_PATTERN = /^[A-Z2-9]{4}-[A-Z2-9]{4}$/;
+
 test('a manager’s code resets a password and signs out the other phone', async ({
   environment,
 }) => {
@@ -9,7 +11,7 @@ test('a manager’s code resets a password and signs out the other phone', async
   const formerPhone = await environment.openPhone(staff);
   const newPhone = await environment.openPhone();
   await openSettings(managerPhone, TEAM_ROW, /Yanis/, /^Mot de passe oublié/, 'Créer un code');
-  const code = await managerPhone.getText(/^[A-Z2-9]{4}-[A-Z2-9]{4}$/).innerText();
+  const code = await managerPhone.getText(RESET_CODE_PATTERN).innerText();
 
   await newPhone.pressButton('Mot de passe oublié');
   await newPhone.fillField('Adresse e-mail', staff.session.user.email);
@@ -19,6 +21,18 @@ test('a manager’s code resets a password and signs out the other phone', async
 
   await expect(newPhone.page.getByRole('tab', { name: 'Accueil' })).toBeVisible();
   await expect(formerPhone.getText('Votre session a expiré. Reconnectez-vous.')).toBeVisible();
+});
+
+test('a double tap leaves the new reset code on the screen', async ({ environment }) => {
+  const { manager } = await environment.createTeam();
+  const phone = await environment.openPhone(manager);
+  await openSettings(phone, TEAM_ROW, /Yanis/, /^Mot de passe oublié/);
+
+  await phone.doubleTapButton('Créer un code');
+
+  // A trial click waits until the sheet accepts taps again.
+  await phone.getButton('Fermer le panneau').click({ trial: true });
+  await expect(phone.getText(RESET_CODE_PATTERN)).toBeVisible();
 });
 
 test('a second account on a phone neither sees nor sends the first one’s data', async ({

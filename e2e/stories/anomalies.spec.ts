@@ -82,6 +82,19 @@ test('a double tap that saves an alert leaves its sheet open', async ({ environm
   await expect.poll(() => manager.pullRows('correctiveActions')).toHaveLength(1);
 });
 
+test('a double tap on a suggested phrase adds only that phrase', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(manager, 'equipment', [buildEquipment()]);
+  const phone = await environment.openPhone(staff);
+  await submitReading(phone, 'Frigo viandes', '6,5');
+
+  await phone.doubleTapButton('Porte refermée');
+
+  await expect(phone.page.getByRole('textbox', { name: 'Description' })).toHaveValue(
+    'Porte refermée',
+  );
+});
+
 test('a double tap that saves an action leaves its anomaly open', async ({ environment }) => {
   const { manager } = await environment.createTeam();
   await pushRows(manager, 'anomalies', [buildAnomaly()]);

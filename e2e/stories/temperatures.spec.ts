@@ -10,6 +10,7 @@ import {
   submitCorrection,
   submitKeypad,
   submitReading,
+  typeOnKeypad,
 } from '../steps/temperatures';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -166,4 +167,40 @@ test('two phones that edit one reading offline converge and show both versions',
     await phone.pressButton('Retour');
     await expect(phone.getButton(/^2,0\s°C/)).toBeVisible();
   }
+});
+
+test.describe('a double tap in a round', () => {
+  async function startRound(environment: TestEnvironment) {
+    const { staff } = await createKitchen(environment, [fridge, buildFreezer({ sortOrder: 2 })]);
+    const phone = await environment.openPhone(staff);
+    await phone.pressButton(/^Tournée du matin/);
+    return phone;
+  }
+
+  test('skips one unit', async ({ environment }) => {
+    const phone = await startRound(environment);
+
+    await phone.doubleTapButton('Passer');
+
+    await expect(phone.getText('Tournée du matin · 2 sur 2')).toBeVisible();
+  });
+
+  test('does not submit the next unit’s empty form', async ({ environment }) => {
+    const phone = await startRound(environment);
+    await phone.pressButton('3');
+
+    await phone.doubleTapButton('Enregistrer');
+
+    await expect(phone.getText('Saisissez la température')).toBeVisible();
+  });
+
+  test('does not close the summary', async ({ environment }) => {
+    const phone = await startRound(environment);
+    await submitKeypad(phone, '3');
+    await typeOnKeypad(phone, '20');
+
+    await phone.doubleTapButton('Enregistrer');
+
+    await expect(phone.getHeading('Tournée terminée')).toBeVisible();
+  });
 });

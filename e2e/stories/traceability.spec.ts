@@ -83,3 +83,21 @@ test('a search from the end of the label list starts at its newest result', asyn
 
   await expect(phone.getText('Terrine 2026-12-31')).toBeInViewport();
 });
+
+test('a double tap removes one product of a delivery', async ({ environment }) => {
+  const { staff } = await environment.createTeam();
+  const phone = await environment.openPhone(staff);
+  await openModule(phone, 'Réceptions');
+  await phone.pressButton('Nouvelle réception');
+  for (const position of [2, 3, 4]) {
+    await phone.pressButton('Ajouter un produit');
+    await phone.fillField(`Produit ${position}`, 'Bavette');
+  }
+  await phone.fillField('Produit 1', 'Bavette');
+  // A phone has no scroll anchoring, so the next product's button moves under the finger.
+  await phone.page.addStyleTag({ content: '* { overflow-anchor: none }' });
+
+  await phone.doubleTapButton('Retirer le produit 1');
+
+  await expect(phone.page.getByRole('textbox', { name: /^Produit/ })).toHaveCount(3);
+});

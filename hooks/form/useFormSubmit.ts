@@ -10,8 +10,9 @@ export function useFormSubmit<Values extends FieldValues>(
 ) {
   const { isDirty, errors } = form.formState;
   const { runUnguarded } = useDiscardGuard(isDirty || hasInputOutsideForm);
-  const { runCommand, isPending, errorMessage } = useCommand(() =>
-    runUnguarded(form.handleSubmit(onValid)),
+  const { runCommand, isPending, errorMessage } = useCommand(
+    () => runUnguarded(form.handleSubmit(onValid)),
+    { allowsNextTap: true },
   );
   // The invalid field can be scrolled out of view, so the button also reports it.
   const validationMessage =

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { startDoubleTapGuard } from '../../components/DoubleTapGuardHost';
 import FormTextField from '../../components/form/FormTextField';
 import SuggestionChips from '../../components/SuggestionChips';
 import type { CorrectiveActionInput } from '../../hooks/anomalies/useAnomalyCommands';
@@ -28,6 +29,12 @@ export default function CorrectiveActionFields({
     name: ['type', 'description', 'photoKey'],
   });
   const draft = useFormDraft(draftKey, form);
+
+  function addPhrase(phrase: string): void {
+    setValue('description', appendPhrase(description, phrase), CHANGE_OPTIONS);
+    startDoubleTapGuard();
+  }
+
   return (
     <>
       <ActionTypeField value={type} onChange={value => setValue('type', value, CHANGE_OPTIONS)} />
@@ -43,9 +50,7 @@ export default function CorrectiveActionFields({
         suggestions={listActionPhrases(subject, type).filter(
           phrase => !description.includes(phrase),
         )}
-        onSelect={phrase =>
-          setValue('description', appendPhrase(description, phrase), CHANGE_OPTIONS)
-        }
+        onSelect={addPhrase}
       />
       <PhotoField
         photoKey={photoKey}

@@ -29,7 +29,9 @@ function OccurrenceRow({ item, showsZone, onOpenSheet }: OccurrenceRowProps) {
   const { userId } = useUserServices();
   const { clock } = useAppServices();
   const { recordItems } = useCleaningCommands();
-  const { runCommand, errorMessage } = useCommand(() => recordItems([item]));
+  const { runCommand, errorMessage } = useCommand(() => recordItems([item]), {
+    allowsNextTap: true,
+  });
 
   /** The sheet records or undoes an entry. An item that allows neither opens its record instead. */
   function openItem(): void {

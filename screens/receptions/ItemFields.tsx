@@ -5,6 +5,7 @@ import Badge from '../../components/Badge';
 import { ALERT_STYLE } from '../../components/badgeStyles';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import { startDoubleTapGuard } from '../../components/DoubleTapGuardHost';
 import FormTextField from '../../components/form/FormTextField';
 import { MAX_RECEPTION_ITEM_COUNT } from '../../domain/limits';
 import { isUseByPassed } from '../../domain/reception';
@@ -20,6 +21,12 @@ export default function ItemFields({ form }: { form: UseFormReturn<ReceptionForm
   const [supplier, receivedAt] = useWatch({ control, name: ['supplier', 'receivedAt'] });
   const pastProducts = useDeliveredProducts(supplier.id);
   const receivedOn = useCalendarDate(receivedAt);
+
+  function removeItem(index: number): void {
+    remove(index);
+    startDoubleTapGuard();
+  }
+
   return (
     <>
       {fields.map(({ id }, index) => (
@@ -62,7 +69,7 @@ export default function ItemFields({ form }: { form: UseFormReturn<ReceptionForm
               variant="text"
               isCompact
               className="-my-2"
-              onPress={() => remove(index)}
+              onPress={() => removeItem(index)}
             />
           )}
         </Card>

@@ -2,6 +2,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Banner from '../../components/Banner';
+import { startDoubleTapGuard } from '../../components/DoubleTapGuardHost';
 import { getAnomalyId } from '../../domain/anomaly';
 import { useReadingCommands, type ReadingInput } from '../../hooks/temperatures/useReadings';
 import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
@@ -41,6 +42,10 @@ export default function RoundScreen() {
     setVisitedIds(nextVisitedIds);
     setCurrentId(nextEquipment?.id);
     AccessibilityInfo.announceForAccessibility(nextEquipment?.name ?? 'Fin de la tournée');
+    const isSummaryToggled = !nextEquipment || !currentItem;
+    if (isSummaryToggled) {
+      startDoubleTapGuard();
+    }
   }
 
   if (!currentItem) {
@@ -60,6 +65,11 @@ export default function RoundScreen() {
     }
   }
 
+  function skipEquipment(): void {
+    showNextEquipment([...visitedIds, equipment.id]);
+    startDoubleTapGuard();
+  }
+
   return (
     <ReadingForm
       key={equipment.id}
@@ -68,7 +78,7 @@ export default function RoundScreen() {
       limits={equipment}
       startsNegative={equipment.kind === 'freezer'}
       progress={<RoundProgressBar items={roundItems} currentIndex={currentIndex} />}
-      onSkip={() => showNextEquipment([...visitedIds, equipment.id])}
+      onSkip={skipEquipment}
       onSave={saveReading}
     >
       {currentReading && currentReading.userId !== userId && (
