@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import orderBy from 'lodash/orderBy';
 import { useMemo } from 'react';
 import type { Instant } from '../../domain/businessDay';
@@ -15,7 +16,7 @@ import { useRows } from '../useRows';
 import { useAppServices, useUserServices } from '../useServices';
 
 export function useCoolingCycles() {
-  return splitCoolingCycles(useRows('coolingCycles'), useNow());
+  return splitCoolingCycles(useRows('coolingCycles'), useRows('anomalies'), useNow());
 }
 
 /** Returns the products of the recent cycles, newest first. */
@@ -42,7 +43,8 @@ export function useCoolingCommands() {
         ...writer.createRowMetadata(),
         product,
         startTempC,
-        startAt: startAt ?? clock.getNow(),
+        // Without seconds, the duration is the difference between the displayed times.
+        startAt: startAt ?? startOfMinute(clock.getNow()).toISOString(),
         endTempC: null,
         endAt: null,
         endedBy: null,

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { CoolingCycle } from '../../services/api/types';
+import { buildAnomaly } from '../../test-utils/factories/anomalies';
 import { buildCoolingCycle, buildEndedCoolingCycle } from '../../test-utils/factories/cooling';
 import {
   fillField,
@@ -71,6 +72,27 @@ describe('a cycle started at 70 °C', () => {
 
     expect(screen.getByText('Fin à 12,0 °C (maximum 10 °C).')).toBeOnTheScreen();
     expect(screen.getByText('Anomalie ouverte')).toBeOnTheScreen();
+  });
+
+  it('counts its duration between the displayed minutes', async () => {
+    const { setNow } = await renderCycles();
+    await setNow('2027-01-08T08:05:55.000Z');
+    await startCycle();
+    await setNow('2027-01-08T09:30:10.000Z');
+
+    await endCycle('8');
+
+    expect(screen.getByText('1 h 25')).toBeOnTheScreen();
+  });
+
+  it('no longer awaits its end once its anomaly is closed', async () => {
+    const cycle = buildCoolingCycle({ startAt: '2027-01-08T05:00:00.000Z' });
+    const anomaly = buildAnomaly({ sourceType: 'cooling', sourceId: cycle.id, status: 'closed' });
+    await renderApp({ coolingCycles: [cycle], anomalies: [anomaly] });
+
+    await openCoolingSection();
+
+    expect(screen.getByText('Aucun cycle en cours')).toBeOnTheScreen();
   });
 
   it('shows its start temperature in its detail while it runs', async () => {
