@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { toggleSign, type DecimalRange } from '../utils/decimalInput';
+import { collapseMinusSigns, toggleSign, type DecimalRange } from '../utils/decimalInput';
 import AppText from './AppText';
 import TextField, { type TextFieldProps } from './TextField';
 
@@ -33,6 +33,7 @@ export default function DecimalField({ range, ...props }: DecimalFieldProps) {
         </AppText>
       }
       {...props}
+      onChangeText={text => props.onChangeText(collapseMinusSigns(text))}
     />
   );
 }

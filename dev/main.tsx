@@ -9,6 +9,9 @@ import { createBrowserDevice } from './browser/createBrowserDevice';
 // Detaches the inactive tabs, which is the default on a phone only.
 enableScreens();
 
+// A phone ships its fonts. A browser fetches each at its first use, which fails offline.
+document.fonts.forEach(font => font.load());
+
 // The end-to-end tests point each page at their own server.
 const apiUrl = localStorage.getItem('apiUrl') ?? 'http://localhost:3000';
 const services = createAppServices(createBrowserDevice(apiUrl), { apiUrl });

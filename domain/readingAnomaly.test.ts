@@ -13,7 +13,7 @@ it('names the dish, the value and the limit of a service alert', () => {
   const reading = buildServiceReading({ product: 'Gratin', tempC: 55 });
 
   expect(getReadingAnomaly(reading, undefined)?.description).toBe(
-    'Gratin à 55,0\u00a0°C (limites\u00a0: 63\u00a0°C min)',
+    'Gratin à 55,0\u00a0°C (limite\u00a0: 63\u00a0°C min)',
   );
 });
 

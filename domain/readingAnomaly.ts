@@ -20,13 +20,14 @@ export function getReadingAnomaly(
     return null;
   }
   const title = `${equipmentName ?? reading.product ?? 'Relevé'} à ${formatTemperature(reading.tempC)}`;
+  const limitsNoun = reading.minC !== null && reading.maxC !== null ? 'limites' : 'limite';
   return {
     id: getAnomalyId('temperature', reading.id),
     sourceType: 'temperature',
     sourceId: reading.id,
     equipmentId: reading.equipmentId,
     title,
-    description: `${title} (limites${NBSP}: ${formatLimits(reading)})`,
+    description: `${title} (${limitsNoun}${NBSP}: ${formatLimits(reading)})`,
     openedAt: reading.takenAt,
   };
 }

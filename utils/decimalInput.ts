@@ -60,6 +60,11 @@ export function formatDecimalInput(value: number | null): string {
   return value === null ? '' : formatNumber(value);
 }
 
+/** Keeps one minus sign when the user types another after the one that the field starts with. */
+export function collapseMinusSigns(text: string): string {
+  return text.replace(/^[-−–—]{2,}/, '−');
+}
+
 export function toggleSign(text: string): string {
   const unsignedText = text.trim().replace(/^[+\-−–—]/, '');
   return /^\s*[-−–—]/.test(text) ? unsignedText : `−${unsignedText}`;

@@ -17,6 +17,7 @@ import { useDiscardConfirmation } from '../../hooks/form/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useSaveFeedback } from '../../hooks/form/useSaveFeedback';
 import { useTimeZone } from '../../hooks/useEstablishment';
+import { useNow } from '../../hooks/useNow';
 import { useRows } from '../../hooks/useRows';
 import type { ScreenProps } from '../../navigation/types';
 import { DEFAULT_ACTION_TYPES, getActionSubject } from './correctiveActionChoices';
@@ -35,6 +36,7 @@ export default function CorrectiveActionSheet({
   const onlyItem = anomalyIds.length === 1 ? firstItem : undefined;
   const readings = useRows('tempReadings');
   const reading = readings.find(({ id }) => id === onlyItem?.anomaly.sourceId);
+  const now = useNow();
   const timeZone = useTimeZone();
   const { closeWithSuccess } = useSaveFeedback();
   const { addAction } = useAnomalyCommands();
@@ -91,7 +93,9 @@ export default function CorrectiveActionSheet({
         <View className="flex-row items-center gap-2">
           <Icon icon={Bell} color="muted" size={16} />
           <AppText variant="caption" color="muted" className="flex-1">
-            {`Recontrôle prévu à ${formatTime(onlyItem.recheckDueAt, timeZone)}`}
+            {onlyItem.recheckDueAt <= now
+              ? 'Recontrôle à faire maintenant'
+              : `Recontrôle prévu à ${formatTime(onlyItem.recheckDueAt, timeZone)}`}
           </AppText>
         </View>
       ) : null}

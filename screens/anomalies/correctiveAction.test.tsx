@@ -42,6 +42,21 @@ it('offers « Hors service » as soon as a recheck fails', async () => {
   expect(server.rows.closures).toMatchObject([{ equipmentId: fridge.id }]);
 });
 
+it.each([
+  [29, 'Recontrôle prévu à 9 h 30'],
+  [30, 'Recontrôle à faire maintenant'],
+])(
+  'announces the recheck %i minutes after an alert as « %s »',
+  async (minuteCount, expectedText) => {
+    const { advanceMinutes } = await renderApp({ equipment: [fridge] });
+    await submitReading('Frigo viandes', '8');
+
+    await advanceMinutes(minuteCount);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 it('builds the description from one-tap phrases', async () => {
   const { server } = await renderSheet();
 

@@ -33,14 +33,12 @@ function describeDay(
 ): Pick<HeroCardProps, 'title' | 'subtitle' | 'ringIcon'> {
   const { checkCount, doneCount, pendingCount, overdueCount, nextDeadline } = overview;
   if (nextDeadline) {
-    const countPrefix =
-      nextDeadline.checkCount < pendingCount ? `dont ${nextDeadline.checkCount} ` : '';
+    const urgentCount = overdueCount > 0 ? overdueCount : nextDeadline.checkCount;
+    const deadlineLabel =
+      overdueCount > 0 ? 'en retard' : `avant ${formatTime(nextDeadline.dueAt, timeZone)}`;
     return {
       title: `${formatCount(pendingCount, 'contrôle')} à faire`,
-      subtitle:
-        overdueCount > 0
-          ? `dont ${overdueCount} en retard`
-          : `${countPrefix}avant ${formatTime(nextDeadline.dueAt, timeZone)}`,
+      subtitle: urgentCount < pendingCount ? `dont ${urgentCount} ${deadlineLabel}` : deadlineLabel,
     };
   }
   if (!overview.isOpenDay) {

@@ -96,6 +96,17 @@ describe('« À traiter maintenant »', () => {
     expect(screen.queryByText('À traiter maintenant')).not.toBeOnTheScreen();
   });
 
+  it.each([
+    [5, 5],
+    [6, 4],
+  ])('collapses %i items that are not red to %i rows', async (itemCount, expectedRowCount) => {
+    await renderApp({
+      coolingCycles: Array.from({ length: itemCount }, () => buildCoolingCycle()),
+    });
+
+    expect(screen.getAllByText('Refroidissement')).toHaveLength(expectedRowCount);
+  });
+
   it('groups missed cleaning tasks in one row', async () => {
     const app = await renderApp({ cleaningTasks: [buildCleaningTask(), buildCleaningTask()] });
 

@@ -26,10 +26,11 @@ export default function TodoList({ items }: { items: TodoItem[] }) {
   if (items.length === 0) {
     return null;
   }
-  // Collapsing never hides a red item.
+  // The button takes the height of one row, and collapsing never hides a red item.
+  const isCollapsed = !isExpanded && items.length > COLLAPSED_ITEM_COUNT + 1;
   const visibleItems = items.filter(
     (item, index) =>
-      isExpanded || index < COLLAPSED_ITEM_COUNT || URGENCY_TONES[item.urgency] === 'danger',
+      !isCollapsed || index < COLLAPSED_ITEM_COUNT || URGENCY_TONES[item.urgency] === 'danger',
   );
   return (
     <>

@@ -117,6 +117,16 @@ describe('the reception form', () => {
     expect(screen.getByLabelText('Température')).toHaveDisplayValue('−');
   });
 
+  it('accepts a minus sign typed after the sign of frozen goods', async () => {
+    const { server } = await openFilledForm();
+    await selectRadio('Surgelé');
+    await fillField('Température', '−-19,5');
+
+    await pressButton('Enregistrer');
+
+    expect(server.rows.receptions).toMatchObject([{ tempC: -19.5 }]);
+  });
+
   it('keeps a category that was chosen before the supplier', async () => {
     await openReceptions({ receptions: [pastReception] });
     await pressButton('Nouvelle réception');
