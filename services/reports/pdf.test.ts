@@ -334,6 +334,32 @@ describe('inspection file', () => {
     ]);
   });
 
+  describe('the reason of a withdrawn miss', () => {
+    const record = buildCleaningRecord(buildCleaningTask(), { dueDate: '2027-01-05' });
+    const anomalies = [
+      buildAnomaly({
+        sourceType: 'cleaning',
+        sourceId: record.id,
+        openedAt: TUESDAY,
+        status: 'withdrawn',
+      }),
+    ];
+
+    it('is the entry made in time', async () => {
+      const pages = await exportPdfPages('inspection', { anomalies, cleaningRecords: [record] });
+
+      expectText(pages.at(-1), 'La saisie avait été faite à temps');
+    });
+
+    it('is the closure of its day', async () => {
+      const closures = [buildClosure({ startDate: '2027-01-05', endDate: '2027-01-05' })];
+
+      const pages = await exportPdfPages('inspection', { anomalies, closures });
+
+      expectText(pages.at(-1), 'La cuisine était fermée.');
+    });
+  });
+
   it('lists each register with its deviations and its first page', async () => {
     const [summary] = await exportPdfPages('inspection', fridgeRows);
 

@@ -1,8 +1,10 @@
-import keyBy from 'lodash/keyBy';
+import { isOpenDay } from '../../../domain/calendar';
+import { parseDueDate } from '../../../domain/cleaningOccurrences';
 import { formatCount, formatDate, formatDateTime } from '../../../domain/frenchFormat';
 import { isHistoryTable } from '../../../domain/tables';
 import { MARK_LABELS } from '../../../utils/markLabels';
 import { formatRecordTitle } from '../../../utils/recordTitles';
+import type { Anomaly } from '../../api/types';
 import type { AuditEvent } from '../../selectors/audit';
 import { TIME_FIELDS } from '../../storage/rows';
 import { isDeletion, isEdit, listValueTexts } from '../auditLabels';
@@ -72,21 +74,33 @@ export function buildAuditBlocks(data: ReportData, events: AuditEvent[]): Block[
   ];
 }
 
+function formatWithdrawalReason(data: ReportData, { sourceType, sourceId }: Anomaly): string {
+  const cleaningRecord = data.rows.cleaningRecords.find(({ id }) => id === sourceId);
+  if (sourceType === 'cooling' || cleaningRecord?.status === 'done') {
+    return 'La saisie avait été faite à temps, sur un téléphone hors ligne.';
+  }
+  const dueDate = parseDueDate(sourceId);
+  if (dueDate && !isOpenDay(data.schedule, dueDate)) {
+    return 'La cuisine était fermée.';
+  }
+  // Either the plan has changed, or the record is deleted or dated before data.range.
+  return 'Le travail a été fait à temps, ou n’était pas à faire.';
+}
+
 export function buildWithdrawalBlocks(data: ReportData): Block[] {
-  const withdrawalsByAnomalyId = keyBy(
-    data.auditEvents.filter(event => event.action === 'withdraw'),
-    'recordId',
-  );
   return buildTable({
     title: 'Non-conformités annulées',
     columns: WITHDRAWAL_COLUMNS,
-    groups: listWithdrawnAnomalies(data).map(({ id, title, openedAt, closedAt, closedBy }) => [
+    groups: listWithdrawnAnomalies(data).map(anomaly => [
       [
-        buildInstantCell(closedAt ?? openedAt, data.timeZone),
-        { text: title, style: 'strong', detail: `du ${formatDateTime(openedAt, data.timeZone)}` },
-        withdrawalsByAnomalyId[id]?.reason ??
-          'Le travail a été fait à temps, ou n’était pas à faire.',
-        getAuthorName(data, closedBy),
+        buildInstantCell(anomaly.closedAt ?? anomaly.openedAt, data.timeZone),
+        {
+          text: anomaly.title,
+          style: 'strong',
+          detail: `du ${formatDateTime(anomaly.openedAt, data.timeZone)}`,
+        },
+        formatWithdrawalReason(data, anomaly),
+        getAuthorName(data, anomaly.closedBy),
       ],
     ]),
   });
