@@ -22,11 +22,11 @@ export default function SuggestionChips({ suggestions, onSelect, icon }: Suggest
           role="button"
           aria-label={suggestion}
           onPress={() => onSelect(suggestion)}
-          className="min-h-12 max-w-full justify-center active:opacity-60"
+          className="min-h-12 max-w-full justify-center py-1.5 active:opacity-60"
         >
-          <View className="flex-row items-center gap-1 rounded-full bg-primary-soft px-3 py-2">
+          <View className="flex-row items-center gap-1 rounded-card bg-primary-soft px-3 py-2">
             {icon && <Icon icon={icon} color="primary" size={14} />}
-            <AppText variant="label" color="primary" numberOfLines={1} className="shrink">
+            <AppText variant="label" color="primary" className="shrink">
               {suggestion}
             </AppText>
           </View>

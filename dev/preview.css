@@ -33,6 +33,10 @@ body,
 * {
   scrollbar-width: none;
 }
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
 /* A hidden screen keeps its layout, as on a phone. A list whose rows measure 0 mounts all of them. */
 #root [style*='display: none'] {
   display: flex !important;

@@ -50,7 +50,7 @@ const formatters = {
   threshold: value => formatThreshold(Number(value)),
   percent: value => formatPercent(Number(value)),
   litres: value => formatLitres(Number(value)),
-  photo: () => 'Photo',
+  photo: () => '1 photo',
   supplier: (value, tables) =>
     tables.suppliers.find(supplier => supplier.id === value)?.name ?? 'Fournisseur supprimé',
   items: value => (Array.isArray(value) ? value.map(formatReceptionItem).join(`${NBSP}; `) : ''),

@@ -37,7 +37,12 @@ export default function CorrectiveActionDetailScreen({
               icon={CORRECTIVE_ACTION_ICONS[action.type]}
               title={formatActionTitle(action.type)}
             >
-              <RecordMarks table="correctiveActions" record={action} recordedAt={action.at} />
+              <RecordMarks
+                hasRefusalBanner
+                table="correctiveActions"
+                record={action}
+                recordedAt={action.at}
+              />
             </ListRow>
             <AppText className="py-3.5">{action.description}</AppText>
             <DetailRow label="Faite par" value={getUserName(action.userId)} />

@@ -1,7 +1,7 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -23,11 +23,13 @@ export default function FirstSyncScreen() {
   return (
     <Screen>
       {hasUnreadableRows && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          message="Des données de ce téléphone sont illisibles et doivent être téléchargées à nouveau. Vos saisies en attente sont conservées."
-        />
+        <View className="mt-4">
+          <Banner
+            tone="warning"
+            icon={TriangleAlert}
+            message="Des données de ce téléphone sont illisibles et doivent être téléchargées à nouveau. Vos saisies en attente sont conservées."
+          />
+        </View>
       )}
       {lastError ? (
         <EmptyState

@@ -32,7 +32,12 @@ export default function ItemDetails({ item }: { item: DisplayedItem }) {
               {label}
             </AppText>
             {record && (
-              <RecordMarks table="cleaningRecords" record={record} recordedAt={record.doneAt} />
+              <RecordMarks
+                hasRefusalBanner
+                table="cleaningRecords"
+                record={record}
+                recordedAt={record.doneAt}
+              />
             )}
           </View>
         </View>

@@ -51,7 +51,7 @@ export default function CoolingDetail({ cycle }: { cycle: CoolingCycle }) {
       {cycle.endTempC === null ? (
         <Card>
           <CoolingCountdown cycle={cycle} />
-          <CoolingMarks cycle={cycle} />
+          <CoolingMarks hasRefusalBanner cycle={cycle} />
           <Button
             label="Relever la fin"
             onPress={() => navigation.replace('CoolingEnd', { cycleId: cycle.id })}
@@ -79,7 +79,7 @@ export default function CoolingDetail({ cycle }: { cycle: CoolingCycle }) {
               },
             ]}
           />
-          <CoolingMarks cycle={cycle} />
+          <CoolingMarks hasRefusalBanner cycle={cycle} />
         </Card>
       )}
       {evaluation.status === 'failed' && (

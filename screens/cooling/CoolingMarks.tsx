@@ -2,6 +2,17 @@ import type { CoolingCycle } from '../../services/api/types';
 import { getMarkedEntry } from '../../services/selectors/cooling';
 import RecordMarks from '../records/RecordMarks';
 
-export default function CoolingMarks({ cycle }: { cycle: CoolingCycle }) {
-  return <RecordMarks table="coolingCycles" {...getMarkedEntry(cycle)} />;
+interface CoolingMarksProps {
+  cycle: CoolingCycle;
+  hasRefusalBanner?: boolean;
+}
+
+export default function CoolingMarks({ cycle, hasRefusalBanner }: CoolingMarksProps) {
+  return (
+    <RecordMarks
+      table="coolingCycles"
+      hasRefusalBanner={hasRefusalBanner}
+      {...getMarkedEntry(cycle)}
+    />
+  );
 }

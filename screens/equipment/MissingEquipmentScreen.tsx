@@ -10,7 +10,7 @@ export default function MissingEquipmentScreen() {
         icon={Refrigerator}
         tone="neutral"
         title="Équipement introuvable"
-        message="Il a été supprimé, ou n’est pas encore arrivé sur ce téléphone."
+        message="Son ajout a été abandonné, ou il n’est pas encore arrivé sur ce téléphone."
       />
     </Screen>
   );

@@ -29,7 +29,7 @@ export default function LabelDetail({ label }: { label: LabelPhoto }) {
       <PhotoPreview photoKey={label.photoKey} label="Photo de l’étiquette" />
       <RowGroup>
         <ListRow icon={Tag} tone="success" title={product}>
-          <RecordMarks table="labelPhotos" record={label} />
+          <RecordMarks hasRefusalBanner table="labelPhotos" record={label} />
         </ListRow>
         <DetailRow label="Date de production" value={formatDate(producedOn)} />
         <DetailRow

@@ -28,7 +28,9 @@ export default function OilLogDetail({ log }: { log: OilLog }) {
   const getUserName = useUserNames();
   const fryer = useFryer(log.fryerId);
   const isCheck = log.type === 'check';
-  const marks = <RecordMarks table="oilLogs" record={log} recordedAt={log.loggedAt} />;
+  const marks = (
+    <RecordMarks hasRefusalBanner table="oilLogs" record={log} recordedAt={log.loggedAt} />
+  );
 
   return (
     <RecordDetail

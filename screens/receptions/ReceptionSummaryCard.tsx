@@ -45,7 +45,12 @@ export default function ReceptionSummaryCard({ reception }: { reception: Recepti
         </View>
       )}
       {reason ? <AppText>{`Motif : ${reason}`}</AppText> : null}
-      <RecordMarks table="receptions" record={reception} recordedAt={reception.receivedAt} />
+      <RecordMarks
+        hasRefusalBanner
+        table="receptions"
+        record={reception}
+        recordedAt={reception.receivedAt}
+      />
     </Card>
   );
 }

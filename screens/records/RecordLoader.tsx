@@ -30,7 +30,7 @@ export default function RecordLoader<Table extends RecordTable>({
   return (
     <Screen header={<StackHeader title={TABLE_LABELS[table]} />}>
       <LoadBoundary status={status}>
-        <View>
+        <View className={row ? undefined : 'grow'}>
           <EmptyState
             icon={FileX}
             tone="neutral"
@@ -38,7 +38,7 @@ export default function RecordLoader<Table extends RecordTable>({
             message={
               row
                 ? 'Elle ne figure plus dans les registres, mais sa trace est conservée.'
-                : 'Elle n’est pas sur ce téléphone. Réessayez après la prochaine synchronisation.'
+                : 'Son envoi a été abandonné, ou elle n’est pas encore arrivée sur ce téléphone.'
             }
           />
         </View>

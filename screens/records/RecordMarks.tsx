@@ -13,20 +13,29 @@ interface RecordMarksProps {
   record: Row<WritableTable>;
   /** The time that the user gave to the record, which determines « Saisie différée ». */
   recordedAt?: Instant | null;
+  /** Set on a detail screen, where RefusedOperationBanner replaces the « Envoi refusé » badge. */
+  hasRefusalBanner?: boolean;
 }
 
 /** The badges of an edited, late, unsent or refused row. It renders nothing for any other row. */
-export default function RecordMarks({ table, record, recordedAt }: RecordMarksProps) {
+export default function RecordMarks({
+  table,
+  record,
+  recordedAt,
+  hasRefusalBanner,
+}: RecordMarksProps) {
   const operation = useRowOperation(table, record.id);
   const isLate = isLateEntry(recordedAt ?? record.createdAt, record.createdAt);
-  if (!operation && !isLate && !record.editedAt) {
+  const isRefused = Boolean(operation?.errorCode);
+  const hasUnsentBadge = isRefused ? !hasRefusalBanner : Boolean(operation);
+  if (!hasUnsentBadge && !isLate && !record.editedAt) {
     return null;
   }
   return (
     <View className="mt-1 flex-row flex-wrap gap-1">
       {record.editedAt !== null && <Badge tone="neutral" label={MARK_LABELS.edited} />}
       {isLate && <Badge tone="neutral" label={MARK_LABELS.late} />}
-      {operation && <UnsentBadge isRefused={operation.errorCode !== null} />}
+      {hasUnsentBadge && <UnsentBadge isRefused={isRefused} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildAnomaly, buildCorrectiveAction } from '../../test-utils/factories/anomalies';
+import { failRoute } from '../../test-utils/failRoute';
 import { fillField, pressButton, selectRadio } from '../../test-utils/interactions';
 import { renderApp, type RenderOptions } from '../../test-utils/renderApp';
 import { openAnomaly } from '../../test-utils/steps/anomalies';
@@ -25,6 +26,21 @@ async function editDescription(description: string) {
   await fillField('Description', description);
   await pressButton('Enregistrer');
 }
+
+describe('a record that the server refuses', () => {
+  it('states the refusal once on its detail', async () => {
+    const { server } = await renderApp({ anomalies: [anomaly] });
+    failRoute(server, 'POST /ops', 400, 'INVALID_INPUT');
+    await openAnomaly(/Nuisibles/);
+    await pressButton('Ajouter une action');
+    await fillField('Description', 'Pièges posés');
+    await pressButton('Enregistrer l’action');
+
+    await pressButton(/Pièges posés/);
+
+    expect(screen.getAllByText(/^Envoi refusé\.?$/)).toHaveLength(1);
+  });
+});
 
 describe('editing a record', () => {
   it('adds the change, its author, its time and its reason to the history', async () => {

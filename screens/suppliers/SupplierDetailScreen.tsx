@@ -33,7 +33,7 @@ export default function SupplierDetailScreen({ navigation, route }: ScreenProps<
           icon={Store}
           tone="neutral"
           title="Fournisseur introuvable"
-          message="Sa fiche a été supprimée. Ses réceptions restent dans le registre."
+          message="Son ajout a été abandonné, ou il n’est pas encore arrivé sur ce téléphone."
         />
       </Screen>
     );

@@ -45,7 +45,12 @@ export default function ReadingDetail({ reading }: { reading: TempReading }) {
             {...STATUS_BADGES[reading.status]}
             label={formatDeviation(reading.tempC, reading)}
           />
-          <RecordMarks table="tempReadings" record={reading} recordedAt={reading.takenAt} />
+          <RecordMarks
+            hasRefusalBanner
+            table="tempReadings"
+            record={reading}
+            recordedAt={reading.takenAt}
+          />
         </View>
       </Card>
       <AnomalyLink anomalyId={getAnomalyId('temperature', reading.id)} />

@@ -75,7 +75,7 @@ export default function RoundSummary({ title, items, onResume }: RoundSummaryPro
         </>
       }
     >
-      <View className="-mb-5 -mt-7">
+      <View className={items.length === 0 ? 'grow' : '-mb-5 -mt-7'}>
         <EmptyState {...getOutcome(items, unreadItems.length)} />
       </View>
       <RowGroup>

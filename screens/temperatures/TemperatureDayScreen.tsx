@@ -78,7 +78,7 @@ export default function TemperatureDayScreen({ route }: ScreenProps<'Temperature
           <EmptyState
             icon={Thermometer}
             tone="neutral"
-            title="Aucun relevé ce jour-là"
+            title="Journée sans relevé"
             message="Les relevés se saisissent dans l’onglet Températures."
           />
         )}
