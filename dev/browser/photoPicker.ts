@@ -17,10 +17,10 @@ function chooseImageFile(): Promise<PickResult> {
   });
 }
 
-/** Both sources open the file chooser. Set `cameraPermission` to `denied` in localStorage to refuse the camera. */
+/** Both sources open the file chooser. Set `cameraPermission` to `denied` or `unavailable` in localStorage to make the camera fail. */
 export const browserPhotoPicker: PhotoPicker = {
   async pickPhoto(source) {
-    const isDenied = source === 'camera' && localStorage.getItem('cameraPermission') === 'denied';
-    return isDenied ? { status: 'denied' } : chooseImageFile();
+    const status = source === 'camera' ? localStorage.getItem('cameraPermission') : null;
+    return status === 'denied' || status === 'unavailable' ? { status } : chooseImageFile();
   },
 };

@@ -7,6 +7,8 @@ import { buildFryer, buildOilCheck } from '../../test-utils/factories/oil';
 import { buildEquipment, buildReading } from '../../test-utils/factories/temperatures';
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
 import { openAnomaly, openAnomalyList, submitAction } from '../steps/anomalies';
+import { pushDeletion } from '../steps/recordStates';
+import { pressButtons } from '../steps/settings';
 import { submitKeypad, submitReading } from '../steps/temperatures';
 import { takePhoto } from '../steps/traceability';
 import { captureScreen } from '../support/captureScreen';
@@ -92,12 +94,14 @@ test('anomalies on the manager’s phone', async ({ environment }) => {
   await takePhoto(phone, 'Ajouter une photo', await drawLabelJpeg('Bon d’intervention'));
   await phone.getButton('Ajouter une photo').waitFor({ state: 'hidden' });
   await phone.pressButton('Enregistrer l’action');
+  await phone.waitUntilToastCloses('Action corrective enregistrée');
+  await captureScreen(phone, 'anomalies-detail-recheck-upcoming', 'Recontrôle à venir.');
   await environment.setNow('2027-01-08T08:14:00.000Z');
+  await captureScreen(phone, 'anomalies-detail-recheck-due', 'Recontrôle à faire.');
   await phone.pressButton('Recontrôler');
   await submitKeypad(phone, '3,4');
   await phone.pressButton('Clôturer');
-  await phone.getText('1 anomalie clôturée').waitFor();
-  await phone.getText('1 anomalie clôturée').waitFor({ state: 'hidden' });
+  await phone.waitUntilToastCloses('1 anomalie clôturée');
   await captureScreen(phone, 'anomalies-detail-closed');
   await phone.pressButton(/Équipement réglé/);
   await captureScreen(phone, 'anomalies-action-detail');
@@ -110,7 +114,7 @@ test('anomalies on the manager’s phone', async ({ environment }) => {
   await captureScreen(phone, 'anomalies-detail-withdrawn');
   await phone.pressButton('Retour');
   await phone.selectRadio('Refroidissement');
-  await captureScreen(phone, 'anomalies-list-no-result');
+  await captureScreen(phone, 'anomalies-list-no-result', 'Aucun résultat');
 });
 
 test('anomalies on an offline staff phone', async ({ environment }) => {
@@ -118,7 +122,10 @@ test('anomalies on an offline staff phone', async ({ environment }) => {
   await pushRows(manager, 'equipment', [buildEquipment({ name: LONG_NAME })]);
   const phone = await environment.openPhone(staff);
   await openAnomalyList(phone);
-  await captureScreen(phone, 'anomalies-list-empty');
+  await captureScreen(phone, 'anomalies-list-empty', 'Aucune anomalie ouverte');
+  await phone.selectRadio(/^Clôturées/);
+  await captureScreen(phone, 'anomalies-list-closed-empty', 'Aucune anomalie clôturée');
+  await phone.selectRadio(/^Ouvertes/);
   await phone.pressButton('Signaler une anomalie');
   await captureScreen(phone, 'anomalies-report');
   await phone.pressButton('Fermer');
@@ -126,16 +133,15 @@ test('anomalies on an offline staff phone', async ({ environment }) => {
 
   await phone.setOnline(false);
   await submitReading(phone, 'Chambre froide.*', '11,5');
-  await captureScreen(phone, 'anomalies-action-sheet-offline');
+  await captureScreen(phone, 'anomalies-action-sheet-offline', 'Alerte non envoyée.');
   await phone.pressButton('Enregistrer l’action');
   await captureScreen(phone, 'anomalies-action-sheet-error');
   await submitAction(phone, 'Frigoriste appelé');
-  await phone.getText('Action corrective enregistrée').waitFor();
-  await phone.getText('Action corrective enregistrée').waitFor({ state: 'hidden' });
+  await phone.waitUntilToastCloses('Action corrective enregistrée');
   await openAnomaly(phone, /Chambre froide/);
   await phone.pressButton('Recontrôler');
   await submitKeypad(phone, '12');
-  await captureScreen(phone, 'anomalies-action-sheet-failed-recheck');
+  await captureScreen(phone, 'anomalies-action-sheet-failed-recheck', 'Toujours hors limites.');
   await phone.pressButton('Plus tard');
   await captureScreen(phone, 'anomalies-detail-failed-recheck');
   await phone.pressButton('Retour');
@@ -145,4 +151,27 @@ test('anomalies on an offline staff phone', async ({ environment }) => {
   await phone.setOnline(true);
   await phone.pressButton(/11,5.*Envoi refusé/);
   await captureScreen(phone, 'anomalies-detail-refused');
+});
+
+test('a broken fridge, then the deletion of its reading', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  const fridge = buildEquipment();
+  const reading = buildReading(fridge, { tempC: 9, takenAt: '2027-01-08T07:20:00.000Z' });
+  await pushRows(manager, 'equipment', [fridge]);
+  await pushRows(staff, 'tempReadings', [reading, buildReading(fridge, { tempC: 11 })]);
+  const phone = await environment.openPhone(staff);
+  await openAnomaly(phone, /9,0/);
+  await phone.pressButton('Mettre hors service');
+  await captureScreen(phone, 'anomalies-detail-out-of-service', 'Équipement hors service.');
+  await pushDeletion(manager, 'tempReadings', reading, environment.getNow());
+  await captureScreen(phone, 'anomalies-detail-deleted-source', 'Saisie supprimée.');
+});
+
+test('the edit of a reported anomaly', async ({ environment }) => {
+  const { staff } = await environment.createTeam();
+  await pushRows(staff, 'anomalies', [buildAnomaly()]);
+  const phone = await environment.openPhone(staff);
+  await openAnomaly(phone, /Nuisibles/);
+  await pressButtons(phone, 'Modifier', 'Erreur de saisie');
+  await captureScreen(phone, 'anomalies-report-edit', 'Modifier le signalement');
 });

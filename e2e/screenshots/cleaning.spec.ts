@@ -88,10 +88,10 @@ test('first use and the template', async ({ environment }) => {
   const { manager, staff } = await environment.createTeam();
   const staffPhone = await environment.openPhone(staff);
   await staffPhone.openTab('Nettoyage');
-  await captureScreen(staffPhone, 'cleaning-first-use-staff');
+  await captureScreen(staffPhone, 'cleaning-first-use-staff', 'Pas encore de plan');
   const phone = await environment.openPhone(manager);
   await phone.openTab('Nettoyage');
-  await captureScreen(phone, 'cleaning-first-use');
+  await captureScreen(phone, 'cleaning-first-use', 'Ajoutez votre première tâche');
   await phone.pressButton('Partir du modèle');
   await phone.page.getByRole('switch', { name: 'Cuisine chaude' }).click();
   await pressCheckbox(phone, 'Trancheuse');
@@ -99,14 +99,13 @@ test('first use and the template', async ({ environment }) => {
   await phone.pressButton('Ajouter 16 tâches');
   await staffPhone.enterForeground();
   await staffPhone.pressButton('Plan de nettoyage');
-  await captureScreen(staffPhone, 'cleaning-plan-staff');
+  await captureScreen(staffPhone, 'cleaning-plan-staff', 'Seul un responsable');
   await phone.pressButton('Plan de nettoyage');
   await phone.pressButton('Compléter avec le modèle');
   await phone.pressButton('Ajouter 9 tâches');
-  await phone.getText(/^9\stâches ajoutées/).waitFor();
-  await phone.getText(/^9\stâches ajoutées/).waitFor({ state: 'hidden' });
+  await phone.waitUntilToastCloses(/^9\stâches ajoutées/);
   await phone.pressButton('Compléter avec le modèle');
-  await captureScreen(phone, 'cleaning-template-complete');
+  await captureScreen(phone, 'cleaning-template-complete', 'Rien à ajouter');
 });
 
 test('today and the task sheet', async ({ environment }) => {
@@ -139,10 +138,12 @@ test('today and the task sheet', async ({ environment }) => {
 
 test('a finished day, then days without a connection', async ({ environment }) => {
   const { phone } = await openKitchen(environment, '2027-01-08T22:00:00.000Z', []);
-  await captureScreen(phone, 'cleaning-all-done');
+  await captureScreen(phone, 'cleaning-all-done', 'Plus rien à faire.');
   await phone.setOnline(false);
   await environment.setNow('2027-01-13T13:00:00.000Z');
-  await captureScreen(phone, 'cleaning-unconfirmed');
+  await captureScreen(phone, 'cleaning-unconfirmed', 'Ce téléphone n’est pas à jour.');
+  await pressCheckbox(phone, 'Trancheuse');
+  await captureScreen(phone, 'cleaning-sheet-unconfirmed', 'un collègue l’a peut-être faite');
 });
 
 test('the filter and the other days of the week', async ({ environment }) => {
@@ -164,10 +165,11 @@ test('a tick that the server refuses', async ({ environment }) => {
   const { phone } = await openKitchen(environment);
   await phone.refuseOperations();
   await pressCheckbox(phone, 'Trancheuse');
-  await phone.getText('Envoi refusé').waitFor();
-  await captureScreen(phone, 'cleaning-today-refused');
+  await captureScreen(phone, 'cleaning-today-refused', 'Envoi refusé');
   await phone.pressButton('Détails, Trancheuse');
-  await captureScreen(phone, 'cleaning-sheet-refused');
+  await captureScreen(phone, 'cleaning-sheet-refused', 'Envoi refusé.');
+  await phone.pressButton('Voir le détail');
+  await captureScreen(phone, 'cleaning-record-refused', 'Envoi refusé.');
 });
 
 test('a task and an old record on a staff phone', async ({ environment }) => {
@@ -197,15 +199,31 @@ test('a task that another phone deletes during its edit', async ({ environment }
   await manager.pushOperations([
     { table: 'cleaningTasks', payload: { ...task, deletedAt: now }, createdAt: now },
   ]);
-  await phone.getHeading('Cette tâche a été supprimée').waitFor();
-  await captureScreen(phone, 'cleaning-task-form-deleted');
+  await captureScreen(phone, 'cleaning-task-form-deleted', 'Cette tâche a été supprimée');
   await phone.pressButton('Fermer');
-  await captureScreen(phone, 'cleaning-task-deleted');
+  await captureScreen(phone, 'cleaning-task-deleted', 'supprimée du plan');
 });
 
 test('a closed day', async ({ environment }) => {
   const { phone } = await openKitchen(environment, '2027-01-04T09:00:00.000Z');
-  await captureScreen(phone, 'cleaning-closed');
+  await captureScreen(phone, 'cleaning-closed', 'un jour de fermeture');
+});
+
+test('a plan whose only task is not due yet', async ({ environment }) => {
+  const { manager } = await environment.createTeam();
+  await pushRows(manager, 'cleaningTasks', [
+    buildCleaningTask({ frequency: 'monthly', dayOfMonth: 25 }),
+  ]);
+  const phone = await environment.openPhone(manager);
+  await phone.openTab('Nettoyage');
+  await captureScreen(phone, 'cleaning-today-empty', 'la prochaine échéance de chaque tâche');
+  await phone.pressButton('Plan de nettoyage');
+  await phone.pressButton(/^Trancheuse/);
+  await captureScreen(phone, 'cleaning-task-no-history', 'Aucun historique');
+  await phone.refuseOperations();
+  await phone.pressButton('Mettre en pause');
+  await phone.waitUntilToastCloses('Tâche mise en pause');
+  await captureScreen(phone, 'cleaning-task-refused', 'Envoi refusé.');
 });
 
 test('the plan editor', async ({ environment }) => {
@@ -222,7 +240,7 @@ test('the plan editor', async ({ environment }) => {
   await phone.pressButton('Fermer');
   await phone.pressButton('Retour');
   await phone.pressButton(/^Four/);
-  await captureScreen(phone, 'cleaning-task-paused');
+  await captureScreen(phone, 'cleaning-task-paused', 'En pause.');
   await phone.pressButton('Retour');
   await phone.pressButton('Ajouter une tâche');
   await phone.selectRadio('Chaque semaine');
@@ -237,8 +255,7 @@ test('a role that changes while the task form is open', async ({ environment }) 
   await phone.openTab('Nettoyage');
   await phone.pressButton('Créer une tâche');
   await environment.setRole(manager, staff, 'staff');
-  await phone.getHeading('Réservé aux responsables').waitFor();
-  await captureScreen(phone, 'cleaning-task-form-demoted');
+  await captureScreen(phone, 'cleaning-task-form-demoted', 'Réservé aux responsables');
 });
 
 test('the history and a missed task', async ({ environment }) => {
@@ -253,14 +270,13 @@ test('the history and a missed task', async ({ environment }) => {
   await phone.pressButton('Voir le détail');
   await captureScreen(phone, 'cleaning-record-missed');
   await phone.pressButton(/^Anomalie ouverte/);
-  await captureScreen(phone, 'cleaning-anomaly');
+  await captureScreen(phone, 'cleaning-anomaly', 'La tâche peut encore être faite.');
   await phone.pressButton(/^La cuisine était fermée/);
-  await captureScreen(phone, 'cleaning-closure-sheet');
+  await captureScreen(phone, 'cleaning-closure-sheet', 'de fermeture.');
   await phone.setOnline(false);
   await phone.pressButton('Déclarer la fermeture');
   await phone.pressButton(/^Anomalie ouverte/);
-  await captureScreen(phone, 'cleaning-anomaly-closure-unsent');
+  await captureScreen(phone, 'cleaning-anomaly-closure-unsent', 'Fermeture déclarée.');
   await phone.setOnline(true);
-  await phone.getText('Anomalie annulée').waitFor();
-  await captureScreen(phone, 'cleaning-anomaly-withdrawn');
+  await captureScreen(phone, 'cleaning-anomaly-withdrawn', 'Anomalie annulée');
 });

@@ -30,9 +30,9 @@ test('rapid cooling', async ({ environment }) => {
   const { staff } = await environment.createTeam();
   const phone = await environment.openPhone(staff);
   await openCoolingSection(phone);
-  await captureScreen(phone, 'cooling-empty');
+  await captureScreen(phone, 'cooling-empty', 'Lancez votre premier refroidissement');
   await phone.pressButton('Historique des refroidissements');
-  await captureScreen(phone, 'cooling-history-empty');
+  await captureScreen(phone, 'cooling-history-empty', 'Aucun refroidissement');
   await phone.pressButton('Retour');
 
   const starts = ENDED_CYCLES.map(cycle => ({ ...cycle, endAt: null, endTempC: null }));
@@ -89,8 +89,7 @@ test('states of a cooling cycle', async ({ environment }) => {
   await phone.pressButton(/^Blanquette de veau/);
   await captureScreen(phone, 'cooling-running-read-only');
   await pushDeletion(manager, 'coolingCycles', managerCycle, environment.getNow());
-  await phone.getHeading('Cette saisie a été supprimée').waitFor();
-  await captureScreen(phone, 'cooling-deleted-elsewhere');
+  await captureScreen(phone, 'cooling-deleted-elsewhere', 'Cette saisie a été supprimée');
   await phone.pressButton('Retour');
 
   await phone.setOnline(false);

@@ -26,14 +26,18 @@ test('the demo kitchen', async ({ environment }) => {
 test('a new establishment', async ({ environment }) => {
   const { manager, staff } = await environment.createTeam();
   await pushRows(manager, 'calendars', [buildCalendar()]);
-  await captureScreen(await environment.openPhone(staff), 'home-staff-first-use');
+  await captureScreen(
+    await environment.openPhone(staff),
+    'home-staff-first-use',
+    'pas encore configurée',
+  );
   const phone = await environment.openPhone(manager);
   await phone.setOnline(false);
   await phone.pressButton('Passer l’étape Fournisseurs');
   await captureScreen(phone, 'home-onboarding-offline');
   await phone.openTab('Plus');
   await phone.pressButton(/^Bilan/);
-  await captureScreen(phone, 'summary-empty');
+  await captureScreen(phone, 'summary-empty', 'Aucune anomalie sur la période.');
 });
 
 test('an overdue, a finished and a closed day', async ({ environment }) => {
@@ -54,8 +58,7 @@ test('an overdue, a finished and a closed day', async ({ environment }) => {
     buildReading(fridge),
     buildReading(fridge, { takenAt: '2027-01-08T17:00:00.000Z' }),
   ]);
-  await phone.getHeading('Tout est fait').waitFor();
-  await captureScreen(phone, 'home-all-done');
+  await captureScreen(phone, 'home-all-done', 'Tout est fait');
 
   await environment.setNow('2027-01-09T09:00:00.000Z');
   await captureScreen(phone, 'home-closed');

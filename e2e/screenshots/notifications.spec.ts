@@ -35,13 +35,13 @@ test('notifications of a manager', async ({ environment }) => {
   );
   await phone.restartApp();
   await openSettings(phone, /^Notifications/);
-  await captureScreen(phone, 'notifications-settings');
+  await captureScreen(phone, 'notifications-settings', 'Notifications autorisées');
 
   await phone.page.unrouteAll();
   await phone.setOnline(false);
   await restartWithPermissions(phone, { notificationPermission: 'blocked' });
   await openSettings(phone, /^Notifications/);
-  await captureScreen(phone, 'notifications-blocked-offline');
+  await captureScreen(phone, 'notifications-blocked-offline', 'Notifications bloquées');
   await phone.pressButton('Retour');
   await captureScreen(phone, 'settings-offline-notifications-blocked');
 });
@@ -53,7 +53,7 @@ test('notifications of a staff member', async ({ environment }) => {
 
   await restartWithPermissions(phone, { alarmPermission: 'blocked' });
   await openSettings(phone, /^Notifications/);
-  await captureScreen(phone, 'notifications-staff-inexact-alarms');
+  await captureScreen(phone, 'notifications-staff-inexact-alarms', 'Les rappels peuvent arriver');
 
   await restartWithPermissions(phone, { notificationPermission: 'requestable' });
   await phone.getButton('Activer les notifications').scrollIntoViewIfNeeded();

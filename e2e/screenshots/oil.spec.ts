@@ -6,7 +6,6 @@ import { fillOilCheck } from '../steps/oil';
 import { pushDeletion, refuseUnsentRecord } from '../steps/recordStates';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
 import { pushRows, type TestEnvironment } from '../support/TestEnvironment';
 
 const LONG_NAME = 'Friteuse double bac du poste beignets et desserts, côté cour';
@@ -59,33 +58,28 @@ async function openFryers(environment: TestEnvironment) {
   return phone;
 }
 
-function scrollToText(phone: Phone, text: string | RegExp) {
-  return phone
-    .getText(text)
-    .first()
-    .evaluate(element => element.scrollIntoView());
-}
-
 test('oil first use', async ({ environment }) => {
   const { manager, staff } = await environment.createTeam();
   const staffPhone = await environment.openPhone(staff);
   await staffPhone.openTab('Huiles');
-  await captureScreen(staffPhone, 'oil-empty-staff');
+  await captureScreen(staffPhone, 'oil-empty-staff', 'Aucune friteuse à suivre');
   const phone = await environment.openPhone(manager);
   await phone.openTab('Huiles');
-  await captureScreen(phone, 'oil-empty');
+  await captureScreen(phone, 'oil-empty', 'Ajoutez votre première friteuse');
   await phone.pressButton('Historique des huiles');
-  await captureScreen(phone, 'oil-history-empty');
+  await captureScreen(phone, 'oil-history-empty', 'Aucune saisie');
   await phone.pressButton('Retour');
   await pushRows(manager, 'equipment', [buildFryer()]);
   await phone.pressButton(/^Friteuse frites/);
-  await captureScreen(phone, 'oil-fryer-empty');
+  await captureScreen(phone, 'oil-fryer-empty', 'Aucune saisie sur');
 });
 
 test('fryers and their history', async ({ environment }) => {
   const phone = await openFryers(environment);
   await captureScreen(phone, 'oil-list');
-  await scrollToText(phone, LONG_NAME);
+  await phone.scrollToText(/^14\s%/);
+  await captureScreen(phone, 'oil-list-estimate', 'à ce rythme');
+  await phone.scrollToText(LONG_NAME);
   await captureScreen(phone, 'oil-list-end');
   await phone.pressButton(/^Friteuse double bac/);
   await captureScreen(phone, 'oil-fryer-by-sight');
@@ -95,13 +89,13 @@ test('fryers and their history', async ({ environment }) => {
   await phone.pressButton('Retour');
   await phone.pressButton(/^Friteuse frites/);
   await captureScreen(phone, 'oil-fryer');
-  await scrollToText(phone, 'Bains précédents');
+  await phone.scrollToText('Bains précédents');
   await captureScreen(phone, 'oil-fryer-baths');
   await phone.pressButton('Retour');
   await phone.pressButton('Historique des huiles');
   await captureScreen(phone, 'oil-history');
   await phone.pressButton(/^Friteuse frites\s*27/);
-  await captureScreen(phone, 'oil-check-detail');
+  await captureScreen(phone, 'oil-check-detail', 'Bain trop chaud.');
   await phone.pressButton('Modifier');
   await phone.pressButton('Erreur de saisie');
   await captureScreen(phone, 'oil-check-edit');
@@ -131,11 +125,11 @@ test('oil forms', async ({ environment }) => {
   await phone.fillField('Composés polaires', '24,5');
   await captureScreen(phone, 'oil-check-warning');
   await phone.fillField('Composés polaires', '27');
-  await captureScreen(phone, 'oil-check-failing');
+  await captureScreen(phone, 'oil-check-failing', 'Cette huile doit être changée.');
   await phone.pressButton('Fermer');
   await phone.answerDialog('Abandonner');
   await phone.pressButton('Changer l’huile, Friteuse frites');
-  await captureScreen(phone, 'oil-change');
+  await captureScreen(phone, 'oil-change', 'Nouveau bain.');
   await phone.setOnline(false);
   await phone.pressButton('J’ai changé l’huile');
   await captureScreen(phone, 'oil-list-changed-offline');
@@ -158,15 +152,15 @@ test('states of an oil check', async ({ environment }) => {
   await phone.pressButton(/18\s%/);
   await captureScreen(phone, 'oil-check-read-only');
   await pushDeletion(manager, 'oilLogs', oldCheck, environment.getNow());
-  await phone.getHeading('Cette saisie a été supprimée').waitFor();
-  await captureScreen(phone, 'oil-check-deleted-elsewhere');
+  await captureScreen(phone, 'oil-check-deleted-elsewhere', 'Cette saisie a été supprimée');
   await phone.pressButton('Retour');
   await phone.pressButton('Retour');
 
   await phone.setOnline(false);
   await fillOilCheck(phone, LONG_NAME, 'Bon', '19');
-  await captureScreen(phone, 'oil-check-change-pending');
+  await captureScreen(phone, 'oil-check-change-pending', 'Cette huile reste à changer');
   await phone.pressButton('Enregistrer');
+  await phone.waitUntilToastCloses('Contrôle enregistré');
   await phone.pressButton('Historique des huiles');
   await phone.pressButton(/19\s%/);
   await refuseUnsentRecord(phone);

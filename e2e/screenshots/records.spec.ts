@@ -18,7 +18,10 @@ test('corrections and the audit log', async ({ environment }) => {
   const managerPhone = await environment.openPhone(manager);
   await managerPhone.openTab('Plus');
   await managerPhone.pressButton(/^Journal des modifications/);
-  await captureScreen(managerPhone, 'records-audit-log-empty');
+  await captureScreen(managerPhone, 'records-audit-log-empty', 'Aucune modification');
+  await managerPhone.selectRadio('Suppressions');
+  await captureScreen(managerPhone, 'records-audit-log-no-deletion', 'Aucune suppression');
+  await managerPhone.selectRadio(/^Tout/);
 
   const editReason = 'Erreur de saisie';
   await manager.pushOperations([
@@ -43,7 +46,7 @@ test('corrections and the audit log', async ({ environment }) => {
 
   const staffPhone = await environment.openPhone(staff);
   await openAnomaly(staffPhone, /Frigo viandes/);
-  await captureScreen(staffPhone, 'records-corrected-source');
+  await captureScreen(staffPhone, 'records-corrected-source', 'Saisie corrigée.');
   await staffPhone.pressButton(/Équipement réglé/);
   await captureScreen(staffPhone, 'records-detail-conflict');
   await staffPhone.pressButton('Supprimer');

@@ -2,11 +2,15 @@ import { writeFile } from 'node:fs/promises';
 import type { Page, Route } from '@playwright/test';
 import remove from 'lodash/remove';
 import { REGISTER_NAMES, REGISTERS } from '../../services/reports/registers';
+import { buildCleaningRecord, buildCleaningTask } from '../../test-utils/factories/cleaning';
+import { buildClosure } from '../../test-utils/factories/establishment';
+import { buildLabel } from '../../test-utils/factories/traceability';
 import { seedCorrections, seedLongestRecords, seedUnits } from '../steps/reportKitchens';
 import { exportFile, openReports, printDocument } from '../steps/reports';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { pushRows } from '../support/TestEnvironment';
 
 const OUTPUT_DIRECTORY = 'output/reports';
 
@@ -68,6 +72,32 @@ test('the inspection file of the longest records', async ({ environment, page })
   await saveInspectionFile(await environment.openPhone(manager), page, 'longest-records');
 });
 
+test('the inspection file of withdrawn anomalies', async ({ environment, page }) => {
+  const { manager, staff } = await environment.createTeam();
+  const task = buildCleaningTask({ createdAt: '2027-01-05T03:00:00.000Z' });
+  await pushRows(manager, 'cleaningTasks', [task]);
+  await environment.server.runJobs();
+  await pushRows(staff, 'cleaningRecords', [buildCleaningRecord(task, { dueDate: '2027-01-07' })]);
+  await pushRows(manager, 'closures', [
+    buildClosure({
+      startDate: '2027-01-06',
+      endDate: '2027-01-06',
+      createdAt: environment.getNow(),
+    }),
+  ]);
+  await saveInspectionFile(await environment.openPhone(manager), page, 'withdrawn-anomalies');
+  await expect(page.getByText('Non-conformités annulées', { exact: true })).toBeVisible();
+});
+
+test('the inspection file offline, without a label’s photo', async ({ environment }) => {
+  const { manager, staff } = await environment.createTeam();
+  await pushRows(staff, 'labelPhotos', [buildLabel()]);
+  const phone = await environment.openPhone(manager);
+  await phone.setOnline(false);
+  await phone.pressButton(/^Dossier d’inspection/);
+  await captureScreen(phone, 'inspection-file-missing-photo', '1 photo absente');
+});
+
 test('an empty, an invalid and a long period', async ({ environment }) => {
   const { manager } = await environment.createTeam();
   await seedUnits(manager, 2);
@@ -81,7 +111,7 @@ test('an empty, an invalid and a long period', async ({ environment }) => {
   await captureScreen(phone, 'reports-invalid-dates');
   await phone.pickDateTime('Du', '2026-09-01');
   await phone.pickDateTime('Au', '2027-01-08');
-  await captureScreen(phone, 'reports-split');
+  await captureScreen(phone, 'reports-split', 'Trop long pour un seul PDF.');
 
   await phone.pressButton(/^Dossier d’inspection/);
   await phone.selectRadio('Mois dernier');
@@ -109,8 +139,7 @@ test('an export in progress, then failed', async ({ environment }) => {
   await phone.page.evaluate(() => Object.assign(URL, { createObjectURL: null }));
   await phone.page.clock.resume();
   await route.abort();
-  await phone.getText(/^Le document n’a pas pu être créé/).waitFor();
-  await captureScreen(phone, 'reports-failure');
+  await captureScreen(phone, 'reports-failure', /^Le document n’a pas pu être créé/);
   // The preview logs crash reports, and the fixture fails on any log that remains.
   remove(phone.consoleErrors, message => message.includes('createObjectURL'));
 });

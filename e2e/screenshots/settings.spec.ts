@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '../../dev/testLogins';
 import { buildClosure } from '../../test-utils/factories/establishment';
 import { deactivateMember, openSettings, pressButtons, TEAM_ROW } from '../steps/settings';
 import { captureScreen } from '../support/captureScreen';
@@ -29,7 +30,7 @@ test('closures', async ({ environment }) => {
     reason: 'Fêtes',
   });
   await openSettings(phone, /^Fermetures/);
-  await captureScreen(phone, 'settings-closures-empty');
+  await captureScreen(phone, 'settings-closures-empty', 'Ajoutez votre première fermeture');
   await pushRows(manager, 'closures', [
     holidays,
     buildClosure({ startDate: '2027-08-02', endDate: '2027-08-22', reason: 'Congés' }),
@@ -44,14 +45,19 @@ test('closures', async ({ environment }) => {
   await manager.pushOperations([
     { table: 'closures', payload: { ...holidays, deletedAt: now }, createdAt: now },
   ]);
-  await phone.getText('Cette fermeture a été supprimée.').waitFor();
-  await captureScreen(phone, 'settings-closure-deleted-elsewhere');
+  await captureScreen(
+    phone,
+    'settings-closure-deleted-elsewhere',
+    'Cette fermeture a été supprimée.',
+  );
   await pressButtons(phone, 'Fermer', 'Ajouter une fermeture');
   await captureScreen(phone, 'settings-closure-new');
+  await phone.pickDateTime('Premier jour fermé', '2027-01-05');
+  await captureScreen(phone, 'settings-closure-past-dates', 'Dates passées.');
+  await phone.pickDateTime('Premier jour fermé', '2027-01-08');
 
   await environment.setRole(manager, staff, 'staff');
-  await phone.getHeading('Réservé aux responsables').waitFor();
-  await captureScreen(phone, 'settings-closure-demoted');
+  await captureScreen(phone, 'settings-closure-demoted', 'Réservé aux responsables');
   await phone.pressButton('Fermer');
   await captureScreen(phone, 'settings-staff-closures');
 });
@@ -65,7 +71,7 @@ test('team', async ({ environment }) => {
   await openSettings(phone, TEAM_ROW);
   await captureScreen(phone, 'settings-team');
   await phone.pressButton(/Camille/);
-  await captureScreen(phone, 'settings-member-last-manager');
+  await captureScreen(phone, 'settings-member-last-manager', 'Nommez-en un autre');
   await pressButtons(phone, 'Retour', /Inès/);
   await captureScreen(phone, 'settings-member-deactivated');
   await pressButtons(phone, 'Retour', /Marie-Charlotte/);
@@ -79,12 +85,30 @@ test('team', async ({ environment }) => {
   await phone.setOnline(false);
   await pressButtons(phone, 'Fermer le panneau', 'Retour', /Yanis/, 'Nommer responsable');
   await phone.answerDialog('Nommer');
-  await phone.getText('Changement enregistré').waitFor();
-  await phone.getText('Changement enregistré').waitFor({ state: 'hidden' });
+  await phone.waitUntilToastCloses('Changement enregistré');
   await captureScreen(phone, 'settings-member-offline');
   await pressButtons(phone, 'Retour', 'Renouveler');
   await phone.answerDialog('Renouveler');
   await captureScreen(phone, 'settings-team-offline');
+});
+
+test('a deleted account, seen by a manager who is then demoted', async ({ environment }) => {
+  const { manager, staff, inviteCode } = await environment.createTeam();
+  const formerMember = await environment.signUp({ displayName: 'Inès', inviteCode });
+  const formerPhone = await environment.openPhone(formerMember);
+  await openSettings(formerPhone, /Mon compte/, 'Supprimer mon compte');
+  await formerPhone.fillField('Mot de passe actuel', TEST_PASSWORD);
+  await formerPhone.pressButton('Supprimer définitivement');
+  await formerPhone.answerDialog('Supprimer');
+
+  await environment.setRole(manager, staff, 'manager');
+  const phone = await environment.openPhone(staff);
+  await openSettings(phone, TEAM_ROW);
+  await captureScreen(phone, 'settings-team-deleted-member', 'Compte supprimé');
+  await phone.pressButton(/Inès/);
+  await captureScreen(phone, 'settings-member-deleted', 'Ses saisies restent dans les registres');
+  await environment.setRole(manager, staff, 'staff');
+  await captureScreen(phone, 'settings-member-read-only', 'Lecture seule.');
 });
 
 test('establishment and account', async ({ environment }) => {
@@ -94,6 +118,9 @@ test('establishment and account', async ({ environment }) => {
   await captureScreen(phone, 'settings');
   await phone.pressButton(/^Établissement/);
   await captureScreen(phone, 'settings-establishment');
+  await phone.selectRadio(/Réunion/);
+  await captureScreen(phone, 'settings-establishment-time-zone', 's’afficheront dans ce fuseau');
+  await phone.selectRadio(/^Paris/);
   await pressButtons(phone, 'Fermer', /^Limites/);
   await captureScreen(phone, 'settings-limits');
   await pressButtons(phone, 'Fermer', /Mon compte/);
@@ -103,7 +130,7 @@ test('establishment and account', async ({ environment }) => {
   await pressButtons(phone, 'Fermer', 'Changer de mot de passe', 'Enregistrer');
   await captureScreen(phone, 'settings-account-password');
   await pressButtons(phone, 'Fermer', 'Supprimer mon compte');
-  await captureScreen(phone, 'settings-account-deletion-blocked');
+  await captureScreen(phone, 'settings-account-deletion-blocked', 'Nommez d’abord');
 });
 
 test('staff', async ({ environment }) => {
@@ -114,7 +141,7 @@ test('staff', async ({ environment }) => {
   await pressButtons(phone, 'Retour', /^Jours et services/);
   await captureScreen(phone, 'settings-staff-calendar');
   await pressButtons(phone, 'Retour', /^Fermetures/);
-  await captureScreen(phone, 'settings-staff-closures-empty');
+  await captureScreen(phone, 'settings-staff-closures-empty', 'Aucune fermeture prévue');
   await pressButtons(phone, 'Retour', /^Limites/);
   await captureScreen(phone, 'settings-staff-limits');
   await pressButtons(phone, 'Retour', TEAM_ROW);
@@ -134,9 +161,9 @@ test('the only member, with an unsent change', async ({ environment }) => {
   await phone.fillField('Réfrigéré, maximum', '3');
   await pressButtons(phone, 'Enregistrer', /^Limites/);
   await phone.getText('Réglages enregistrés').waitFor({ state: 'hidden' });
-  await captureScreen(phone, 'settings-limits-pending');
+  await captureScreen(phone, 'settings-limits-pending', 'En attente d’envoi.');
   await pressButtons(phone, 'Fermer', /Mon compte/, 'Supprimer mon compte');
-  await captureScreen(phone, 'settings-account-deletion-last-member');
+  await captureScreen(phone, 'settings-account-deletion-last-member', 'sera perdu.');
 });
 
 test('queue and sign-out', async ({ environment }) => {
@@ -144,7 +171,7 @@ test('queue and sign-out', async ({ environment }) => {
   await environment.setRole(manager, staff, 'manager');
   const phone = await environment.openPhone(staff);
   await openSettings(phone, /^File d’attente/);
-  await captureScreen(phone, 'settings-queue-empty');
+  await captureScreen(phone, 'settings-queue-empty', 'Tout est envoyé');
 
   await phone.setOnline(false);
   await pressButtons(
@@ -157,16 +184,14 @@ test('queue and sign-out', async ({ environment }) => {
   );
   await phone.fillField('Votre nom', LONG_NAME);
   await phone.pressButton('Enregistrer');
-  await phone.getText('Nom enregistré').waitFor();
-  await phone.getText('Nom enregistré').waitFor({ state: 'hidden' });
+  await phone.waitUntilToastCloses('Nom enregistré');
   await captureScreen(phone, 'settings-account-pending');
   await pressButtons(phone, 'Retour', /^File d’attente/);
   await captureScreen(phone, 'settings-queue-offline');
 
   await environment.setRole(manager, staff, 'staff');
   await phone.setOnline(true);
-  await phone.getHeading('En échec').waitFor();
-  await captureScreen(phone, 'settings-queue-failed');
+  await captureScreen(phone, 'settings-queue-failed', 'En échec');
   await pressButtons(phone, 'Retour', /^Jours et services/);
   await captureScreen(phone, 'settings-calendar-refused');
   await phone.pressButton('Retour');
@@ -175,5 +200,5 @@ test('queue and sign-out', async ({ environment }) => {
   await phone.pressButton('Se déconnecter');
   await phone.answerDialog('Se déconnecter');
   await phone.getButton('Se connecter').waitFor();
-  await captureScreen(phone, 'auth-sign-in-unsent');
+  await captureScreen(phone, 'auth-sign-in-unsent', 'L’envoi reprendra');
 });

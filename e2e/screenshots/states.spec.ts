@@ -19,8 +19,7 @@ test('a reading that is pending, then refused', async ({ environment }) => {
 
   await phone.page.route('**/ops', route => route.fulfill({ status: 503 }));
   await submitReading(phone, 'Saladette', '3,2');
-  await phone.getText(/^Relevé enregistré/).waitFor();
-  await phone.getText(/^Relevé enregistré/).waitFor({ state: 'hidden' });
+  await phone.waitUntilToastCloses(/^Relevé enregistré/);
   await captureScreen(phone, 'state-pending-grid');
   await phone.openTab('Accueil');
   await captureScreen(phone, 'state-pending-home');
@@ -49,6 +48,5 @@ test('a reading that another phone deletes during its edit', async ({ environmen
       createdAt: now,
     },
   ]);
-  await phone.getHeading('Cette saisie a été supprimée').waitFor();
-  await captureScreen(phone, 'state-deleted-elsewhere');
+  await captureScreen(phone, 'state-deleted-elsewhere', 'Cette saisie a été supprimée');
 });

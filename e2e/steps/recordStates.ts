@@ -9,6 +9,14 @@ export async function refuseUnsentRecord(phone: Phone) {
   await phone.getText('Envoi refusé.').waitFor();
 }
 
+/** Starts on the detail of a refused record, discards the queue row named title, and returns there. */
+export async function discardRefusedOperation(phone: Phone, title: string) {
+  await phone.pressButton('Ouvrir la file d’attente');
+  await phone.pressButton(new RegExp(`^Abandonner, ${title}`));
+  await phone.answerDialog('Abandonner');
+  await phone.pressButton('Retour');
+}
+
 export function pushDeletion(
   client: ApiClient,
   table: RecordTable,

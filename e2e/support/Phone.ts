@@ -44,10 +44,14 @@ export class Phone {
     return phone;
   }
 
-  async signIn(email: string, password = TEST_PASSWORD) {
+  async submitSignIn(email: string, password = TEST_PASSWORD) {
     await this.fillField('Adresse e-mail', email);
     await this.fillField('Mot de passe', password);
     await this.pressButton('Se connecter');
+  }
+
+  async signIn(email: string, password?: string) {
+    await this.submitSignIn(email, password);
     await this.page.getByRole('tab', { name: 'Accueil' }).waitFor();
   }
 
@@ -101,6 +105,18 @@ export class Phone {
     await this.pressButton(new RegExp(`^${label},`));
     await this.page.getByLabel('Sélecteur').fill(value);
     await this.answerDialog('Valider');
+  }
+
+  /** Scrolls the first occurrence of text to the top of the screen. */
+  scrollToText(text: Name) {
+    return this.getText(text)
+      .first()
+      .evaluate(element => element.scrollIntoView());
+  }
+
+  async waitUntilToastCloses(message: Name) {
+    await this.getText(message).waitFor();
+    await this.getText(message).waitFor({ state: 'hidden' });
   }
 
   /** Makes the server refuse every operation of this phone. */

@@ -21,8 +21,12 @@ function buildFontScaleCss(fontScale: number) {
   return `body { --font-scale: ${fontScale}; } [data-testid="scale-limited-text"] { --font-scale: ${Math.min(fontScale, 1.1)}; } body .text-input { font-size: calc(${typeScale.control[0]}px * var(--font-scale)); } ${rules.join(' ')}`;
 }
 
-/** Saves the current screen as `<format>/<name>.png`. SCREENSHOT_FORMATS=phone,small selects formats. */
-export async function captureScreen({ page }: Phone, name: string) {
+/**
+ * Saves the current screen as `<format>/<name>.png`. Each format waits for expectedText and scrolls
+ * it into view. SCREENSHOT_FORMATS=phone,small selects formats.
+ */
+export async function captureScreen(phone: Phone, name: string, expectedText?: string | RegExp) {
+  const { page } = phone;
   const selectedNames = process.env.SCREENSHOT_FORMATS?.split(',');
   // Content that fits the tablet loses its scroll offset, which the next format needs.
   const scrollOffsets = await page.evaluateHandle(() =>
@@ -38,6 +42,9 @@ export async function captureScreen({ page }: Phone, name: string) {
     await scrollOffsets.evaluate(offsets =>
       offsets.forEach(({ element, scrollTop }) => Object.assign(element, { scrollTop })),
     );
+    if (expectedText) {
+      await phone.getText(expectedText).first().scrollIntoViewIfNeeded();
+    }
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${format.name}/${name}.png` });
     await style.evaluate(element => element.remove());
