@@ -77,7 +77,7 @@ test('oil first use', async ({ environment }) => {
 test('fryers and their history', async ({ environment }) => {
   const phone = await openFryers(environment);
   await captureScreen(phone, 'oil-list');
-  await phone.scrollToText(/^14\s%/);
+  await phone.scrollToText('à ce rythme');
   await captureScreen(phone, 'oil-list-estimate', 'à ce rythme');
   await phone.scrollToText(LONG_NAME);
   await captureScreen(phone, 'oil-list-end');
