@@ -11,7 +11,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   WRONG_EQUIPMENT_KIND: 'Cette saisie ne correspond pas à ce type d’équipement.',
   REASON_REQUIRED: 'Indiquez un motif.',
   WEEKDAY_REQUIRED: 'Choisissez au moins un jour de la semaine.',
-  INVALID_PHOTO: 'Ce fichier est vide ou n’est pas une photo JPEG.',
+  INVALID_PHOTO:
+    'Ce fichier est vide ou n’est pas une photo JPEG. Modifiez la saisie pour la reprendre.',
   UNKNOWN_INVITE_CODE: 'Ce code d’invitation est inconnu. Vérifiez-le auprès de votre responsable.',
   INVALID_RESET_CODE: 'Ce code est incorrect ou a expiré. Demandez-en un nouveau.',
   UNAUTHORIZED: 'Votre session a expiré. Reconnectez-vous.',
@@ -27,7 +28,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   LAST_MANAGER: 'L’établissement doit garder au moins un responsable actif.',
   CORRECTIVE_ACTION_REQUIRED: 'Ajoutez une action corrective avant de clôturer.',
   PAYLOAD_TOO_LARGE: 'L’envoi dépasse la limite de 5 Mo.',
-  PHOTO_TOO_LARGE: 'Cette photo dépasse la limite de 5 Mo.',
+  PHOTO_TOO_LARGE: 'Cette photo dépasse la limite de 5 Mo. Modifiez la saisie pour la reprendre.',
   TOO_MANY_REQUESTS: 'Trop de tentatives. Réessayez dans une minute.',
   INTERNAL_ERROR: 'Le serveur a rencontré une erreur. Réessayez dans un instant.',
   SERVICE_UNAVAILABLE: 'Le serveur est momentanément indisponible. Réessayez dans un instant.',

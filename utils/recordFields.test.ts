@@ -1,7 +1,10 @@
 import { buildEstablishment } from '../test-utils/factories/establishment';
+import { buildFryer } from '../test-utils/factories/oil';
+import { buildEquipment } from '../test-utils/factories/temperatures';
 import { listFieldChanges } from './recordFields';
 
-const tables = { establishments: [buildEstablishment()], equipment: [], suppliers: [] };
+const equipment = [buildEquipment({ id: 'fridge' }), buildFryer({ id: 'fryer' })];
+const tables = { establishments: [buildEstablishment()], equipment, suppliers: [] };
 
 it.each([
   ['tempReadings', 'tempC', -18, 3.5, ['Température', '−18,0\u00a0°C', '3,5\u00a0°C']],
@@ -13,6 +16,8 @@ it.each([
     '2027-01-08T23:30:00.000Z',
     ['Fin', '—', '09/01/2027 à 0\u00a0h\u00a030'],
   ],
+  ['tempReadings', 'equipmentId', 'fridge', null, ['Équipement', 'Frigo viandes', '—']],
+  ['oilLogs', 'fryerId', 'fryer', null, ['Friteuse', 'Friteuse frites', '—']],
   ['receptions', 'decision', 'accepted', 'refused', ['Décision', 'Acceptée', 'Refusée']],
   ['receptions', 'packagingOk', true, false, ['Emballage intact', 'Oui', 'Non']],
   ['equipment', 'minC', 0, null, ['Minimum', '0\u00a0°C', '—']],

@@ -51,6 +51,7 @@ const formatters = {
   percent: value => formatPercent(Number(value)),
   litres: value => formatLitres(Number(value)),
   photo: () => '1 photo',
+  equipment: (value, tables) => tables.equipment.find(({ id }) => id === value)?.name ?? '',
   supplier: (value, tables) =>
     tables.suppliers.find(supplier => supplier.id === value)?.name ?? 'Fournisseur supprimé',
   items: value => (Array.isArray(value) ? value.map(formatReceptionItem).join(`${NBSP}; `) : ''),
@@ -58,8 +59,8 @@ const formatters = {
     Array.isArray(value) ? value.map(weekday => formatWeekday(weekday)).join(', ') : '',
 } satisfies Record<string, ValueFormatter>;
 
-/** The fields that a user can edit, by table. */
-const EDITABLE_FIELDS: Record<WritableTable, FieldFormats> = {
+/** The fields that a user enters, by table. */
+const ENTERED_FIELDS: Record<WritableTable, FieldFormats> = {
   establishments: {
     name: ['Nom', formatters.text],
     address: ['Adresse', formatters.text],
@@ -114,7 +115,7 @@ const EDITABLE_FIELDS: Record<WritableTable, FieldFormats> = {
   },
   receptions: {
     supplierId: ['Fournisseur', formatters.supplier],
-    receivedAt: ['Heure', formatters.instant],
+    receivedAt: ['Date', formatters.instant],
     category: ['Catégorie', createLabelFormatter(labels.RECEPTION_CATEGORY_LABELS)],
     items: ['Produits', formatters.items],
     tempC: ['Température', formatters.temperature],
@@ -125,9 +126,10 @@ const EDITABLE_FIELDS: Record<WritableTable, FieldFormats> = {
     notePhotoKey: ['Bon de livraison', formatters.photo],
   },
   tempReadings: {
+    equipmentId: ['Équipement', formatters.equipment],
     product: ['Plat', formatters.text],
     tempC: ['Température', formatters.temperature],
-    takenAt: ['Heure', formatters.instant],
+    takenAt: ['Date', formatters.instant],
     comment: ['Commentaire', formatters.text],
   },
   coolingCycles: {
@@ -145,18 +147,19 @@ const EDITABLE_FIELDS: Record<WritableTable, FieldFormats> = {
     photoKey: ['Étiquette', formatters.photo],
   },
   oilLogs: {
+    fryerId: ['Friteuse', formatters.equipment],
     visual: ['Aspect', createLabelFormatter(labels.OIL_VISUAL_LABELS)],
     polarPct: ['Composés polaires', formatters.percent],
     tempC: ['Température', formatters.temperature],
     isFiltered: ['Filtration', formatters.boolean],
     isToppedUp: ['Appoint', formatters.boolean],
     volumeLitres: ['Volume', formatters.litres],
-    loggedAt: ['Heure', formatters.instant],
+    loggedAt: ['Date', formatters.instant],
     comment: ['Commentaire', formatters.text],
   },
   cleaningRecords: {
     status: ['État', createLabelFormatter(labels.CLEANING_STATUS_LABELS)],
-    doneAt: ['Heure', formatters.instant],
+    doneAt: ['Date', formatters.instant],
     reason: ['Motif', formatters.text],
     comment: ['Commentaire', formatters.text],
   },
@@ -168,7 +171,7 @@ const EDITABLE_FIELDS: Record<WritableTable, FieldFormats> = {
   correctiveActions: {
     type: ['Type', createLabelFormatter(labels.CORRECTIVE_ACTION_LABELS)],
     description: ['Description', formatters.text],
-    at: ['Heure', formatters.instant],
+    at: ['Date', formatters.instant],
     photoKey: ['Pièce jointe', formatters.photo],
   },
 };
@@ -180,7 +183,7 @@ export function listFieldChanges(
   after: RowSnapshot,
   tables: NameTables,
 ): FieldChange[] {
-  return Object.entries(EDITABLE_FIELDS[table]).flatMap(([field, [label, formatValue]]) => {
+  return Object.entries(ENTERED_FIELDS[table]).flatMap(([field, [label, formatValue]]) => {
     function formatField(row: RowSnapshot): string {
       return (row[field] ?? null) === null ? '—' : formatValue(row[field], tables) || '—';
     }

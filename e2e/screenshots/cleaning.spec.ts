@@ -112,7 +112,7 @@ test('today and the task sheet', async ({ environment }) => {
   const { phone } = await openKitchen(environment);
   await captureScreen(phone, 'cleaning-today');
   await phone.getHeading('Plonge').evaluate(element => element.scrollIntoView());
-  await captureScreen(phone, 'cleaning-today-later');
+  await captureScreen(phone, 'cleaning-today-later', 'Service du midi');
   await pressCheckbox(phone, 'Planches');
   await captureScreen(phone, 'cleaning-sheet-unavailable');
   await phone.pressButton('Fermer le panneau');

@@ -48,7 +48,7 @@ test('rapid cooling', async ({ environment }) => {
     .waitFor();
   await captureScreen(phone, 'cooling-list');
   await phone.getButton('Voir tous les refroidissements').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'cooling-list-end');
+  await captureScreen(phone, 'cooling-list-end', 'Voir tous les refroidissements');
   await phone.pressButton('Voir tous les refroidissements');
   await captureScreen(phone, 'cooling-history');
   await phone.pressButton(/^Riz pilaf/);
@@ -68,7 +68,7 @@ test('rapid cooling', async ({ environment }) => {
   await phone.pressButton('Fermer');
   await phone.pressButton('Retour');
 
-  await phone.pressButton('Lancer un refroidissement');
+  await phone.pressButton('Lancer un cycle');
   await captureScreen(phone, 'cooling-start-product');
   await phone.pressButton('Ratatouille');
   await typeOnKeypad(phone, '58');

@@ -63,7 +63,7 @@ test('states of equipment', async ({ environment }) => {
   await phone.pressButton('Modifier l’équipement');
   await phone.pressButton('Désactiver');
   await phone.answerDialog('Désactiver');
-  await captureScreen(phone, 'equipment-edit-inactive');
+  await captureScreen(phone, 'equipment-edit-inactive', 'Réactiver');
   await phone.pressButton('Fermer');
   await captureScreen(phone, 'temperatures-history-inactive', 'Son historique est conservé.');
   await phone.pressButton('Retour');

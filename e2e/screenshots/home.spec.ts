@@ -34,7 +34,7 @@ test('a new establishment', async ({ environment }) => {
   const phone = await environment.openPhone(manager);
   await phone.setOnline(false);
   await phone.pressButton('Passer l’étape Fournisseurs');
-  await captureScreen(phone, 'home-onboarding-offline');
+  await captureScreen(phone, 'home-onboarding-offline', 'Préparez votre cuisine');
   await phone.openTab('Plus');
   await phone.pressButton(/^Bilan/);
   await captureScreen(phone, 'summary-empty', 'Aucune anomalie sur la période.');

@@ -43,7 +43,11 @@ test('notifications of a manager', async ({ environment }) => {
   await openSettings(phone, /^Notifications/);
   await captureScreen(phone, 'notifications-blocked-offline', 'Notifications bloquées');
   await phone.pressButton('Retour');
-  await captureScreen(phone, 'settings-offline-notifications-blocked');
+  await captureScreen(
+    phone,
+    'settings-offline-notifications-blocked',
+    'Désactivées sur ce téléphone',
+  );
 });
 
 test('notifications of a staff member', async ({ environment }) => {

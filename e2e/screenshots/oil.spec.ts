@@ -80,7 +80,7 @@ test('fryers and their history', async ({ environment }) => {
   await phone.scrollToText('à ce rythme');
   await captureScreen(phone, 'oil-list-estimate', 'à ce rythme');
   await phone.scrollToText(LONG_NAME);
-  await captureScreen(phone, 'oil-list-end');
+  await captureScreen(phone, 'oil-list-end', LONG_NAME);
   await phone.pressButton(/^Friteuse double bac/);
   await captureScreen(phone, 'oil-fryer-by-sight');
   await phone.pressButton('Retour');
@@ -132,7 +132,7 @@ test('oil forms', async ({ environment }) => {
   await captureScreen(phone, 'oil-change', 'Nouveau bain.');
   await phone.setOnline(false);
   await phone.pressButton('J’ai changé l’huile');
-  await captureScreen(phone, 'oil-list-changed-offline');
+  await captureScreen(phone, 'oil-list-changed-offline', 'Huile neuve');
 });
 
 test('states of an oil check', async ({ environment }) => {

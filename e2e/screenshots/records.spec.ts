@@ -58,7 +58,7 @@ test('corrections and the audit log', async ({ environment }) => {
   await captureScreen(staffPhone, 'records-action-edit');
   await staffPhone.page.evaluate(() => localStorage.setItem('cameraPermission', 'denied'));
   await staffPhone.pressButton('Ajouter une photo');
-  await captureScreen(staffPhone, 'records-action-edit-camera-denied');
+  await captureScreen(staffPhone, 'records-action-edit-camera-denied', /appareil photo/i);
 
   await staffPhone.page.route('**/ops', route =>
     route.fulfill({ status: 403, json: { errorCode: 'EDIT_WINDOW_EXPIRED' } }),

@@ -196,7 +196,7 @@ test('queue and sign-out', async ({ environment }) => {
   await captureScreen(phone, 'settings-calendar-refused');
   await phone.pressButton('Retour');
   await phone.getButton('Se déconnecter').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'settings-sync-error');
+  await captureScreen(phone, 'settings-sync-error', 'Se déconnecter');
   await phone.pressButton('Se déconnecter');
   await phone.answerDialog('Se déconnecter');
   await phone.getButton('Se connecter').waitFor();

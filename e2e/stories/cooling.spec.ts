@@ -9,7 +9,7 @@ async function runCycle(environment: TestEnvironment, endKeys: string) {
   const { staff } = await environment.createTeam();
   const phone = await environment.openPhone(staff);
   await openCoolingSection(phone);
-  await phone.pressButton('Lancer un refroidissement');
+  await phone.pressButton('Lancer un cycle');
   await phone.fillField('Produit', 'Blanquette de veau');
   await phone.pressButton('Continuer');
   await typeOnKeypad(phone, '70');

@@ -3,9 +3,10 @@ import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
 import CheckCircle from '../../components/CheckCircle';
 import ListRow from '../../components/ListRow';
-import { getElapsedMinutes, type Instant } from '../../domain/businessDay';
+import { countDaysBetween, getElapsedMinutes, type Instant } from '../../domain/businessDay';
 import { formatCount, formatDuration } from '../../domain/frenchFormat';
 import { ANOMALY_SOURCE_LABELS, ANOMALY_STATUS_LABELS } from '../../domain/frenchLabels';
+import { getWallClock } from '../../domain/wallClock';
 import { useTimeZone } from '../../hooks/useEstablishment';
 import { useNow } from '../../hooks/useNow';
 import { useRowOperation } from '../../hooks/useRows';
@@ -33,10 +34,14 @@ interface AnomalyRowProps {
   onPress: (anomalyId: string) => void;
 }
 
-function formatAge(openedAt: Instant, now: Instant): string {
+function formatAge(openedAt: Instant, now: Instant, timeZone: string): string {
   const minuteCount = getElapsedMinutes(openedAt, now);
   if (minuteCount >= minutesInDay) {
-    return `il y a ${formatCount(Math.floor(minuteCount / minutesInDay), 'jour')}`;
+    const dayCount = countDaysBetween(
+      getWallClock(openedAt, timeZone).date,
+      getWallClock(now, timeZone).date,
+    );
+    return dayCount > 1 ? `il y a ${formatCount(dayCount, 'jour')}` : 'hier';
   }
   if (minuteCount >= minutesInHour) {
     return `il y a ${formatDuration(minuteCount - (minuteCount % minutesInHour))}`;
@@ -59,7 +64,7 @@ export default function AnomalyRow({ item, isSelected, onPress }: AnomalyRowProp
     title: anomaly.title,
     subtitle: anomaly.closedAt
       ? `${ANOMALY_STATUS_LABELS[anomaly.status]} ${formatRelativeTime(anomaly.closedAt, now, timeZone)}`
-      : `${ANOMALY_SOURCE_LABELS[anomaly.sourceType]} · ${formatAge(anomaly.openedAt, now)}`,
+      : `${ANOMALY_SOURCE_LABELS[anomaly.sourceType]} · ${formatAge(anomaly.openedAt, now, timeZone)}`,
     children: (
       <>
         {recheckDueAt ? (

@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Chip from '../../components/Chip';
 import type { Choice } from '../../components/ChoiceChips';
+import { startDoubleTapGuard } from '../../components/DoubleTapGuardHost';
 import { layout } from '../../theme/tokens';
 
 interface ScrollingChipsProps<Value> {
@@ -19,14 +21,28 @@ export default function ScrollingChips<Value>({
   onChange,
 }: ScrollingChipsProps<Value>) {
   const isTablet = useWindowDimensions().width >= layout.tabletMinWidth;
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsByValue = useRef(new Map<Value, number>());
+
+  function selectValue(selectedValue: Value): void {
+    const x = (offsetsByValue.current.get(selectedValue) ?? 0) - layout.gutter;
+    scrollRef.current?.scrollTo({ x });
+    startDoubleTapGuard();
+    onChange(selectedValue);
+  }
+
   const chips = choices.map(choice => (
-    <Chip
+    <View
       key={String(choice.value)}
-      label={choice.label}
-      icon={choice.icon}
-      isSelected={choice.value === value}
-      onPress={() => onChange(choice.value)}
-    />
+      onLayout={({ nativeEvent }) => offsetsByValue.current.set(choice.value, nativeEvent.layout.x)}
+    >
+      <Chip
+        label={choice.label}
+        icon={choice.icon}
+        isSelected={choice.value === value}
+        onPress={() => selectValue(choice.value)}
+      />
+    </View>
   ));
   if (isTablet) {
     return (
@@ -37,6 +53,7 @@ export default function ScrollingChips<Value>({
   }
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

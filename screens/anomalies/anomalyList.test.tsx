@@ -41,6 +41,12 @@ describe('the list', () => {
     expect(screen.getByRole('heading', { name: 'Aucune anomalie ouverte' })).toBeOnTheScreen();
   });
 
+  it('counts the age of an anomaly in calendar days', async () => {
+    await renderList({ anomalies: [buildAnomaly({ openedAt: '2027-01-05T20:00:00.000Z' })] });
+
+    expect(screen.getByText('Signalement · il y a 3 jours')).toBeOnTheScreen();
+  });
+
   it('counts withdrawn anomalies with the closed ones', async () => {
     await renderList({
       anomalies: [pests, buildAnomaly({ status: 'closed' }), buildAnomaly({ status: 'withdrawn' })],

@@ -20,7 +20,7 @@ export default function PlanTaskRow({ task }: { task: CleaningTask }) {
     >
       {task.active ? (
         <AppText variant="caption" font="medium" color="primary">
-          {`Échéance : ${nextDueLabel}`}
+          {`Prochaine échéance : ${nextDueLabel}`}
         </AppText>
       ) : (
         <Badge tone="neutral" icon={Pause} label="En pause" className="mt-1 self-start" />

@@ -77,7 +77,7 @@ describe('a record', () => {
     await pickDateTime('Heure', '08:40');
     await pressButton('Enregistrer');
 
-    expect(screen.getByText('Heure : 08/01/2027 à 8 h 50 → 08/01/2027 à 8 h 40')).toBeOnTheScreen();
+    expect(screen.getByText('Date : 08/01/2027 à 8 h 50 → 08/01/2027 à 8 h 40')).toBeOnTheScreen();
   });
 
   it('refuses a time before the task was available', async () => {

@@ -21,7 +21,7 @@ export default function CoolingSection() {
   const { activeCycles, pastCycles } = useCoolingCycles();
   const startButton = (
     <Button
-      label="Lancer un refroidissement"
+      label="Lancer un cycle"
       icon={Play}
       onPress={() => navigation.navigate('CoolingStart')}
     />

@@ -27,7 +27,7 @@ async function renderCycles(coolingCycles: CoolingCycle[] = []) {
 }
 
 async function typeStart(keys: string) {
-  await pressButton('Lancer un refroidissement');
+  await pressButton('Lancer un cycle');
   await fillField('Produit', 'Blanquette de veau');
   await pressButton('Continuer');
   await typeOnKeypad(keys);
@@ -175,7 +175,7 @@ describe('the start form', () => {
 
   it('requires a product', async () => {
     await renderCycles();
-    await pressButton('Lancer un refroidissement');
+    await pressButton('Lancer un cycle');
 
     await pressButton('Continuer');
 
@@ -184,7 +184,7 @@ describe('the start form', () => {
 
   it('opens the keypad from a recent product', async () => {
     await renderCycles([pastCycle]);
-    await pressButton('Lancer un refroidissement');
+    await pressButton('Lancer un cycle');
 
     await pressButton('Blanquette de veau');
 

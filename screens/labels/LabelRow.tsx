@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import { formatDate, NBSP } from '../../domain/frenchFormat';
@@ -23,11 +24,13 @@ function LabelRow({ label }: { label: LabelPhoto }) {
       subtitle={`Produit le ${formatDate(label.producedOn)}`}
       onPress={() => navigation.navigate('LabelDetail', { labelId: label.id })}
     >
-      <AppText variant="caption" font="medium" numberOfLines={2}>
-        {[`DLC${NBSP}${formatDate(label.useBy)}`, label.lot && `lot${NBSP}${label.lot}`]
-          .filter(Boolean)
-          .join(' · ')}
-      </AppText>
+      {/* Separate texts, so that a lot moves to the next line whole and not at its hyphen. */}
+      <View className="flex-row flex-wrap gap-x-2">
+        <AppText variant="caption" font="medium">{`DLC${NBSP}${formatDate(label.useBy)}`}</AppText>
+        {label.lot ? (
+          <AppText variant="caption" font="medium">{`Lot${NBSP}${label.lot}`}</AppText>
+        ) : null}
+      </View>
       {hasUploadBadge && <UploadBadge state={uploadState} className="mt-1 self-start" />}
       <RecordMarks table="labelPhotos" record={label} />
     </ListRow>

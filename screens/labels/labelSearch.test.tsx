@@ -56,7 +56,7 @@ describe('a label that is years old', () => {
 
     await fillField('Rechercher', 'x99');
 
-    expect(screen.getByText(/lot\sX99/)).toBeOnTheScreen();
+    expect(screen.getByText(/Lot\sX99/)).toBeOnTheScreen();
   });
 
   it('joins the results when another phone gives it the lot', async () => {

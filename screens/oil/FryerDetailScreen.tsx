@@ -74,7 +74,7 @@ export default function FryerDetailScreen({ route }: ScreenProps<'FryerDetail'>)
           <EmptyState
             icon={Droplet}
             tone="warning"
-            title={`Aucune saisie sur ${dayCount} jours`}
+            title={`Aucune saisie sur ${dayCount} jours`}
             message="La courbe et la durée des bains apparaîtront avec vos contrôles et changements."
           />
         )}

@@ -34,6 +34,9 @@ export default function PhotoField({ photoKey, onChange, draft, opensCamera }: P
 
   return (
     <View className="gap-2">
+      {/* Under the button, a banner could be out of view. */}
+      {failure && <CaptureFailureBanner failure={failure} onOpenGallery={openGallery} />}
+      <ErrorBanner message={errorMessage} />
       {photoKey ? (
         <AttachedPhoto photoKey={photoKey} onRetake={openCamera} onRemove={() => onChange(null)} />
       ) : (
@@ -50,8 +53,6 @@ export default function PhotoField({ photoKey, onChange, draft, opensCamera }: P
           <IconButton icon={Images} label="Choisir dans la galerie" onPress={openGallery} />
         </View>
       )}
-      {failure && <CaptureFailureBanner failure={failure} onOpenGallery={openGallery} />}
-      <ErrorBanner message={errorMessage} />
     </View>
   );
 }

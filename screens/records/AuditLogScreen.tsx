@@ -45,7 +45,7 @@ export default function AuditLogScreen() {
           <EmptyState
             icon={History}
             title={action === 'delete' ? 'Aucune suppression' : 'Aucune modification'}
-            message="Chaque saisie corrigée ou supprimée apparaîtra ici, avec son auteur et son motif."
+            message="Chacune apparaîtra ici, avec son auteur et son motif."
           />
         </LoadBoundary>
       }

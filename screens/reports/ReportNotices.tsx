@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import Banner from '../../components/Banner';
 import { useReportNotices } from '../../hooks/reports/useReports';
 import type { ReportType } from '../../services/reports/exportReport';
-import { isTooLargeForOnePdf } from '../../services/reports/fileLimits';
+import { isTooLargeForOnePdf, MAX_DAY_COUNT } from '../../services/reports/fileLimits';
 import type { Notice } from '../../services/reports/notices';
 import type { ReportData } from '../../services/reports/reportData';
 
@@ -45,7 +45,7 @@ export default function ReportNotices({ data, type }: ReportNoticesProps) {
           tone="info"
           icon={Files}
           title="Trop long pour un seul PDF."
-          message="Le document sera partagé en plusieurs fichiers."
+          message={`Un fichier couvre ${MAX_DAY_COUNT} jours au plus, moins s’il est chargé : plusieurs seront partagés.`}
         />
       )}
     </>

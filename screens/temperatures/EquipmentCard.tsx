@@ -67,7 +67,7 @@ function EquipmentCard({ item }: { item: EquipmentOverview }) {
       <IconCaption icon={EQUIPMENT_ICONS[equipment.kind]} text={formatLimits(equipment)} />
       {/* Optional lines precede the value, so the values and badges of a row stay aligned. */}
       {detail !== null && !isBadgeFull && <IconCaption icon={Clock} text={detail} />}
-      <View className="-mr-3">
+      <View className="-mr-1.5">
         {currentReading && <RecordMarks table="tempReadings" record={currentReading} />}
       </View>
       <View className="mb-1 mt-auto flex-row items-center justify-between gap-1 pt-0.5">

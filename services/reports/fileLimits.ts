@@ -4,7 +4,7 @@ import { countRecords, listPrintedLabels, type ReportSubject } from './registers
 import { splitByMonth, type ReportData } from './reportData';
 
 // Limits of one PDF. Its HTML is in memory, photos included, and Android's conversion times out at 30 s.
-const MAX_DAY_COUNT = 92;
+export const MAX_DAY_COUNT = 92;
 const MAX_RECORD_COUNT = 4000;
 const MAX_PHOTO_COUNT = 150;
 const MAX_PAGE_COUNT = 120;
