@@ -49,7 +49,7 @@ export default function AnomalyReportForm({ edit }: AnomalyReportFormProps) {
         <StackHeader
           isForm
           title={edit ? 'Modifier le signalement' : 'Nouveau signalement'}
-          subtitle={edit ? `Motif : ${edit.reason}` : 'Constatée en dehors d’un contrôle'}
+          subtitle={edit ? `Motif : ${edit.reason}` : 'En dehors d’un contrôle'}
         />
       }
       footer={<SubmitButton label={edit ? 'Enregistrer' : 'Signaler'} submission={submission} />}
