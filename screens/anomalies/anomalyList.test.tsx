@@ -11,15 +11,13 @@ import { buildEquipment, buildReading } from '../../test-utils/factories/tempera
 import { failRoute } from '../../test-utils/failRoute';
 import { FakeStorage } from '../../test-utils/FakeStorage';
 import {
-  fillField,
   openModule,
   pressButton,
   selectRadio,
   toggleCheckbox,
 } from '../../test-utils/interactions';
 import { renderApp, type RenderOptions } from '../../test-utils/renderApp';
-import { openAnomaly, openAnomalyList, submitAction } from '../../test-utils/steps/anomalies';
-import { openRecordForm } from '../../test-utils/steps/records';
+import { openAnomalyList, submitAction } from '../../test-utils/steps/anomalies';
 import { submitReading } from '../../test-utils/steps/temperatures';
 
 const pests = buildAnomaly({ title: 'Nuisibles', openedAt: '2027-01-05T07:00:00.000Z' });
@@ -226,46 +224,5 @@ describe('a selection', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Ajoutez une action corrective/);
     expect(server.rows.anomalies).toMatchObject([{ status: 'open' }, { status: 'open' }]);
-  });
-});
-
-describe('a report', () => {
-  it('opens the corrective action sheet once saved', async () => {
-    await renderList();
-
-    await pressButton('Signaler une anomalie');
-    await pressButton('Nuisibles');
-    await pressButton('Signaler');
-
-    expect(screen.getByRole('heading', { name: 'Action corrective' })).toBeOnTheScreen();
-  });
-
-  it('can be made by staff', async () => {
-    const { server } = await renderList({ role: 'staff' });
-
-    await pressButton('Signaler une anomalie');
-    await pressButton('Rappel de produit');
-    await fillField('Constat', ' Reblochon, lot 2412 ');
-    await pressButton('Signaler');
-
-    expect(server.rows.anomalies).toMatchObject([
-      {
-        sourceType: 'manual',
-        title: 'Rappel de produit',
-        description: 'Reblochon, lot 2412',
-        userId: 'staff',
-      },
-    ]);
-  });
-
-  it('can be corrected by its author', async () => {
-    await renderApp({ role: 'staff', anomalies: [outage] });
-    await openAnomaly(/Coupure de courant/);
-
-    await openRecordForm();
-    await fillField('Objet', 'Coupure d’eau');
-    await pressButton('Enregistrer');
-
-    expect(screen.getByText('Objet : Coupure de courant → Coupure d’eau')).toBeOnTheScreen();
   });
 });

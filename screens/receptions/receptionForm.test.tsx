@@ -8,16 +8,7 @@ import {
   selectRadio,
   toggleSwitch,
 } from '../../test-utils/interactions';
-import { renderApp } from '../../test-utils/renderApp';
-
-const supplier = buildSupplier({ name: 'Boucherie Morel' });
-const pastReception = buildReception(supplier, { receivedAt: '2027-01-05T07:00:00.000Z' });
-
-async function openReceptions(options = {}) {
-  const app = await renderApp({ role: 'staff', suppliers: [supplier], ...options });
-  await openModule(/^Réceptions/);
-  return app;
-}
+import { openReceptions, pastReception, supplier } from '../../test-utils/steps/receptions';
 
 async function openFilledForm(options = {}) {
   const app = await openReceptions(options);

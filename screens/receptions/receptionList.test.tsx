@@ -1,17 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildReception, buildSupplier } from '../../test-utils/factories/traceability';
-import { fillField, openModule, pressButton } from '../../test-utils/interactions';
-import { renderApp } from '../../test-utils/renderApp';
+import { fillField, pressButton } from '../../test-utils/interactions';
 import { deleteRecord, openRecordForm } from '../../test-utils/steps/records';
-
-const supplier = buildSupplier({ name: 'Boucherie Morel' });
-const pastReception = buildReception(supplier, { receivedAt: '2027-01-05T07:00:00.000Z' });
-
-async function openReceptions(options = {}) {
-  const app = await renderApp({ role: 'staff', suppliers: [supplier], ...options });
-  await openModule(/^Réceptions/);
-  return app;
-}
+import { openReceptions, pastReception, supplier } from '../../test-utils/steps/receptions';
 
 describe('a saved reception', () => {
   it('is evaluated against its stored limit when it is corrected', async () => {
