@@ -176,7 +176,7 @@ const ENTERED_FIELDS: Record<WritableTable, FieldFormats> = {
   },
 };
 
-/** Returns, in French, each editable field that differs between two versions of a row. */
+/** Returns, in French, each entered field that differs between two versions of a row. */
 export function listFieldChanges(
   table: WritableTable,
   before: RowSnapshot,
